@@ -1,0 +1,25 @@
+// Soft hyphen, zero-width and bidirectional controls, word joiner, byte order
+// mark, and the object replacement character that iOS dictation leaves behind.
+const INVISIBLE_CHARACTERS =
+  /[\u00AD\u061C\u180E\u200B\u200C\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF\uFFF9-\uFFFC]/g;
+// The zero-width joiner is an artefact inside a word, but joins emoji.
+const JOINER_AFTER_LETTER = /(\p{L}\p{M}*)\u200D+/gu;
+const WHITESPACE_AND_CONTROLS = /[\s\p{Cc}]+/gu;
+const TYPOGRAPHIC_HYPHENS = /[\u2010\u2011]/g;
+// Text copied from a PDF has "fi" as the single character U+FB01.
+const LATIN_LIGATURES = /[\uFB00-\uFB06]/g;
+
+/**
+ * Returns text in NFC with single spaces and without the artefacts of pasting
+ * and dictation. Letter case and punctuation are preserved.
+ */
+export function normalizeText(text) {
+  return text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(JOINER_AFTER_LETTER, '$1')
+    .replace(TYPOGRAPHIC_HYPHENS, '-')
+    .replace(LATIN_LIGATURES, ligature => ligature.normalize('NFKC'))
+    .normalize('NFC')
+    .replace(WHITESPACE_AND_CONTROLS, ' ')
+    .trim();
+}
