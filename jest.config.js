@@ -1,3 +1,6 @@
+// Date tests cover Estonia's daylight saving transitions.
+process.env.TZ = 'Europe/Tallinn';
+
 // Packages that publish ES modules or JSX and must pass through Babel.
 const TRANSFORMED_PACKAGES = [
   '@?react-native',
