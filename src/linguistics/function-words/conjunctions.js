@@ -1,0 +1,18 @@
+export const CONJUNCTIONS = {
+  aga: 'but | но | але | mais | aber',
+  ega: 'nor | ни | ні | ni | noch',
+  ehkki: 'although | хотя | хоча | bien que | obwohl',
+  et: 'that | что | що | que | dass',
+  ja: 'and | и | і | et | und',
+  justkui: 'as if | как будто | ніби | comme si | als ob',
+  kui: 'if, when, than | если, когда, чем | якщо, коли, ніж | si, quand, que | wenn, als',
+  kuid: 'but | но | але | mais | aber',
+  kuigi: 'although | хотя | хоча | bien que | obwohl',
+  kuna: 'because | так как | оскільки | puisque | da',
+  kuni: "until | пока | доки | jusqu'à | bis",
+  nagu: 'like, as | как | як | comme | wie',
+  ning: 'and | и | та | et | und',
+  sest: 'because | потому что | бо | parce que | denn',
+  vaid: 'but, only | а, только | а, лише | mais, seulement | sondern, nur',
+  või: 'or | или | або | ou | oder',
+};
