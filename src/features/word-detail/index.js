@@ -1,0 +1,1 @@
+export {useGrammarLabels} from './useGrammarLabels.js';
