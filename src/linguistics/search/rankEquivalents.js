@@ -1,0 +1,71 @@
+import {ESTONIAN} from '../languages.js';
+import {getLevelRank} from '../levels.js';
+import {sortByKeys} from './sortByKeys.js';
+
+// A search response has no sense numbers. Main senses are recognisable all the
+// same: marginal ones are translated into one or two languages only.
+const MIN_MAIN_SENSE_LANGUAGE_COUNT = 3;
+
+function describeMeaning({words}, lang) {
+  const translations = words.filter(word => word.lang === lang);
+  const foreignWords = words.filter(word => word.lang !== ESTONIAN);
+  const languageCount = new Set(foreignWords.map(word => word.lang)).size;
+  const isFirstTranslation = translations[0].isMatch;
+  const isMainSense = languageCount >= MIN_MAIN_SENSE_LANGUAGE_COUNT;
+  return {
+    headwords: words.filter(word => word.lang === ESTONIAN),
+    translations: sortByKeys(translations, word => [!word.isMatch]).map(
+      word => word.value,
+    ),
+    evidenceCount: [isFirstTranslation, isMainSense].filter(Boolean).length,
+    languageCount,
+  };
+}
+
+/**
+ * Returns the Estonian words of the meanings that have a matching word in lang,
+ * best first, as [{wordId, lemma, homonymNr, translations}]. translations are
+ * those of the word's best matching meaning, the matching word first.
+ * getLevelWord(wordId) returns {cefr, pos} if the word has a level. Words with
+ * the part of speech pos, if given, are preferred.
+ */
+export function rankEquivalents(meanings, {lang, pos, getLevelWord}) {
+  const matchingMeanings = sortByKeys(
+    meanings
+      .filter(({words}) =>
+        words.some(word => word.isMatch && word.lang === lang),
+      )
+      .map(meaning => describeMeaning(meaning, lang)),
+    meaning => [-meaning.evidenceCount, -meaning.languageCount],
+  );
+
+  const candidates = new Map();
+  for (const meaning of matchingMeanings) {
+    for (const word of meaning.headwords) {
+      if (!candidates.has(word.wordId)) {
+        candidates.set(word.wordId, {word, meaning, meaningCount: 0});
+      }
+      candidates.get(word.wordId).meaningCount += 1;
+    }
+  }
+
+  function getRankKeys({word, meaning, meaningCount}) {
+    const levelWord = getLevelWord(word.wordId);
+    return [
+      !levelWord,
+      Boolean(pos) && levelWord?.pos !== pos,
+      -meaning.evidenceCount,
+      getLevelRank(levelWord?.cefr),
+      -meaningCount,
+    ];
+  }
+
+  return sortByKeys([...candidates.values()], getRankKeys).map(
+    ({word, meaning}) => ({
+      wordId: word.wordId,
+      lemma: word.value,
+      homonymNr: word.homonymNr,
+      translations: meaning.translations,
+    }),
+  );
+}

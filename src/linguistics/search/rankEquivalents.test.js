@@ -1,0 +1,100 @@
+import {rankEquivalents} from './rankEquivalents.js';
+
+const LEVEL_WORDS = {
+  minema: {cefr: 'A1', pos: 'verb'},
+  käima: {cefr: 'A1', pos: 'verb'},
+  lahkuma: {cefr: 'B1', pos: 'verb'},
+  katse: {cefr: 'B1', pos: 'noun'},
+};
+
+// The query is "go". A lemma doubles as its wordId.
+function createMeaning(lemma, englishWords, otherLanguages = ['ru', 'uk']) {
+  return {
+    words: [
+      {wordId: lemma, value: lemma, lang: 'et', isMatch: false},
+      ...englishWords.map(value => ({
+        value,
+        lang: 'en',
+        isMatch: value === 'go',
+      })),
+      ...otherLanguages.map(lang => ({value: 'идти', lang, isMatch: false})),
+    ],
+  };
+}
+
+const rankMeanings = (meanings, options) =>
+  rankEquivalents(meanings, {
+    lang: 'en',
+    getLevelWord: wordId => LEVEL_WORDS[wordId],
+    ...options,
+  });
+
+const rankLemmas = (meanings, options) =>
+  rankMeanings(meanings, options).map(word => word.lemma);
+
+test('ranks a word with a level before a word without one', () => {
+  const meanings = [
+    createMeaning('kobima', ['go']),
+    createMeaning('lahkuma', ['leave', 'go'], []),
+  ];
+
+  expect(rankLemmas(meanings)).toEqual(['lahkuma', 'kobima']);
+});
+
+test('ranks a first translation before a later one of an easier word', () => {
+  const meanings = [
+    createMeaning('käima', ['walk', 'go']),
+    createMeaning('lahkuma', ['go']),
+  ];
+
+  expect(rankLemmas(meanings)).toEqual(['lahkuma', 'käima']);
+});
+
+test('ranks a main sense before a marginal sense of an easier word', () => {
+  const meanings = [
+    createMeaning('käima', ['go'], []),
+    createMeaning('lahkuma', ['go']),
+  ];
+
+  expect(rankLemmas(meanings)).toEqual(['lahkuma', 'käima']);
+});
+
+test('ranks equally good matches by level', () => {
+  const meanings = [
+    createMeaning('lahkuma', ['go']),
+    createMeaning('minema', ['go']),
+  ];
+
+  expect(rankLemmas(meanings)).toEqual(['minema', 'lahkuma']);
+});
+
+test('ranks words of one level by their number of matching meanings', () => {
+  const meanings = [
+    createMeaning('käima', ['go']),
+    createMeaning('minema', ['go']),
+    createMeaning('minema', ['go', 'leave']),
+  ];
+
+  expect(rankLemmas(meanings)).toEqual(['minema', 'käima']);
+});
+
+test('ranks the requested part of speech first', () => {
+  const meanings = [
+    createMeaning('minema', ['go']),
+    createMeaning('katse', ['attempt', 'go']),
+  ];
+
+  expect(rankLemmas(meanings, {pos: 'noun'})).toEqual(['katse', 'minema']);
+});
+
+test('lists the matching translation first', () => {
+  const [word] = rankMeanings([createMeaning('käima', ['walk', 'go'])]);
+
+  expect(word.translations).toEqual(['go', 'walk']);
+});
+
+test('ignores a match in another language', () => {
+  const meanings = [createMeaning('minema', ['go'])];
+
+  expect(rankLemmas(meanings, {lang: 'ru'})).toEqual([]);
+});
