@@ -1,0 +1,75 @@
+import QuickLRU from 'quick-lru';
+import {ESTONIAN} from '../../linguistics/languages.js';
+import {findCitationForm} from '../ekilex/parseParadigms.js';
+import {toHeadword, toPatternId} from './cachedWords.js';
+import {createCachedLookup} from './createCachedLookup.js';
+import {createFormIndex} from './createFormIndex.js';
+import {createTranslationIndex} from './createTranslationIndex.js';
+import {extractSenses} from './extractSenses.js';
+
+const RECENT_HEADWORD_COUNT = 500;
+
+/**
+ * Returns a cached lookup for each Ekilex endpoint, and the two offline indexes
+ * that those lookups keep up to date.
+ */
+export function createLookups({ekilex, cache, queue, clock}) {
+  const formIndex = createFormIndex(cache);
+  const translationIndex = createTranslationIndex(cache);
+  // A paradigm does not name its headword, but an earlier result usually did.
+  const recentHeadwords = new QuickLRU({maxSize: RECENT_HEADWORD_COUNT});
+  const recordHeadword = word =>
+    recentHeadwords.set(word.wordId, toHeadword(word));
+
+  function indexMeanings(meanings, patternId) {
+    const headwordsById = new Map(
+      meanings
+        .flatMap(meaning => meaning.words)
+        .filter(word => word.isMatch && word.lang === ESTONIAN)
+        .filter(word => toPatternId(word.value) === patternId)
+        .map(word => [word.wordId, {...word, lemma: word.value}]),
+    );
+    for (const word of headwordsById.values()) {
+      recordHeadword(word);
+      translationIndex.addWord(word, extractSenses(meanings, word.wordId));
+    }
+  }
+
+  function indexParadigm({forms}, wordId) {
+    const word = recentHeadwords.get(wordId) ?? {
+      wordId,
+      lemma: findCitationForm(forms),
+    };
+    if (word.lemma) formIndex.addWord(word, forms);
+  }
+
+  function indexDetails(details) {
+    recordHeadword(details);
+    formIndex.addWord(details, details.forms);
+    translationIndex.addWord(details, details.senses);
+  }
+
+  async function fetchDetails(wordId, signal) {
+    const details = await ekilex.getWordDetails(wordId, signal);
+    return {...details, fetchedAt: new Date(clock.now()).toISOString()};
+  }
+
+  const createLookup = (kind, fetchValue, onStore) =>
+    createCachedLookup({cache, queue, kind, fetchValue, onStore});
+
+  return {
+    lookUpMeanings: createLookup(
+      'meanings',
+      ekilex.searchMeanings,
+      indexMeanings,
+    ),
+    lookUpWords: createLookup('words', ekilex.searchWords),
+    lookUpForm: createLookup('form', ekilex.searchForm, words =>
+      words.forEach(recordHeadword),
+    ),
+    lookUpParadigm: createLookup('paradigm', ekilex.getParadigm, indexParadigm),
+    lookUpDetails: createLookup('entry', fetchDetails, indexDetails),
+    formIndex,
+    translationIndex,
+  };
+}

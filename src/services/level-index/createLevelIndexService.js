@@ -1,0 +1,82 @@
+import {createStore} from 'zustand/vanilla';
+import {CEFR_LEVELS} from '../../linguistics/levels.js';
+import {DictionaryError} from '../http/DictionaryError.js';
+import {buildLevelIndex} from './buildLevelIndex.js';
+
+/** Resolves to {A1: await getValue('A1'), …}. */
+async function mapLevels(getValue) {
+  const values = await Promise.all(CEFR_LEVELS.map(getValue));
+  return Object.fromEntries(
+    CEFR_LEVELS.map((level, index) => [level, values[index]]),
+  );
+}
+
+/** Returns the observable index of the five CEFR word lists, null until loaded. */
+export function createLevelIndexService({etlex, cache, network}) {
+  const store = createStore(() => null);
+  let pendingLoad = null;
+  let hasLoadFailed = false;
+
+  async function fetchList(level) {
+    const rows = await etlex.getLevelList(level);
+    // No real level is empty, so an empty list is requested again next time.
+    if (rows.length > 0) cache.set('level', level, rows);
+    return rows;
+  }
+
+  function publishIndex(listsByLevel) {
+    const index = buildLevelIndex(listsByLevel);
+    if (index.words.length === 0) {
+      throw new DictionaryError('malformed', 'Every level list is empty');
+    }
+    store.setState(index, true);
+    return index;
+  }
+
+  async function loadIndex({cacheOnly}) {
+    const records = await mapLevels(level => cache.get('level', level));
+    const cachedRecords = Object.values(records).filter(Boolean);
+    if (cacheOnly && cachedRecords.length < CEFR_LEVELS.length) {
+      throw new DictionaryError('offline', 'The level lists are not cached');
+    }
+    const index = publishIndex(
+      await mapLevels(level => records[level]?.value ?? fetchList(level)),
+    );
+    if (!cacheOnly && cachedRecords.some(record => record.isStale)) {
+      // If the refresh fails, the stale index stays in use.
+      mapLevels(fetchList)
+        .then(publishIndex)
+        .catch(() => {});
+    }
+    return index;
+  }
+
+  async function loadSharedIndex() {
+    hasLoadFailed = false;
+    try {
+      return await loadIndex({cacheOnly: false});
+    } catch (error) {
+      hasLoadFailed = true;
+      throw error;
+    } finally {
+      pendingLoad = null;
+    }
+  }
+
+  /**
+   * Resolves to the index. Callers share one load, which none of them can
+   * cancel; after a failure the next call starts again.
+   */
+  async function load({cacheOnly = false} = {}) {
+    if (store.getState()) return store.getState();
+    if (cacheOnly) return loadIndex({cacheOnly});
+    pendingLoad ??= loadSharedIndex();
+    return pendingLoad;
+  }
+
+  network.subscribe(isOnline => {
+    if (isOnline && hasLoadFailed) load().catch(() => {});
+  });
+
+  return {load, getSnapshot: store.getState, subscribe: store.subscribe};
+}
