@@ -3,7 +3,7 @@ import {ABBREVIATIONS} from './abbreviations.js';
 import {POSTPOSITIONS, PREPOSITIONS_BY_CASE} from './adpositions.js';
 import {OTHER_ADVERBS, QUESTION_ADVERBS, VERB_PARTICLES} from './adverbs.js';
 import {CONJUNCTIONS} from './conjunctions.js';
-import {declinePronoun, parseForms} from './declinePronoun.js';
+import {declineNominal, parseForms} from './declineNominal.js';
 import {NOUN_HOMOGRAPHS, VERB_HOMOGRAPHS} from './homographs.js';
 import {PRONOUNS} from './pronouns.js';
 import {AUXILIARY_VERBS} from './verbs.js';
@@ -46,7 +46,7 @@ const listWords = () => [
   ...Object.entries(PRONOUNS).map(([lemma, pronoun]) => ({
     lemma,
     gloss: pronoun.gloss,
-    forms: declinePronoun(pronoun),
+    forms: declineNominal(pronoun),
     pos: pronoun.pos ?? 'pronoun',
   })),
   ...listInflectedWords(AUXILIARY_VERBS, 'verb'),

@@ -19,14 +19,14 @@ function addEnding(genitive, ending, suffix) {
   return `${stem}${ending}${finalSuffix}/${genitive}${ending}`;
 }
 
-function declineNumber(pronoun, number) {
-  if (!pronoun[number]) return {};
-  const [N, G, P] = pronoun[number].split(' ');
+function declineNumber(nominal, number) {
+  if (!nominal[number]) return {};
+  const [N, G, P] = nominal[number].split(' ');
   const [genitive] = G.split('/');
-  const shortStem = number === 'Pl' && pronoun.shortPluralStem;
+  const shortStem = number === 'Pl' && nominal.shortPluralStem;
   const values = {N, G, P};
   for (const [caseCode, ending] of Object.entries(CASE_ENDINGS_BY_CODE)) {
-    values[caseCode] = addEnding(genitive, ending, pronoun.suffix);
+    values[caseCode] = addEnding(genitive, ending, nominal.suffix);
     if (shortStem && SHORT_STEM_CASE_CODES.includes(caseCode)) {
       values[caseCode] += `/${shortStem}${ending}`;
     }
@@ -36,11 +36,11 @@ function declineNumber(pronoun, number) {
   );
 }
 
-/** Returns every form of a row of PRONOUNS as [{code, value}]. */
-export function declinePronoun(pronoun) {
+/** Returns [{code, value}] for a nominal in the row format of PRONOUNS. */
+export function declineNominal(nominal) {
   return [
-    declineNumber(pronoun, 'Sg'),
-    declineNumber(pronoun, 'Pl'),
-    pronoun.irregularForms ?? {},
+    declineNumber(nominal, 'Sg'),
+    declineNumber(nominal, 'Pl'),
+    nominal.irregularForms ?? {},
   ].flatMap(parseForms);
 }

@@ -1,0 +1,63 @@
+/**
+ * The vocabulary of the grammar rules. A reading is an analysis with the
+ * features of its morph code. A word is {form, readings, previous, next,
+ * clause}, where readings are those that no rule has excluded, best first.
+ */
+
+const DETERMINERS = new Set(
+  'see need too kõik iga mingi mõni muu sama selline milline teine ükski kumbki'.split(
+    ' ',
+  ),
+);
+const COORDINATORS = new Set(['ja', 'ning', 'või', 'ega']);
+
+/** True if word exists and has a reading that satisfies predicate. */
+export const canBe = (word, predicate) =>
+  Boolean(word?.readings.some(predicate));
+
+/** True if word exists and all its readings satisfy predicate. */
+export const mustBe = (word, predicate) =>
+  canBe(word, predicate) && word.readings.every(predicate);
+
+/** True if word exists and its best reading satisfies predicate. */
+export const isLikely = (word, predicate) =>
+  Boolean(word?.readings[0] && predicate(word.readings[0]));
+
+export const getWordsBefore = word =>
+  word.clause.slice(0, word.clause.indexOf(word));
+
+export const getWordsAfter = word =>
+  word.clause.slice(word.clause.indexOf(word) + 1);
+
+/** True if another word in the clause of word is likely to satisfy predicate. */
+export const hasInClause = (word, predicate) =>
+  word.clause.some(other => other !== word && isLikely(other, predicate));
+
+export const isNominal = reading => reading.wordClass === 'nominal';
+export const isNominative = reading => reading.case === 'nominative';
+export const isGenitive = reading => reading.case === 'genitive';
+export const isPartitive = reading => reading.case === 'partitive';
+
+export const isNoun = reading =>
+  reading.pos === 'noun' || reading.pos === 'properNoun';
+
+/** An adjective, determiner or numeral: it agrees with the noun after it. */
+export const isModifier = reading =>
+  isNominal(reading) &&
+  (['adjective', 'ordinal', 'numeral'].includes(reading.pos) ||
+    DETERMINERS.has(reading.lemma));
+
+export const isVerb = reading => reading.pos === 'verb';
+export const isFiniteVerb = reading => reading.mood !== null;
+export const isImperative = reading => reading.mood === 'imperative';
+export const isCopula = reading => reading.lemma === 'olema';
+
+export const isPastParticiple = reading =>
+  reading.nonFinite === 'participle' && reading.tense === 'past';
+
+/** A finite verb, or the participle of a negated past: "ei tulnud". */
+export const isPredicate = reading =>
+  isFiniteVerb(reading) || reading.isNegative;
+
+export const isCoordinator = reading =>
+  reading.pos === 'conjunction' && COORDINATORS.has(reading.lemma);

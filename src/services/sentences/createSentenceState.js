@@ -1,0 +1,76 @@
+const STATUS_BY_SOURCE = {
+  functionWord: 'known',
+  dictionary: 'known',
+  number: 'known',
+  abbreviation: 'known',
+  compound: 'guessed',
+  derivation: 'guessed',
+  name: 'name',
+  ending: 'unknown',
+};
+
+function getStatus(analysis) {
+  if (analysis?.pos === 'properNoun') return 'name';
+  return STATUS_BY_SOURCE[analysis?.source] ?? 'unknown';
+}
+
+/** Returns the fields of a token that follow from its ranked analyses. */
+export function describeAnalyses(analyses) {
+  const [best] = analyses;
+  return {
+    status: getStatus(best),
+    lemma: best?.lemma ?? null,
+    wordId: best?.wordId ?? null,
+    pos: best?.pos ?? null,
+    formCode: best?.formCode ?? null,
+    senses: best?.senses ?? [],
+    analyses: analyses.map(({objectForms, senses, ...analysis}) => analysis),
+  };
+}
+
+const createToken = token => ({
+  ...token,
+  ...describeAnalyses([]),
+  status: token.kind === 'punctuation' ? null : 'pending',
+});
+
+/** Collects the results of one analysis, which arrive in any order. */
+export function createSentenceState(text, rawTokens) {
+  const tokens = rawTokens.map(createToken);
+  const clauseStartIndexes = new Set();
+  const expressions = [];
+  let errorKind = null;
+
+  function getSnapshot() {
+    let clauseCount = 0;
+    return {
+      text,
+      tokens: tokens.map((token, index) => {
+        if (clauseStartIndexes.has(index)) clauseCount += 1;
+        const expression = expressions.find(({tokenIndexes}) =>
+          tokenIndexes.includes(index),
+        );
+        return {
+          ...token,
+          clauseIndex: Math.max(clauseCount - 1, 0),
+          mweId: expression?.id ?? null,
+        };
+      }),
+      expressions: [...expressions].sort(
+        (first, second) => first.tokenIndexes[0] - second.tokenIndexes[0],
+      ),
+      isPartial: errorKind !== null,
+      errorKind,
+    };
+  }
+
+  return {
+    getSnapshot,
+    updateToken: (index, fields) => Object.assign(tokens[index], fields),
+    markClauseStart: index => clauseStartIndexes.add(index),
+    addExpressions: items => expressions.push(...items),
+    setErrorKind(kind) {
+      errorKind ??= kind;
+    },
+  };
+}
