@@ -1,27 +1,45 @@
 import {ESTONIAN, TRANSLATION_LANGUAGES} from './languages.js';
 
 const MAX_GLOSS_WORD_COUNT = 2;
+// EKI translates only the main senses of a word into this many languages.
+const MAIN_SENSE_LANGUAGE_COUNT = 4;
 
 /** Returns the languages to try in order when lang has no translation. */
 export function getFallbackLanguages(lang) {
   return [...new Set([lang, 'en', ESTONIAN])];
 }
 
+export function countSenseLanguages({translations}) {
+  return Object.values(translations).filter(values => values.length).length;
+}
+
+function buildGloss(senses, lang) {
+  const [bestSense, ...otherSenses] = senses.filter(
+    ({translations}) => translations[lang]?.length,
+  );
+  if (!bestSense) return null;
+
+  const values = bestSense.translations[lang];
+  const otherMainValue = otherSenses
+    .filter(sense => countSenseLanguages(sense) >= MAIN_SENSE_LANGUAGE_COUNT)
+    .map(sense => sense.translations[lang][0])
+    .find(value => !values.includes(value));
+  return otherMainValue
+    ? `${values[0]}; ${otherMainValue}`
+    : values.slice(0, MAX_GLOSS_WORD_COUNT).join(', ');
+}
+
 /**
- * Returns one short gloss per language that has a translation, such as
- * {en: 'house, building', ru: 'дом'}. senses is ordered best first.
+ * Returns one short gloss per language that has a translation. senses is
+ * ordered best first. A gloss names two main senses if they translate
+ * differently ("month; moon"), else the best sense ("house, building").
  */
 export function buildGlosses(senses) {
-  const glosses = {};
-  for (const lang of TRANSLATION_LANGUAGES) {
-    const sense = senses.find(({translations}) => translations[lang]?.length);
-    if (sense) {
-      glosses[lang] = sense.translations[lang]
-        .slice(0, MAX_GLOSS_WORD_COUNT)
-        .join(', ');
-    }
-  }
-  return glosses;
+  return Object.fromEntries(
+    TRANSLATION_LANGUAGES.map(lang => [lang, buildGloss(senses, lang)]).filter(
+      ([, gloss]) => gloss,
+    ),
+  );
 }
 
 /**

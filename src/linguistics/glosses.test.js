@@ -7,6 +7,28 @@ describe('buildGlosses', () => {
     expect(buildGlosses(senses)).toEqual({en: 'house, building'});
   });
 
+  const createMainSense = (...en) => ({
+    translations: {en, ru: ['-'], uk: ['-'], fr: ['-']},
+  });
+
+  test('names a second main sense that translates differently', () => {
+    const senses = [createMainSense('month'), createMainSense('moon')];
+
+    expect(buildGlosses(senses).en).toBe('month; moon');
+  });
+
+  test('skips a second main sense that repeats a translation', () => {
+    const senses = [createMainSense('house', 'home'), createMainSense('home')];
+
+    expect(buildGlosses(senses).en).toBe('house, home');
+  });
+
+  test('skips a second sense that few languages translate', () => {
+    const senses = [createMainSense('dog'), {translations: {en: ['naughty']}}];
+
+    expect(buildGlosses(senses).en).toBe('dog');
+  });
+
   test('uses a later sense for a language that the best sense lacks', () => {
     const senses = [
       {translations: {en: ['house']}},

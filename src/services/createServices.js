@@ -7,6 +7,8 @@ import {createRequestQueue} from './http/createRequestQueue.js';
 import {createLearningService} from './learning/createLearningService.js';
 import {createLevelIndexService} from './level-index/createLevelIndexService.js';
 import {createSearchService} from './search/createSearchService.js';
+import {createSentenceAnalyzer} from './sentences/createSentenceAnalyzer.js';
+import {createSentenceService} from './sentences/createSentenceService.js';
 import {createTranslationService} from './translation/createTranslationService.js';
 
 /**
@@ -50,7 +52,7 @@ export function createServices({
   });
 
   const wordSources = {dictionary, levelIndex};
-  const analyzer = null;
+  const analyzer = createSentenceAnalyzer(wordSources);
   const translation =
     translationOverride ?? createTranslationService({...wordSources, analyzer});
 
@@ -64,6 +66,7 @@ export function createServices({
       translation,
       network,
     }),
+    sentences: createSentenceService({analyzer, translation, cache, network}),
     learning: createLearningService({...wordSources, network, clock, random}),
     formsTrainer: createFormsTrainerService({...wordSources, network, random}),
     support: supportStore,

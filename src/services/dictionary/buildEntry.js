@@ -42,10 +42,13 @@ function mergeForms(detailForms, paradigmForms) {
   }));
 }
 
-/** Combines word details with the word's paradigm, which may be undefined. */
-export function buildEntry(details, paradigm) {
+/** Combines word details with the word's paradigm and level row, both optional. */
+export function buildEntry(details, paradigm, levelWord) {
   return {
     ...details,
+    // The level lists take precedence, so that a row and its entry agree.
+    cefr: levelWord?.cefr ?? details.cefr,
+    pos: details.pos ?? levelWord?.pos ?? null,
     wordClass: details.wordClass ?? paradigm?.wordClass ?? null,
     forms: mergeForms(details.forms, paradigm?.forms ?? []),
     audioUrl: paradigm?.audioUrl ?? null,

@@ -4,7 +4,8 @@ import {toHeadwordPattern} from '../../linguistics/searchPattern.js';
 export const toPatternId = pattern =>
   pattern.trim().toLowerCase().normalize('NFC');
 
-const toMeaningsId = lemma => toPatternId(toHeadwordPattern(lemma));
+/** Returns the cache id of the meaning search that holds the senses of lemma. */
+export const toMeaningsId = lemma => toPatternId(toHeadwordPattern(lemma));
 
 /** Returns the [kind, id] of each cached value that describes the word. */
 export const getWordAddresses = ({wordId, lemma}) => [

@@ -1,84 +1,78 @@
 import {buildGlosses, pickGloss} from '../../linguistics/glosses.js';
-import {ESTONIAN} from '../../linguistics/languages.js';
-import {
-  isSendablePattern,
-  toHeadwordPattern,
-} from '../../linguistics/searchPattern.js';
 import {buildEntry, buildEntryGlosses, toLightSenses} from './buildEntry.js';
 import {
   getWordAddresses,
   hasCachedForms,
   hasCachedSenses,
-  toPatternId,
+  toMeaningsId,
 } from './cachedWords.js';
+import {createHeadwordResolver} from './createHeadwordResolver.js';
 import {createLookups} from './createLookups.js';
+import {createSearches} from './createSearches.js';
 import {extractSenses} from './extractSenses.js';
 
 /**
  * Returns the app's only access to Ekilex. Every lookup takes a last argument
  * {signal, priority, cacheOnly} and rejects with a DictionaryError.
  */
-export function createDictionaryService({
-  ekilex,
-  levelIndex,
-  cache,
-  queue,
-  clock,
-}) {
-  const lookups = createLookups({ekilex, cache, queue, clock});
+export function createDictionaryService({levelIndex, ...lookupOptions}) {
+  const {cache} = lookupOptions;
+  const lookups = createLookups(lookupOptions);
+  const searches = createSearches(lookups);
+  const {findHeadword, findReplacementId} = createHeadwordResolver({
+    searches,
+    levelIndex,
+  });
 
+  // Reading the cache directly never starts a refresh of the large word/details.
   const getCachedDetails = async wordId =>
     (await cache.get('entry', wordId))?.value;
 
-  /** Resolves to the meanings that have a word, in any language, matching pattern. */
-  async function searchMeanings(pattern, options) {
-    const id = toPatternId(pattern);
-    return isSendablePattern(id) ? lookups.lookUpMeanings(id, options) : [];
-  }
-
-  /** Resolves to the words, in any language, that match pattern. */
-  async function searchWords(pattern, options) {
-    const id = toPatternId(pattern);
-    return isSendablePattern(id) ? lookups.lookUpWords(id, options) : [];
-  }
-
-  /** Resolves to the Estonian words that have form; offline, to the cached ones. */
-  async function searchForm(form, options) {
-    const value = form.trim().normalize('NFC');
-    if (!isSendablePattern(value)) return [];
-    try {
-      return await lookups.lookUpForm(value, options);
-    } catch (error) {
-      if (error.kind !== 'offline') throw error;
-      const words = await lookups.formIndex.findWords(value);
-      if (words.length === 0) throw error;
-      return words;
-    }
-  }
-
-  async function getParadigm(wordId, options) {
+  async function loadParadigm(wordId, options) {
     try {
       return await lookups.lookUpParadigm(wordId, options);
     } catch (error) {
       const details = await getCachedDetails(wordId);
       if (!details || error.kind === 'cancelled') throw error;
-      return {
-        wordClass: details.wordClass,
-        forms: details.forms,
-        audioUrl: null,
-      };
+      const {wordClass, forms} = details;
+      return {wordClass, forms, audioUrl: null};
     }
   }
 
+  /** Resolves to {wordClass, forms, audioUrl}, with all paradigms merged. */
+  async function getParadigm(wordId, options) {
+    const paradigm = await loadParadigm(wordId, options);
+    if (paradigm.forms.length > 0) return paradigm;
+    const replacementId = await findReplacementId(wordId, options);
+    return replacementId ? loadParadigm(replacementId, options) : paradigm;
+  }
+
   async function searchSenses({wordId, lemma}, options) {
-    const meanings = await searchMeanings(toHeadwordPattern(lemma), options);
-    return extractSenses(meanings, wordId);
+    const meanings = await searches.searchMeanings(
+      toMeaningsId(lemma),
+      options,
+    );
+    const senses = extractSenses(meanings, wordId);
+    if (senses.length > 0 || meanings.length === 0) return senses;
+    return extractSenses(meanings, await findReplacementId(wordId, options));
   }
 
   /** Resolves to the word's senses, best first. Never requests word/details. */
   async function getSenses(word, options) {
     const details = await getCachedDetails(word.wordId);
     return details ? toLightSenses(details) : searchSenses(word, options);
+  }
+
+  async function loadDetails(wordId, options) {
+    try {
+      return await lookups.lookUpDetails(wordId, options);
+    } catch (error) {
+      // A deleted id is never cached, so offline it fails like any cache miss.
+      if (error.kind !== 'notFound' && error.kind !== 'offline') throw error;
+      const replacementId = await findReplacementId(wordId, options);
+      if (!replacementId) throw error;
+      return lookups.lookUpDetails(replacementId, options);
+    }
   }
 
   /**
@@ -93,7 +87,7 @@ export function createDictionaryService({
     if (!definitionFallbackLang || pickGloss(glosses, definitionFallbackLang)) {
       return glosses;
     }
-    return buildEntryGlosses(await lookups.lookUpDetails(word.wordId, options));
+    return buildEntryGlosses(await loadDetails(word.wordId, options));
   }
 
   /**
@@ -102,37 +96,20 @@ export function createDictionaryService({
    */
   async function getEntry(wordId, options) {
     const [details, {paradigm, error}] = await Promise.all([
-      lookups.lookUpDetails(wordId, options),
+      loadDetails(wordId, options),
       lookups.lookUpParadigm(wordId, options).then(
         value => ({paradigm: value}),
         reason => ({error: reason}),
       ),
     ]);
     if (error?.kind === 'cancelled') throw error;
+    if (details.wordId !== wordId) return getEntry(details.wordId, options);
 
-    // The level lists take precedence, so that a row and its entry agree.
     const levelWord = levelIndex.getSnapshot()?.getWord(wordId);
-    const entry = {
-      ...buildEntry(details, paradigm),
-      cefr: levelWord?.cefr ?? details.cefr,
-      pos: details.pos ?? levelWord?.pos ?? null,
-    };
+    const entry = buildEntry(details, paradigm, levelWord);
     return error && entry.forms.length > 0
       ? {...entry, isPartial: true, errorKind: error.kind}
       : entry;
-  }
-
-  /** Resolves to the likeliest {wordId, lemma} for a lemma without an id, or null. */
-  async function findHeadword({lemma, pos}, options) {
-    const levelWords = levelIndex.getSnapshot()?.findByLemma(lemma) ?? [];
-    const levelWord =
-      levelWords.find(word => word.posList.includes(pos)) ?? levelWords[0];
-    if (levelWord) return {wordId: levelWord.wordId, lemma};
-
-    const [word] = (await searchWords(toHeadwordPattern(lemma), options))
-      .filter(row => row.lang === ESTONIAN && row.lemma === lemma)
-      .sort((a, b) => a.homonymNr - b.homonymNr);
-    return word ? {wordId: word.wordId, lemma} : null;
   }
 
   /** Resolves to the words whose glosses, and forms if needsParadigm, are cached. */
@@ -146,9 +123,7 @@ export function createDictionaryService({
   }
 
   return {
-    searchMeanings,
-    searchWords,
-    searchForm,
+    ...searches,
     getParadigm,
     getSenses,
     getGlosses,

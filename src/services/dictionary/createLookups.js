@@ -1,11 +1,11 @@
 import QuickLRU from 'quick-lru';
 import {ESTONIAN} from '../../linguistics/languages.js';
 import {findCitationForm} from '../ekilex/parseParadigms.js';
-import {toHeadword, toPatternId} from './cachedWords.js';
+import {toHeadword, toMeaningsId} from './cachedWords.js';
 import {createCachedLookup} from './createCachedLookup.js';
 import {createFormIndex} from './createFormIndex.js';
 import {createTranslationIndex} from './createTranslationIndex.js';
-import {extractSenses} from './extractSenses.js';
+import {extractHeadwords, extractSenses} from './extractSenses.js';
 
 const RECENT_HEADWORD_COUNT = 500;
 
@@ -22,14 +22,11 @@ export function createLookups({ekilex, cache, queue, clock}) {
     recentHeadwords.set(word.wordId, toHeadword(word));
 
   function indexMeanings(meanings, patternId) {
-    const headwordsById = new Map(
-      meanings
-        .flatMap(meaning => meaning.words)
-        .filter(word => word.isMatch && word.lang === ESTONIAN)
-        .filter(word => toPatternId(word.value) === patternId)
-        .map(word => [word.wordId, {...word, lemma: word.value}]),
+    // A prefix search lists hundreds of words that the user has not looked up.
+    const words = extractHeadwords(meanings).filter(
+      word => toMeaningsId(word.lemma) === patternId,
     );
-    for (const word of headwordsById.values()) {
+    for (const word of words) {
       recordHeadword(word);
       translationIndex.addWord(word, extractSenses(meanings, word.wordId));
     }
