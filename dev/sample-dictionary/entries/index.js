@@ -6,10 +6,16 @@ import a1Verbs from './a1/verbs.js';
 import a2Adjectives from './a2/adjectives.js';
 import a2Nouns from './a2/nouns.js';
 import a2Verbs from './a2/verbs.js';
+import b1Adjectives from './b1/adjectives.js';
 import b1Adverbs from './b1/adverbs.js';
 import b1Nouns from './b1/nouns.js';
 import b1Verbs from './b1/verbs.js';
+import b2Adjectives from './b2/adjectives.js';
 import b2Nouns from './b2/nouns.js';
+import b2Verbs from './b2/verbs.js';
+import c1Adjectives from './c1/adjectives.js';
+import c1Nouns from './c1/nouns.js';
+import c1Verbs from './c1/verbs.js';
 import multiwordVerbs from './expressions/verbs.js';
 import adpositions from './function-words/adpositions.js';
 import conjunctions from './function-words/conjunctions.js';
@@ -27,10 +33,16 @@ export const ENTRY_TEXTS = [
   a2Adjectives,
   a2Nouns,
   a2Verbs,
+  b1Adjectives,
   b1Adverbs,
   b1Nouns,
   b1Verbs,
+  b2Adjectives,
   b2Nouns,
+  b2Verbs,
+  c1Adjectives,
+  c1Nouns,
+  c1Verbs,
   multiwordVerbs,
   adpositions,
   conjunctions,
