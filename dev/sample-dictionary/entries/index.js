@@ -1,9 +1,17 @@
-import a1Adjectives from './a1/adjectives.js';
-import a1Adverbs from './a1/adverbs.js';
+import a1Adjectives1 from './a1/adjectives1.js';
+import a1Adjectives2 from './a1/adjectives2.js';
+import a1Adverbs1 from './a1/adverbs1.js';
+import a1Adverbs2 from './a1/adverbs2.js';
 import a1Nouns1 from './a1/nouns1.js';
 import a1Nouns2 from './a1/nouns2.js';
-import a1Verbs from './a1/verbs.js';
+import a1Nouns3 from './a1/nouns3.js';
+import a1Nouns4 from './a1/nouns4.js';
+import a1Nouns5 from './a1/nouns5.js';
+import a1Verbs1 from './a1/verbs1.js';
+import a1Verbs2 from './a1/verbs2.js';
+import a1Verbs3 from './a1/verbs3.js';
 import a2Adjectives from './a2/adjectives.js';
+import a2Adverbs from './a2/adverbs.js';
 import a2Nouns from './a2/nouns.js';
 import a2Verbs from './a2/verbs.js';
 import b1Adjectives from './b1/adjectives.js';
@@ -16,21 +24,34 @@ import b2Verbs from './b2/verbs.js';
 import c1Adjectives from './c1/adjectives.js';
 import c1Nouns from './c1/nouns.js';
 import c1Verbs from './c1/verbs.js';
+import phrases from './expressions/phrases.js';
 import multiwordVerbs from './expressions/verbs.js';
-import adpositions from './function-words/adpositions.js';
+import adpositions1 from './function-words/adpositions1.js';
+import adpositions2 from './function-words/adpositions2.js';
 import conjunctions from './function-words/conjunctions.js';
+import interjections from './function-words/interjections.js';
 import numerals from './function-words/numerals.js';
 import pronouns from './function-words/pronouns.js';
+import noLevelAdverbs from './no-level/adverbs.js';
+import noLevelNames from './no-level/names.js';
 import noLevelNouns from './no-level/nouns.js';
 import noLevelVerbs from './no-level/verbs.js';
 
 export const ENTRY_TEXTS = [
-  a1Adjectives,
-  a1Adverbs,
+  a1Adjectives1,
+  a1Adjectives2,
+  a1Adverbs1,
+  a1Adverbs2,
   a1Nouns1,
   a1Nouns2,
-  a1Verbs,
+  a1Nouns3,
+  a1Nouns4,
+  a1Nouns5,
+  a1Verbs1,
+  a1Verbs2,
+  a1Verbs3,
   a2Adjectives,
+  a2Adverbs,
   a2Nouns,
   a2Verbs,
   b1Adjectives,
@@ -43,11 +64,16 @@ export const ENTRY_TEXTS = [
   c1Adjectives,
   c1Nouns,
   c1Verbs,
+  phrases,
   multiwordVerbs,
-  adpositions,
+  adpositions1,
+  adpositions2,
   conjunctions,
+  interjections,
   numerals,
   pronouns,
+  noLevelAdverbs,
+  noLevelNames,
   noLevelNouns,
   noLevelVerbs,
 ];

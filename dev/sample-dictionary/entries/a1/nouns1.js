@@ -1,4 +1,25 @@
 export default `
+aadress | noun | A1
+  forms: aadress, aadressi, aadressi, aadressi, aadresside, aadresse/aadressisid
+  sense: address | а́дрес | адреса | adresse | Adresse
+  definition: tänav, maja ja linn, kus keegi elab
+  example: Mis su aadress on? | Какой у тебя адрес?
+
+aasta | noun | A1
+  forms: aasta, aasta, aastat, -, aastate, aastaid
+  sense: year | год | рік | an, année | Jahr
+  definition: kaksteist kuud
+  example: Ma olen kakskümmend aastat vana. | Мне двадцать лет.
+
+aed | noun | A1
+  forms: aed, aia, aeda, aeda, aedade, aedu/aedasid
+  sense: garden | сад | сад | jardin | Garten
+  definition: koht maja juures, kus kasvavad puud ja lilled
+  example: Aias kasvavad lilled. | В саду растут цветы.
+  sense: fence | забо́р | паркан | clôture | Zaun
+  definition: piire maja või õue ümber
+  example: Maja ümber on kõrge aed. | Вокруг дома высокий забор.
+
 aeg | noun | A1
   forms: aeg, aja, aega, aega, aegade, aegu/aegasid
   sense: time | вре́мя | час | temps | Zeit
@@ -9,11 +30,80 @@ aeg | noun | A1
   definition: kohtumiseks kokku lepitud kellaaeg
   example: Sain arsti juurde aja. | Я записался к врачу.
 
+ajaleht | noun | A1
+  forms: ajaleht, ajalehe, ajalehte, ajalehte, ajalehtede, ajalehti/ajalehtesid
+  sense: newspaper | газе́та | газета | journal | Zeitung
+  definition: suured lehed, kust saab uudiseid lugeda
+  picture: 📰
+  example: Vanaisa loeb ajalehte. | Дедушка читает газету.
+
+aken | noun | A1
+  forms: aken, akna, akent, -, akende, aknaid
+  sense: window | окно́ | вікно | fenêtre | Fenster
+  definition: klaasiga ava seinas
+  picture: 🪟
+  example: Palun tee aken lahti. | Открой, пожалуйста, окно.
+
+apteek | noun | A1
+  forms: apteek, apteegi, apteeki, apteeki, apteekide, apteeke/apteekisid
+  sense: pharmacy | апте́ка | аптека | pharmacie | Apotheke
+  definition: pood, kus müüakse ravimeid
+  example: Kus on apteek? | Где аптека?
+
+arst | noun | A1
+  forms: arst, arsti, arsti, arsti, arstide, arste/arstisid
+  sense: doctor | врач | лікар | médecin | Arzt
+  definition: inimene, kes ravib haigeid
+  picture: 🩺
+  example: Ma pean arsti juurde minema. | Мне надо пойти к врачу.
+
+arvuti | noun | A1
+  forms: arvuti, arvuti, arvutit, -, arvutite, arvuteid
+  sense: computer | компью́тер | компʼютер | ordinateur | Computer
+  definition: masin, millega töötatakse ja käiakse internetis
+  picture: 💻
+  example: Ma töötan arvutiga. | Я работаю за компьютером.
+
+asi | noun | A1
+  forms: asi, asja, asja, asja, asjade, asju/asjasid
+  sense: thing | вещь | річ | chose | Ding, Sache
+  definition: miski, mida saab näha ja kätte võtta
+  example: Kus minu asjad on? | Где мои вещи?
+  sense: matter | де́ло | справа | affaire | Angelegenheit
+  definition: see, millega tuleb tegelda
+  example: See on tähtis asi. | Это важное дело.
+
+auto | noun | A1
+  forms: auto, auto, autot, -, autode, autosid
+  sense: car | маши́на, автомоби́ль | автомобіль, машина | voiture | Auto
+  definition: nelja rattaga sõiduk
+  picture: 🚗
+  example: Me sõidame autoga maale. | Мы едем на машине за город.
+
+buss | noun | A1
+  forms: buss, bussi, bussi, bussi, busside, busse/bussisid
+  sense: bus | авто́бус | автобус | bus | Bus
+  definition: suur sõiduk paljudele inimestele
+  picture: 🚌
+  example: Buss tuleb viie minuti pärast. | Автобус придёт через пять минут.
+
+elu | noun | A1
+  forms: elu, elu, elu, ellu, elude, elusid
+  sense: life | жизнь | життя | vie | Leben
+  definition: aeg sünnist surmani
+  example: Elu on ilus. | Жизнь прекрасна.
+
 ema | noun | A1
   forms: ema, ema, ema, -, emade, emasid
   sense: mother, mum | мать, ма́ма | мати, мама | mère, maman | Mutter
   definition: naine, kellel on laps
   example: Minu ema on õpetaja. | Моя мама — учительница.
+
+esmaspäev | noun | A1
+  forms: esmaspäev, esmaspäeva, esmaspäeva, esmaspäeva, esmaspäevade, esmaspäevi/esmaspäevasid
+  sense: Monday | понеде́льник | понеділок | lundi | Montag
+  definition: nädala esimene päev
+  example: Esmaspäeval lähen tööle. | В понедельник я иду на работу.
 
 euro | noun | A1
   forms: euro, euro, eurot, -, eurode, eurosid
@@ -22,12 +112,67 @@ euro | noun | A1
   picture: 💶
   example: Pilet maksab kaks eurot. | Билет стоит два евро.
 
+film | noun | A1
+  forms: film, filmi, filmi, filmi, filmide, filme/filmisid
+  sense: film, movie | фильм | фільм | film | Film
+  definition: lugu, mida vaadatakse kinos või telerist
+  picture: 🎬
+  example: Me vaatasime eile head filmi. | Вчера мы смотрели хороший фильм.
+
+haigla | noun | A1
+  forms: haigla, haigla, haiglat, -, haiglate, haiglaid
+  sense: hospital | больни́ца | лікарня | hôpital | Krankenhaus
+  definition: maja, kus ravitakse haigeid
+  picture: 🏥
+  example: Mu õde töötab haiglas. | Моя сестра работает в больнице.
+
+hind | noun | A1
+  forms: hind, hinna, hinda, hinda, hindade, hindu/hindasid
+  sense: price | цена́ | ціна | prix | Preis
+  definition: raha, mis tuleb asja eest maksta
+  picture: 🏷️
+  example: Hind on liiga kõrge. | Цена слишком высокая.
+
+hommik | noun | A1
+  forms: hommik, hommiku, hommikut, -, hommikute, hommikuid
+  sense: morning | у́тро | ранок | matin | Morgen
+  definition: päeva algus
+  picture: 🌅
+  example: Hommikul joon ma kohvi. | Утром я пью кофе.
+
+hotell | noun | A1
+  forms: hotell, hotelli, hotelli, hotelli, hotellide, hotelle/hotellisid
+  sense: hotel | гости́ница | готель | hôtel | Hotel
+  definition: maja, kus saab reisil raha eest magada
+  picture: 🏨
+  example: Meie hotell on mere ääres. | Наша гостиница у моря.
+
 ilm | noun | A1
   forms: ilm, ilma, ilma, ilma, ilmade, ilmu/ilmasid
   sense: weather | пого́да | погода | temps, météo | Wetter
   definition: see, kas õues on soe või külm, kuiv või märg
   picture: ⛅
   example: Täna on ilus ilm. | Сегодня хорошая погода.
+
+inimene | noun | A1
+  forms: inimene, inimese, inimest, inimesse, inimeste, inimesi
+  sense: person, human | челове́к | людина | personne | Mensch
+  definition: mees, naine või laps
+  picture: 🧑
+  example: Ta on hea inimene. | Он хороший человек.
+
+isa | noun | A1
+  forms: isa, isa, isa, -, isade, isasid
+  sense: father, dad | оте́ц, па́па | батько, тато | père, papa | Vater
+  definition: mees, kellel on laps
+  example: Isa tuleb õhtul koju. | Папа придёт домой вечером.
+
+jaam | noun | A1
+  forms: jaam, jaama, jaama, jaama, jaamade, jaamu/jaamasid
+  sense: station | ста́нция, вокза́л | станція, вокзал | gare | Bahnhof
+  definition: koht, kus rongid või bussid peatuvad
+  picture: 🚉
+  example: Rong jõudis jaama. | Поезд прибыл на станцию.
 
 jalg | noun | A1
   forms: jalg, jala, jalga, jalga, jalgade/jalge, jalgu/jalgasid
@@ -39,6 +184,25 @@ jalg | noun | A1
   definition: osa, mille peal laud või tool seisab
   example: Laual on neli jalga. | У стола четыре ножки.
 
+juust | noun | A1
+  forms: juust, juustu, juustu, juustu, juustude, juustusid
+  sense: cheese | сыр | сир | fromage | Käse
+  definition: kollane toit, mida tehakse piimast
+  picture: 🧀
+  example: Ma söön leiba juustuga. | Я ем хлеб с сыром.
+
+jõgi | noun | A1
+  forms: jõgi, jõe, jõge, jõkke, jõgede, jõgesid
+  sense: river | река́ | річка | rivière, fleuve | Fluss
+  definition: suur vesi, mis voolab merre või järve
+  example: Jõgi on siin lai. | Река здесь широкая.
+
+järv | noun | A1
+  forms: järv, järve, järve, järve, järvede, järvi/järvesid
+  sense: lake | о́зеро | озеро | lac | See
+  definition: suur veekogu, mille ümber on maa
+  example: Me ujusime järves. | Мы плавали в озере.
+
 jäätis | noun | A1
   forms: jäätis, jäätise, jäätist, jäätisse, jäätiste, jäätisi/jäätiseid
   sense: ice cream | моро́женое | морозиво | glace | Eis, Speiseeis
@@ -46,107 +210,19 @@ jäätis | noun | A1
   picture: 🍦
   example: Suvel sööme palju jäätist. | Летом мы едим много мороженого.
 
-kell | noun | A1
-  forms: kell, kella, kella, kella, kellade, kellu/kellasid
-  sense: clock, watch | часы́ | годинник | horloge, montre | Uhr
-  definition: asi, mis näitab aega
-  picture: ⏰
-  example: Seinal on suur kell. | На стене большие часы.
-  sense: o'clock | час | година | heure | Uhrzeit
-  definition: sõna, millega öeldakse aega
-  example: Mis kell on? | Который час?
-  sense: bell | звоно́к, ко́локол | дзвінок, дзвін | cloche, sonnette | Glocke, Klingel
-  definition: asi, mis heliseb
-  example: Kas sa kuuled kiriku kella? | Ты слышишь церковный колокол?
+kaart | noun | A1
+  forms: kaart, kaardi, kaarti, kaarti, kaartide, kaarte/kaartisid
+  sense: card | ка́рта, ка́рточка | картка | carte | Karte
+  definition: väike plastist asi, millega saab maksta
+  example: Ma maksan kaardiga. | Я заплачу картой.
+  sense: map | ка́рта | мапа | plan | Landkarte
+  definition: joonis, mis näitab, kus kohad asuvad
+  example: Näita mulle kaardil, kus sa elad. | Покажи мне на карте, где ты живёшь.
 
-king | noun | A1
-  forms: king, kinga, kinga, kinga, kingade, kingi/kingasid
-  sense: shoe | ту́фля | туфля | chaussure | Schuh
-  definition: madal jalanõu
-  picture: 👞
-  example: Need kingad on uued. | Эти туфли новые.
-
-kiri | noun | A1
-  forms: kiri, kirja, kirja, kirja, kirjade, kirju/kirjasid
-  sense: letter | письмо́ | лист | lettre | Brief
-  definition: tekst, mille üks inimene teisele saadab
-  picture: ✉️
-  example: Sain emalt kirja. | Я получил письмо от мамы.
-  sense: script, print | шрифт | шрифт | écriture | Schrift
-  definition: tähed, millega tekst on kirjutatud
-  example: Selle raamatu kiri on liiga väike. | В этой книге слишком мелкий шрифт.
-
-koer | noun | A1
-  forms: koer, koera, koera, koera, koerte, koeri/koerasid, -
-  forms: koer, koera, koera, koera, koerade, koeri/koerasid
-  sense: dog | соба́ка, пёс | собака, пес | chien | Hund
-  definition: koduloom, kes haugub
-  picture: 🐕
-  example: Koer jookseb aias. | Собака бегает в саду.
-
-koht | noun | A1
-  forms: koht, koha, kohta, kohta, kohtade, kohti/kohtasid
-  sense: place, spot | ме́сто | місце | endroit, lieu | Ort, Platz
-  definition: ala või punkt, kus miski asub
-  example: See on ilus koht. | Это красивое место.
-  sense: seat | сиде́нье | сидіння | place | Sitzplatz
-  definition: iste bussis, kinos või teatris
-  example: Kas see koht on vaba? | Это место свободно?
-
-kook | noun | A1
-  forms: kook, koogi, kooki, kooki, kookide, kooke/kookisid
-  sense: cake | пиро́жное, пиро́г | тістечко, пиріг | gâteau | Kuchen
-  definition: magus toit, mida küpsetatakse ahjus
-  picture: 🍰
-  example: Vanaema tegi kooki. | Бабушка пекла пирог.
-
-kool | noun | A1
-  forms: kool, kooli, kooli, kooli, koolide, koole/koolisid
-  sense: school | шко́ла | школа | école | Schule
-  definition: koht, kus lapsed õpivad
-  picture: 🏫
-  example: Lapsed lähevad hommikul kooli. | Утром дети идут в школу.
-
-kuu | noun | A1
-  forms: kuu, kuu, kuud, -, kuude, kuid/kuusid
-  sense: month | ме́сяц | місяць | mois | Monat
-  definition: umbes kolmkümmend päeva
-  picture: 📅
-  example: Ma olen siin elanud kolm kuud. | Я живу здесь три месяца.
-  sense: moon | луна́ | місяць | lune | Mond
-  definition: hele taevakeha, mida näeb öösel
-  example: Öösel paistab kuu. | Ночью светит луна.
-
-laps | noun | A1
-  forms: laps, lapse, last, lapse, laste, lapsi
-  sense: child, kid | ребёнок | дитина | enfant | Kind
-  definition: väike poiss või tüdruk
-  picture: 🧒
-  example: Lapsed mängivad õues. | Дети играют на улице.
-
-lasteaed | noun | A1
-  forms: lasteaed, lasteaia, lasteaeda, lasteaeda, lasteaedade, lasteaedu/lasteaedasid
-  sense: kindergarten | де́тский сад | дитячий садок | école maternelle | Kindergarten
-  definition: koht, kus väikesed lapsed päeval mängivad ja õpivad
-  example: Mu tütar käib lasteaias. | Моя дочь ходит в детский сад.
-
-leib | noun | A1
-  forms: leib, leiva, leiba, leiba, leibade, leibu/leibasid
-  sense: bread, rye bread | хлеб | хліб | pain | Brot
-  definition: tume rukkijahust küpsetatud toit
-  picture: 🍞
-  example: Eesti leib on must. | Эстонский хлеб чёрный.
-
-maja | noun | A1
-  forms: maja, maja, maja, majja, majade, maju/majasid
-  sense: house, building | дом, зда́ние | будинок, дім | maison, bâtiment | Haus, Gebäude
-  definition: ehitis, milles elatakse või tehakse tööd
-  picture: 🏠
-  example: Meie maja asub mere ääres. | Наш дом стоит у моря.
-  sense: household | дома́шние | домашні | maisonnée | Hausgemeinschaft
-  definition: kõik inimesed, kes elavad ühes hoones
-  example: Terve maja magab veel. | Весь дом ещё спит.
-  sense: institution | учрежде́ние | установа | établissement | Einrichtung
-  definition: asutus ja selle ruumid
-  example: Arst ei ole täna majas. | Врача сегодня нет на месте.
+kala | noun | A1
+  forms: kala, kala, kala, kalla, kalade, kalu/kalasid
+  sense: fish | ры́ба | риба | poisson | Fisch
+  definition: loom, kes elab ja ujub vees
+  picture: 🐟
+  example: Täna sööme kala. | Сегодня мы едим рыбу.
 `;

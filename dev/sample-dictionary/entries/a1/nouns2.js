@@ -1,141 +1,226 @@
 export default `
-meri | noun | A1
-  forms: meri, mere, merd, merre, merede, meresid
-  sense: sea | мо́ре | море | mer | Meer
-  definition: väga suur soolase veega ala
-  picture: 🌊
-  example: Suvel ujume meres. | Летом мы купаемся в море.
+kartul | noun | A1
+  forms: kartul, kartuli, kartulit, -, kartulite, kartuleid
+  sense: potato | карто́фель | картопля | pomme de terre | Kartoffel
+  definition: köögivili, mis kasvab mulla sees
+  picture: 🥔
+  example: Me sööme liha ja kartuleid. | Мы едим мясо с картошкой.
 
-nimi | noun | A1
-  forms: nimi, nime, nime, nimme, nimede, nimesid
-  sense: name | и́мя, назва́ние | імʼя, назва | nom | Name
-  definition: sõna, millega kedagi või midagi kutsutakse
-  example: Mis su nimi on? | Как тебя зовут?
+kass | noun | A1
+  forms: kass, kassi, kassi, kassi, kasside, kasse/kassisid
+  sense: cat | ко́шка, кот | кішка, кіт | chat | Katze
+  definition: väike koduloom, kes püüab hiiri
+  picture: 🐈
+  example: Kass magab tooli peal. | Кошка спит на стуле.
 
-pank 1 | noun | A1
-  forms: pank, panga, panka, panka, pankade, panku/pankasid
-  sense: bank | банк | банк | banque | Bank
-  definition: asutus, kus hoitakse ja laenatakse raha
-  picture: 🏦
-  example: Pank on täna kinni. | Банк сегодня закрыт.
+keel | noun | A1
+  forms: keel, keele, keelt, keelde, keelte, keeli
+  sense: language | язы́к | мова | langue | Sprache
+  definition: sõnad ja reeglid, mille abil inimesed räägivad
+  picture: 💬
+  example: Ma õpin eesti keelt. | Я учу эстонский язык.
+  sense: tongue | язы́к | язик | langue | Zunge
+  definition: liikuv osa suus, millega tuntakse maitset
+  example: Näita arstile keelt. | Покажи врачу язык.
 
-pood | noun | A1
-  forms: pood, poe, poodi, poodi, poodide, poode/poodisid
-  sense: shop, store | магази́н | магазин, крамниця | magasin, boutique | Laden, Geschäft
-  definition: koht, kust saab toitu ja muid asju osta
-  picture: 🏪
-  example: Ma lähen poodi leiba ostma. | Я иду в магазин за хлебом.
+kell | noun | A1
+  forms: kell, kella, kella, kella, kellade, kellu/kellasid
+  sense: clock, watch | часы́ | годинник | horloge, montre | Uhr
+  definition: asi, mis näitab aega
+  picture: ⏰
+  example: Seinal on suur kell. | На стене большие часы.
+  sense: o'clock | час | година | heure | Uhrzeit
+  definition: sõna, millega öeldakse aega
+  example: Mis kell on? | Который час?
+  sense: bell | звоно́к, ко́локол | дзвінок, дзвін | cloche, sonnette | Glocke, Klingel
+  definition: asi, mis heliseb
+  example: Kas sa kuuled kiriku kella? | Ты слышишь церковный колокол?
 
-püksid | noun | A1
-  forms: -, -, -, -, pükste/pükside, pükse/püksisid, pükse
-  irregular: PlN püksid
-  sense: trousers, pants | брю́ки, штаны́ | штани | pantalon | Hose
-  definition: riideese, mis katab mõlemat jalga
-  picture: 👖
-  example: Need püksid on liiga pikad. | Эти брюки слишком длинные.
+kevad | noun | A1
+  forms: kevad, kevade, kevadet, -, kevadete, kevadeid
+  sense: spring | весна́ | весна | printemps | Frühling
+  definition: aastaaeg talve ja suve vahel
+  picture: 🌷
+  example: Kevadel tulevad linnud tagasi. | Весной птицы возвращаются.
 
-raamat | noun | A1
-  forms: raamat, raamatu, raamatut, -, raamatute, raamatuid
-  sense: book | кни́га | книга, книжка | livre | Buch
-  definition: kaante vahele köidetud lehed, mida loetakse
-  picture: 📖
-  example: Ma loen head raamatut. | Я читаю хорошую книгу.
+king | noun | A1
+  forms: king, kinga, kinga, kinga, kingade, kingi/kingasid
+  sense: shoe | ту́фля | туфля | chaussure | Schuh
+  definition: madal jalanõu
+  picture: 👞
+  example: Need kingad on uued. | Эти туфли новые.
 
-sai | noun | A1
-  forms: sai, saia, saia, saia, saiade, saiu/saiasid
-  sense: white bread | бу́лка, бе́лый хлеб | булка, білий хліб | pain blanc | Weißbrot
-  definition: hele nisujahust küpsetatud toit
-  picture: 🥖
-  example: Osta poest saia ja piima. | Купи в магазине булку и молоко.
+kingitus | noun | A1
+  forms: kingitus, kingituse, kingitust, kingitusse, kingituste, kingitusi/kingituseid
+  sense: gift, present | пода́рок | подарунок | cadeau | Geschenk
+  definition: asi, mis antakse teisele rõõmuks
+  picture: 🎁
+  example: Aitäh kingituse eest! | Спасибо за подарок!
 
-selg | noun | A1
-  forms: selg, selja, selga, selga, selgade, selgi/selgasid
-  sense: back | спина́ | спина | dos | Rücken
-  definition: keha tagumine pool kaelast allpool
-  example: Isa selg on haige. | У отца болит спина.
+kino | noun | A1
+  forms: kino, kino, kino, kinno, kinode, kinosid
+  sense: cinema | кино́ | кіно | cinéma | Kino
+  definition: koht, kus näidatakse filme
+  picture: 🎦
+  example: Me käisime eile kinos. | Вчера мы ходили в кино.
 
-sõber | noun | A1
-  forms: sõber, sõbra, sõpra, sõpra, sõprade, sõpru/sõprasid
-  sense: friend | друг, прия́тель | друг, приятель | ami, copain | Freund
-  definition: inimene, keda sa hästi tunned ja kes sulle meeldib
-  example: Minu sõber elab Tartus. | Мой друг живёт в Тарту.
+kiri | noun | A1
+  forms: kiri, kirja, kirja, kirja, kirjade, kirju/kirjasid
+  sense: letter | письмо́ | лист | lettre | Brief
+  definition: tekst, mille üks inimene teisele saadab
+  picture: ✉️
+  example: Sain emalt kirja. | Я получил письмо от мамы.
+  sense: script, print | шрифт | шрифт | écriture | Schrift
+  definition: tähed, millega tekst on kirjutatud
+  example: Selle raamatu kiri on liiga väike. | В этой книге слишком мелкий шрифт.
 
-sünnipäev | noun | A1
-  forms: sünnipäev, sünnipäeva, sünnipäeva, sünnipäeva, sünnipäevade, sünnipäevi/sünnipäevasid
-  sense: birthday | день рожде́ния | день народження | anniversaire | Geburtstag
-  definition: päev, mil inimene saab aasta vanemaks
-  picture: 🎂
-  example: Homme on mu õe sünnipäev. | Завтра день рождения моей сестры.
+kirik | noun | A1
+  forms: kirik, kiriku, kirikut, -, kirikute, kirikuid
+  sense: church | це́рковь | церква | église | Kirche
+  definition: maja, kus kristlased palvetavad
+  picture: ⛪
+  example: See kirik on väga vana. | Эта церковь очень старая.
 
-šokolaad | noun | A1
-  forms: šokolaad, šokolaadi, šokolaadi, šokolaadi, šokolaadide, šokolaade/šokolaadisid
-  sense: chocolate | шокола́д | шоколад | chocolat | Schokolade
-  definition: pruun maiustus, mida tehakse kakaost
-  picture: 🍫
-  example: Lapsed armastavad šokolaadi. | Дети любят шоколад.
+klaas | noun | A1
+  forms: klaas, klaasi, klaasi, klaasi, klaaside, klaase/klaasisid
+  sense: glass | стака́н, стекло́ | склянка, скло | verre | Glas
+  definition: läbipaistev nõu, millest juuakse
+  example: Ma jõin klaasi piima. | Я выпил стакан молока.
 
-tee 1 | noun | A1
-  forms: tee, tee, teed, -, teede, teid/teesid
-  sense: road, way, path | доро́га, путь | дорога, шлях | route, chemin | Weg, Straße
-  definition: maa riba, mida mööda käiakse või sõidetakse
-  picture: 🛣️
-  example: See tee viib linna. | Эта дорога ведёт в город.
-  sense: means | спо́соб | спосіб | moyen | Mittel
-  definition: viis, kuidas eesmärgini jõuda
-  example: Teist teed ei ole. | Другого пути нет.
+kleit | noun | A1
+  forms: kleit, kleidi, kleiti, kleiti, kleitide, kleite/kleitisid
+  sense: dress | пла́тье | сукня | robe | Kleid
+  definition: ühes tükis riideese naisele või tüdrukule
+  picture: 👗
+  example: Tal on punane kleit. | У неё красное платье.
 
-tee 2 | noun | A1
-  forms: tee, tee, teed, -, teede, teid/teesid
-  sense: tea | чай | чай | thé | Tee
-  definition: kuum jook, mida tehakse taime lehtedest
-  picture: 🍵
-  example: Kas sa tahad teed või kohvi? | Ты хочешь чаю или кофе?
+kodu | noun | A1
+  forms: kodu, kodu, kodu, koju, kodude, kodusid
+  sense: home | дом | дім, домівка | foyer, maison | Zuhause
+  definition: koht, kus inimene elab
+  picture: 🏡
+  example: Ma olen õhtul kodus. | Вечером я дома.
 
-tuba | noun | A1
-  forms: tuba, toa, tuba, tuppa, tubade, tube/tubasid
-  sense: room | ко́мната | кімната | pièce, chambre | Zimmer
-  definition: ruum, kus elatakse
-  example: Minu tuba on väike ja soe. | Моя комната маленькая и тёплая.
+koer | noun | A1
+  forms: koer, koera, koera, koera, koerte, koeri/koerasid, -
+  forms: koer, koera, koera, koera, koerade, koeri/koerasid
+  sense: dog | соба́ка, пёс | собака, пес | chien | Hund
+  definition: koduloom, kes haugub
+  picture: 🐕
+  example: Koer jookseb aias. | Собака бегает в саду.
 
-tänav | noun | A1
-  forms: tänav, tänava, tänavat, -, tänavate, tänavaid
-  sense: street | у́лица | вулиця | rue | Straße
-  definition: tee linnas majade vahel
-  example: Me elame vaiksel tänaval. | Мы живём на тихой улице.
+koht | noun | A1
+  forms: koht, koha, kohta, kohta, kohtade, kohti/kohtasid
+  sense: place, spot | ме́сто | місце | endroit, lieu | Ort, Platz
+  definition: ala või punkt, kus miski asub
+  example: See on ilus koht. | Это красивое место.
+  sense: seat | сиде́нье | сидіння | place | Sitzplatz
+  definition: iste bussis, kinos või teatris
+  example: Kas see koht on vaba? | Это место свободно?
 
-töö | noun | A1
-  forms: töö, töö, tööd, -, tööde, töid/töösid
-  sense: work, job | рабо́та, труд | робота, праця | travail, emploi | Arbeit
-  definition: see, mida inimene teeb, et raha teenida
-  picture: 💼
-  example: Ma lähen bussiga tööle. | Я еду на работу на автобусе.
+kohv | noun | A1
+  forms: kohv, kohvi, kohvi, kohvi, kohvide, kohve/kohvisid
+  sense: coffee | ко́фе | кава | café | Kaffee
+  definition: kuum tume jook, mis teeb erksaks
+  picture: ☕
+  example: Palun üks kohv piimaga. | Один кофе с молоком, пожалуйста.
 
-vesi | noun | A1
-  forms: vesi, vee, vett, vette, vete, vesi
-  sense: water | вода́ | вода | eau | Wasser
-  definition: selge vedelik, mida juuakse ja millega pestakse
-  picture: 💧
-  example: Palun üks klaas vett. | Стакан воды, пожалуйста.
+kohvik | noun | A1
+  forms: kohvik, kohviku, kohvikut, -, kohvikute, kohvikuid
+  sense: café | кафе́ | кафе, кавʼярня | café | Café
+  definition: koht, kus saab kohvi juua ja süüa
+  example: Saame kohvikus kokku. | Встретимся в кафе.
 
-või 1 | noun | A1
-  forms: või, või, võid, -, võide, võisid
-  sense: butter | сли́вочное ма́сло | вершкове масло | beurre | Butter
-  definition: kollane rasv, mida tehakse koorest
-  picture: 🧈
-  example: Ma panen leiva peale võid. | Я мажу хлеб маслом.
+kolmapäev | noun | A1
+  forms: kolmapäev, kolmapäeva, kolmapäeva, kolmapäeva, kolmapäevade, kolmapäevi/kolmapäevasid
+  sense: Wednesday | среда́ | середа | mercredi | Mittwoch
+  definition: nädala kolmas päev
+  example: Eksam on kolmapäeval. | Экзамен в среду.
 
-õun | noun | A1
-  forms: õun, õuna, õuna, õuna, õunte, õunu/õunasid, -
-  forms: õun, õuna, õuna, õuna, õunade, õunu/õunasid
-  sense: apple | я́блоко | яблуко | pomme | Apfel
-  definition: ümmargune punane, kollane või roheline puuvili
-  picture: 🍎
-  example: Laps sööb õuna. | Ребёнок ест яблоко.
+kontsert | noun | A1
+  forms: kontsert, kontserdi, kontserti, kontserti, kontsertide, kontserte/kontsertisid
+  sense: concert | конце́рт | концерт | concert | Konzert
+  definition: üritus, kus esitatakse muusikat
+  example: Kontsert algab kell seitse. | Концерт начинается в семь.
 
-öö | noun | A1
-  forms: öö, öö, ööd, -, ööde, öid/öösid
-  sense: night | ночь | ніч | nuit | Nacht
-  definition: pime aeg õhtu ja hommiku vahel
-  picture: 🌃
-  example: Öö oli külm. | Ночь была холодной.
+kook | noun | A1
+  forms: kook, koogi, kooki, kooki, kookide, kooke/kookisid
+  sense: cake | пиро́жное, пиро́г | тістечко, пиріг | gâteau | Kuchen
+  definition: magus toit, mida küpsetatakse ahjus
+  picture: 🍰
+  example: Vanaema tegi kooki. | Бабушка пекла пирог.
+
+kool | noun | A1
+  forms: kool, kooli, kooli, kooli, koolide, koole/koolisid
+  sense: school | шко́ла | школа | école | Schule
+  definition: koht, kus lapsed õpivad
+  picture: 🏫
+  example: Lapsed lähevad hommikul kooli. | Утром дети идут в школу.
+
+kord | noun | A1
+  forms: kord, korra, korda, korda, kordade, kordi/kordasid
+  sense: time, occasion | раз | раз | fois | Mal
+  definition: üks juhtum mitmest
+  example: Ma olen Tartus käinud kaks korda. | Я был в Тарту два раза.
+  sense: order | поря́док | порядок | ordre | Ordnung
+  definition: olek, kus kõik on omal kohal
+  example: Kõik on korras. | Всё в порядке.
+
+korter | noun | A1
+  forms: korter, korteri, korterit, -, korterite, kortereid
+  sense: flat, apartment | кварти́ра | квартира | appartement | Wohnung
+  definition: ühe pere toad suures majas
+  picture: 🏢
+  example: Meie korteris on kolm tuba. | В нашей квартире три комнаты.
+
+kott | noun | A1
+  forms: kott, koti, kotti, kotti, kottide, kotte/kottisid
+  sense: bag | су́мка | сумка | sac | Tasche
+  definition: ese, mille sees asju kantakse
+  picture: 👜
+  example: Raamat on kotis. | Книга в сумке.
+
+kuu | noun | A1
+  forms: kuu, kuu, kuud, -, kuude, kuid/kuusid
+  sense: month | ме́сяц | місяць | mois | Monat
+  definition: umbes kolmkümmend päeva
+  picture: 📅
+  example: Ma olen siin elanud kolm kuud. | Я живу здесь три месяца.
+  sense: moon | луна́ | місяць | lune | Mond
+  definition: hele taevakeha, mida näeb öösel
+  example: Öösel paistab kuu. | Ночью светит луна.
+
+käsi | noun | A1
+  forms: käsi, käe, kätt, kätte, käte, käsi
+  sense: hand, arm | рука́ | рука | main, bras | Hand, Arm
+  definition: keha osa, millega asju võetakse
+  picture: ✋
+  example: Pese käed puhtaks! | Вымой руки!
+
+köök | noun | A1
+  forms: köök, köögi, kööki, kööki, köökide, kööke/köökisid
+  sense: kitchen | ку́хня | кухня | cuisine | Küche
+  definition: ruum, kus tehakse süüa
+  picture: 🍳
+  example: Ema on köögis. | Мама на кухне.
+
+küsimus | noun | A1
+  forms: küsimus, küsimuse, küsimust, küsimusse, küsimuste, küsimusi
+  sense: question | вопро́с | питання | question | Frage
+  definition: lause, millele oodatakse vastust
+  picture: ❓
+  example: Mul on üks küsimus. | У меня есть вопрос.
+
+laps | noun | A1
+  forms: laps, lapse, last, lapse, laste, lapsi
+  sense: child, kid | ребёнок | дитина | enfant | Kind
+  definition: väike poiss või tüdruk
+  picture: 🧒
+  example: Lapsed mängivad õues. | Дети играют на улице.
+
+lasteaed | noun | A1
+  forms: lasteaed, lasteaia, lasteaeda, lasteaeda, lasteaedade, lasteaedu/lasteaedasid
+  sense: kindergarten | де́тский сад | дитячий садок | école maternelle | Kindergarten
+  definition: koht, kus väikesed lapsed päeval mängivad ja õpivad
+  example: Mu tütar käib lasteaias. | Моя дочь ходит в детский сад.
 `;

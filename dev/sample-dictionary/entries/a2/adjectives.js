@@ -5,6 +5,17 @@ aastane | adjective | A2
   definition: ühe aasta vanune
   example: Neil on aastane laps. | У них годовалый ребёнок.
 
+kogu | adjective | A2
+  sense: whole, entire | весь | весь | tout, entier | ganz
+  definition: nii, et midagi ei jää välja
+  example: Kogu pere on kodus. | Вся семья дома.
+
+lai | adjective | A2
+  forms: lai, laia, laia, laia, laiade, laiu/laiasid
+  sense: wide, broad | широ́кий | широкий | large | breit
+  definition: selline, mille servad on teineteisest kaugel
+  example: See tänav on lai. | Эта улица широкая.
+
 lihtne | adjective | A2
   forms: lihtne, lihtsa, lihtsat, -, lihtsate, lihtsaid
   sense: simple, easy | просто́й | простий | simple | einfach
@@ -22,6 +33,11 @@ tähtis | adjective | A2
   sense: important | ва́жный | важливий | important | wichtig
   definition: selline, millest palju sõltub
   example: Pere on mulle väga tähtis. | Семья для меня очень важна.
+
+ukraina | genitiveAttribute | A2
+  sense: Ukrainian | украи́нский | український | ukrainien | ukrainisch
+  definition: ukrainlastele omane
+  example: Kodus räägime ukraina keelt. | Дома мы говорим по-украински.
 
 vaikne | adjective | A2
   forms: vaikne, vaikse, vaikset, -, vaiksete, vaikseid

@@ -1,4 +1,10 @@
 export default `
+abi | noun | A2
+  forms: abi, abi, abi, appi, abide, abisid
+  sense: help | по́мощь | допомога | aide | Hilfe
+  definition: see, mida tehakse, et teisel oleks kergem
+  example: Aitäh abi eest! | Спасибо за помощь!
+
 arve | noun | A2
   forms: arve, arve, arvet, -, arvete, arveid
   sense: bill, invoice | счёт | рахунок | facture, addition | Rechnung
@@ -45,6 +51,13 @@ luba | noun | A2
   definition: nõusolek, et midagi võib teha
   example: Ma küsisin emalt luba. | Я спросил разрешения у мамы.
 
+maailm | noun | A2
+  forms: maailm, maailma, maailma, maailma, maailmade, maailmu/maailmasid
+  sense: world | мир | світ | monde | Welt
+  definition: kõik maad ja inimesed
+  picture: 🌍
+  example: Maailm on suur. | Мир велик.
+
 mõte | noun | A2
   forms: mõte, mõtte, mõtet, -, mõtete, mõtteid
   sense: thought, idea | мысль, иде́я | думка, ідея | pensée, idée | Gedanke, Idee
@@ -57,6 +70,12 @@ naaber | noun | A2
   sense: neighbour | сосе́д | сусід | voisin | Nachbar
   definition: inimene, kes elab sinu kõrval
   example: Meie naabril on suur koer. | У нашего соседа большая собака.
+
+osa | noun | A2
+  forms: osa, osa, osa, ossa, osade, osi/osasid
+  sense: part | часть | частина | partie | Teil
+  definition: üks tükk tervikust
+  example: Filmi esimene osa oli parem. | Первая часть фильма была лучше.
 
 palk | noun | A2
   forms: palk, palga, palka, palka, palkade, palku/palkasid
@@ -119,6 +138,12 @@ viga | noun | A2
   sense: mistake, error | оши́бка | помилка | erreur, faute | Fehler
   definition: see, mis on valesti tehtud
   example: Ma tegin kirjas ühe vea. | Я сделал в письме одну ошибку.
+
+õu | noun | A2
+  forms: õu, õue, õue, õue, õuede, õuesid
+  sense: yard | двор | двір | cour | Hof
+  definition: lahtine ala maja juures
+  example: Lähme õue! | Пойдём на улицу!
 
 äri | noun | A2
   forms: äri, äri, äri, ärri, äride, ärisid

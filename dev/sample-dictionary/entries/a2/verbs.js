@@ -6,12 +6,26 @@ asuma | verb | A2
   government: kus
   example: Kool asub pargi kõrval. | Школа находится рядом с парком.
 
+hoidma | verb | A2
+  forms: hoidma, hoida, hoian, hoitud
+  sense: hold, keep | держа́ть, бере́чь | тримати, берегти | tenir, garder | halten
+  definition: midagi käes või alles pidama
+  government: mida
+  example: Hoia mu kotti! | Подержи мою сумку!
+
 juhtuma | verb | A2
   forms: juhtuma, juhtuda, juhtun, juhtutud
   sense: happen | случа́ться | траплятися | arriver, se passer | passieren
   definition: ootamatult toimuma
   government: kellega
   example: Mis sinuga juhtus? | Что с тобой случилось?
+
+jätma | verb | A2
+  forms: jätma, jätta, jätan, jäetud
+  sense: leave | оставля́ть | залишати | laisser | lassen
+  definition: midagi mitte kaasa võtma
+  government: mida, kuhu
+  example: Ma jätsin koti koju. | Я оставил сумку дома.
 
 kasutama | verb | A2
   forms: kasutama, kasutada, kasutan, kasutatud
@@ -46,6 +60,21 @@ kolima | verb | A2
   definition: uude kohta elama minema
   government: kuhu
   example: Me kolime uude korterisse. | Мы переезжаем в новую квартиру.
+
+laskma | verb | A2
+  forms: laskma, lasta, lasen, lastud
+  irregular: IndIpfSg1 lasksin/lasin, IndIpfSg3 laskis/lasi
+  sense: let, allow | позволя́ть, пуска́ть | дозволяти, пускати | laisser | lassen
+  definition: lubama kellelgi midagi teha
+  government: kellel, mida teha
+  example: Lase koer tuppa! | Впусти собаку в комнату!
+
+lööma | verb | A2
+  forms: lööma, lüüa, löön, löödud
+  irregular: IndIpfSg1 lõin, IndPrIps lüüakse
+  sense: hit, strike | бить, ударя́ть | бити, ударяти | frapper | schlagen
+  definition: käe, jala või asjaga hoopi andma
+  example: Süda lööb kiiresti. | Сердце бьётся быстро.
 
 muutuma | verb | A2
   forms: muutuma, muutuda, muutun, muututud

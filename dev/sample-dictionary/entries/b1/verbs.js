@@ -46,6 +46,13 @@ nõustuma | verb | B1
   government: kellega, millega
   example: Ma nõustun sinuga. | Я с тобой согласен.
 
+omama | verb | B1
+  forms: omama, omada, oman, omatud
+  sense: own, possess | владе́ть | володіти | posséder | besitzen
+  definition: millegi omanik olema
+  government: mida
+  example: Ta omab kahte korterit.
+
 sõltuma | verb | B1
   forms: sõltuma, sõltuda, sõltun, sõltutud
   sense: depend | зави́сеть | залежати | dépendre | abhängen

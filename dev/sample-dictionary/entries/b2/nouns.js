@@ -66,6 +66,16 @@ tõrge | noun | B2
   definition: viga, mille tõttu seade ei tööta
   example: Arvutil oli tõrge.
 
+tüvi | noun | B2
+  forms: tüvi, tüve, tüve, tüvve, tüvede, tüvesid
+  sense: trunk | ствол | стовбур | tronc | Stamm
+  definition: puu jäme osa, millest kasvavad oksad
+  picture: 🪵
+  example: Selle puu tüvi on valge. | У этого дерева белый ствол.
+  sense: stem | осно́ва | основа | radical | Wortstamm
+  definition: sõna osa, millele lisatakse lõpud
+  example: Mis on selle sõna tüvi? | Какая у этого слова основа?
+
 usaldus | noun | B2
   forms: usaldus, usalduse, usaldust, usaldusse, usalduste, usaldusi/usalduseid
   sense: trust, confidence | дове́рие | довіра | confiance | Vertrauen

@@ -5,6 +5,13 @@ house | noun
   definition: kiire rütmiga elektrooniline tantsumuusika
   example: Mulle meeldib house.
 
+kutsu | noun
+  forms: kutsu, kutsu, kutsut, -, kutsude, kutsusid
+  sense: doggy, puppy | соба́чка | песик | toutou | Hündchen
+  definition: koer või koerapoeg
+  register: lastek
+  example: Vaata, kutsu magab!
+
 pank 2 | noun
   forms: pank, panga, panka, panka, pankade, panku/pankasid
   sense: cliff | обры́в, утёс | урвище, скеля | falaise | Steilküste
@@ -23,4 +30,11 @@ zoo | noun
   definition: park, kus saab loomi vaadata
   register: kõnek
   example: Zoo on täna lahti.
+
+tohter | noun
+  forms: tohter, tohtri, tohtrit, -, tohtrite, tohtreid
+  sense: physician | ле́карь | лікар | docteur | Doktor
+  definition: inimene, kes ravib; arst
+  register: van
+  example: Vana tohter elas kiriku juures.
 `;

@@ -1,0 +1,224 @@
+export default `
+sünnipäev | noun | A1
+  forms: sünnipäev, sünnipäeva, sünnipäeva, sünnipäeva, sünnipäevade, sünnipäevi/sünnipäevasid
+  sense: birthday | день рожде́ния | день народження | anniversaire | Geburtstag
+  definition: päev, mil inimene saab aasta vanemaks
+  picture: 🎂
+  example: Homme on mu õe sünnipäev. | Завтра день рождения моей сестры.
+
+šokolaad | noun | A1
+  forms: šokolaad, šokolaadi, šokolaadi, šokolaadi, šokolaadide, šokolaade/šokolaadisid
+  sense: chocolate | шокола́д | шоколад | chocolat | Schokolade
+  definition: pruun maiustus, mida tehakse kakaost
+  picture: 🍫
+  example: Lapsed armastavad šokolaadi. | Дети любят шоколад.
+
+talv | noun | A1
+  forms: talv, talve, talve, talve, talvede, talvi/talvesid
+  sense: winter | зима́ | зима | hiver | Winter
+  definition: kõige külmem aastaaeg
+  picture: ⛄
+  example: Talvel on külm. | Зимой холодно.
+
+tee 1 | noun | A1
+  forms: tee, tee, teed, -, teede, teid/teesid
+  sense: road, way, path | доро́га, путь | дорога, шлях | route, chemin | Weg, Straße
+  definition: maa riba, mida mööda käiakse või sõidetakse
+  picture: 🛣️
+  example: See tee viib linna. | Эта дорога ведёт в город.
+  sense: means | спо́соб | спосіб | moyen | Mittel
+  definition: viis, kuidas eesmärgini jõuda
+  example: Teist teed ei ole. | Другого пути нет.
+
+tee 2 | noun | A1
+  forms: tee, tee, teed, -, teede, teid/teesid
+  sense: tea | чай | чай | thé | Tee
+  definition: kuum jook, mida tehakse taime lehtedest
+  picture: 🍵
+  example: Kas sa tahad teed või kohvi? | Ты хочешь чаю или кофе?
+
+teisipäev | noun | A1
+  forms: teisipäev, teisipäeva, teisipäeva, teisipäeva, teisipäevade, teisipäevi/teisipäevasid
+  sense: Tuesday | вто́рник | вівторок | mardi | Dienstag
+  definition: nädala teine päev
+  example: Täna on teisipäev. | Сегодня вторник.
+
+telefon | noun | A1
+  forms: telefon, telefoni, telefoni, telefoni, telefonide, telefone
+  sense: phone, telephone | телефо́н | телефон | téléphone | Telefon
+  definition: seade, millega helistatakse
+  picture: 📱
+  example: Kus mu telefon on? | Где мой телефон?
+
+toit | noun | A1
+  forms: toit, toidu, toitu, toitu, toitude, toite/toitusid
+  sense: food, dish | еда́, блю́до | їжа, страва | nourriture, plat | Essen, Speise
+  definition: see, mida süüakse
+  example: Toit on valmis. | Еда готова.
+
+tool | noun | A1
+  forms: tool, tooli, tooli, tooli, toolide, toole/toolisid
+  sense: chair | стул | стілець | chaise | Stuhl
+  definition: iste ühele inimesele
+  picture: 🪑
+  example: Istu sellele toolile. | Сядь на этот стул.
+
+tuba | noun | A1
+  forms: tuba, toa, tuba, tuppa, tubade, tube/tubasid
+  sense: room | ко́мната | кімната | pièce, chambre | Zimmer
+  definition: ruum, kus elatakse
+  example: Minu tuba on väike ja soe. | Моя комната маленькая и тёплая.
+
+tund | noun | A1
+  forms: tund, tunni, tundi, tundi, tundide, tunde/tundisid
+  sense: hour | час | година | heure | Stunde
+  definition: kuuskümmend minutit
+  example: Ma ootasin kaks tundi. | Я ждал два часа.
+  sense: lesson | уро́к | урок | cours | Unterrichtsstunde
+  definition: aeg, mil koolis üht ainet õpitakse
+  example: Tund algab kell üheksa. | Урок начинается в девять.
+
+turg | noun | A1
+  forms: turg, turu, turgu, turgu, turgude, turge/turgusid
+  sense: market | ры́нок | ринок | marché | Markt
+  definition: koht, kus paljud müüjad oma kaupa pakuvad
+  example: Ma ostsin turult kala. | Я купил на рынке рыбу.
+
+tänav | noun | A1
+  forms: tänav, tänava, tänavat, -, tänavate, tänavaid
+  sense: street | у́лица | вулиця | rue | Straße
+  definition: tee linnas majade vahel
+  example: Me elame vaiksel tänaval. | Мы живём на тихой улице.
+
+töö | noun | A1
+  forms: töö, töö, tööd, -, tööde, töid/töösid
+  sense: work, job | рабо́та, труд | робота, праця | travail, emploi | Arbeit
+  definition: see, mida inimene teeb, et raha teenida
+  picture: 💼
+  example: Ma lähen bussiga tööle. | Я еду на работу на автобусе.
+
+tüdruk | noun | A1
+  forms: tüdruk, tüdruku, tüdrukut, -, tüdrukute, tüdrukuid
+  sense: girl | де́вочка | дівчинка | fille | Mädchen
+  definition: naissoost laps
+  picture: 👧
+  example: Tüdruk loeb raamatut. | Девочка читает книгу.
+
+tütar | noun | A1
+  forms: tütar, tütre, tütart, -, tütarde, tütreid
+  sense: daughter | дочь | дочка, донька | fille | Tochter
+  definition: naissoost laps oma vanemate jaoks
+  example: Neil on kaks tütart. | У них две дочери.
+
+uks | noun | A1
+  forms: uks, ukse, ust, ukse, uste, uksi
+  sense: door | дверь | двері | porte | Tür
+  definition: see, mille kaudu minnakse tuppa või majja
+  picture: 🚪
+  example: Pane uks kinni! | Закрой дверь!
+
+vanaema | noun | A1
+  forms: vanaema, vanaema, vanaema, -, vanaemade, vanaemasid
+  sense: grandmother | ба́бушка | бабуся | grand-mère | Großmutter
+  definition: ema või isa ema
+  picture: 👵
+  example: Me sõidame vanaema juurde. | Мы едем к бабушке.
+
+vanaisa | noun | A1
+  forms: vanaisa, vanaisa, vanaisa, -, vanaisade, vanaisasid
+  sense: grandfather | де́душка | дідусь | grand-père | Großvater
+  definition: ema või isa isa
+  picture: 👴
+  example: Vanaisa istub aias. | Дедушка сидит в саду.
+
+vastus | noun | A1
+  forms: vastus, vastuse, vastust, vastusse, vastuste, vastusi/vastuseid
+  sense: answer, reply | отве́т | відповідь | réponse | Antwort
+  definition: see, mida öeldakse küsimuse peale
+  example: See on õige vastus. | Это правильный ответ.
+
+vend | noun | A1
+  forms: vend, venna, venda, venda, vendade, vendi/vendasid
+  sense: brother | брат | брат | frère | Bruder
+  definition: sinu vanemate teine poeg
+  example: Mu vend elab Soomes. | Мой брат живёт в Финляндии.
+
+vesi | noun | A1
+  forms: vesi, vee, vett, vette, vete, vesi
+  sense: water | вода́ | вода | eau | Wasser
+  definition: selge vedelik, mida juuakse ja millega pestakse
+  picture: 💧
+  example: Palun üks klaas vett. | Стакан воды, пожалуйста.
+
+vihm | noun | A1
+  forms: vihm, vihma, vihma, vihma, vihmade, vihmu/vihmasid
+  sense: rain | дождь | дощ | pluie | Regen
+  definition: vesi, mis pilvedest alla tuleb
+  picture: 🌧️
+  example: Täna sajab vihma. | Сегодня идёт дождь.
+
+voodi | noun | A1
+  forms: voodi, voodi, voodit, -, voodite, voodeid
+  sense: bed | крова́ть | ліжко | lit | Bett
+  definition: mööbliese, milles magatakse
+  picture: 🛏️
+  example: Laps on juba voodis. | Ребёнок уже в кровати.
+
+või 1 | noun | A1
+  forms: või, või, võid, -, võide, võisid
+  sense: butter | сли́вочное ма́сло | вершкове масло | beurre | Butter
+  definition: kollane rasv, mida tehakse koorest
+  picture: 🧈
+  example: Ma panen leiva peale võid. | Я мажу хлеб маслом.
+
+võti | noun | A1
+  forms: võti, võtme, võtit, -, võtmete, võtmeid
+  sense: key | ключ | ключ | clé | Schlüssel
+  definition: asi, millega lukk lahti tehakse
+  picture: 🔑
+  example: Ma ei leia oma võtit. | Я не могу найти свой ключ.
+
+õde | noun | A1
+  forms: õde, õe, õde, õtte, õdede, õdesid
+  sense: sister | сестра́ | сестра | sœur | Schwester
+  definition: sinu vanemate teine tütar
+  example: Mul on kaks õde. | У меня две сестры.
+  sense: nurse | медсестра́ | медсестра | infirmière | Krankenschwester
+  definition: inimene, kes aitab arstil haigeid ravida
+  example: Õde andis mulle ravimit. | Медсестра дала мне лекарство.
+
+õhtu | noun | A1
+  forms: õhtu, õhtu, õhtut, -, õhtute, õhtuid
+  sense: evening | ве́чер | вечір | soir | Abend
+  definition: päeva lõpp enne ööd
+  picture: 🌆
+  example: Mida sa õhtul teed? | Что ты делаешь вечером?
+
+õpetaja | noun | A1
+  forms: õpetaja, õpetaja, õpetajat, -, õpetajate, õpetajaid
+  sense: teacher | учи́тель | учитель | professeur | Lehrer
+  definition: inimene, kes teisi õpetab
+  example: Õpetaja räägib aeglaselt. | Учитель говорит медленно.
+
+õpilane | noun | A1
+  forms: õpilane, õpilase, õpilast, õpilasse, õpilaste, õpilasi/õpilaseid
+  sense: pupil, student | учени́к | учень | élève | Schüler
+  definition: inimene, kes õpib koolis
+  picture: 🎒
+  example: Õpilased kuulavad õpetajat. | Ученики слушают учителя.
+
+õun | noun | A1
+  forms: õun, õuna, õuna, õuna, õunte, õunu/õunasid, -
+  forms: õun, õuna, õuna, õuna, õunade, õunu/õunasid
+  sense: apple | я́блоко | яблуко | pomme | Apfel
+  definition: ümmargune punane, kollane või roheline puuvili
+  picture: 🍎
+  example: Laps sööb õuna. | Ребёнок ест яблоко.
+
+öö | noun | A1
+  forms: öö, öö, ööd, -, ööde, öid/öösid
+  sense: night | ночь | ніч | nuit | Nacht
+  definition: pime aeg õhtu ja hommiku vahel
+  picture: 🌃
+  example: Öö oli külm. | Ночь была холодной.
+`;

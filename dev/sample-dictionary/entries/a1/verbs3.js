@@ -1,0 +1,202 @@
+export default `
+saatma | verb | A1
+  forms: saatma, saata, saadan, saadetud
+  sense: send | посыла́ть | надсилати | envoyer | schicken
+  definition: midagi kellegi poole teele panema
+  government: mida, kellele
+  example: Saada mulle pilt! | Пришли мне фотографию!
+
+sadama | verb | A1
+  forms: sadama, sadada, sajan, sajatud
+  sense: rain, fall | идти́, выпада́ть | іти, падати | pleuvoir, tomber | regnen, fallen
+  definition: vihma või lumena alla tulema
+  example: Eile sadas terve päeva. | Вчера весь день шёл дождь.
+
+seisma | verb | A1
+  forms: seisma, seista, seisan, seistud
+  sense: stand | стоя́ть | стояти | être debout | stehen
+  definition: püsti ühe koha peal olema
+  example: Auto seisab maja ees. | Машина стоит перед домом.
+
+soovima | verb | A1
+  forms: soovima, soovida, soovin, soovitud
+  sense: wish | жела́ть | бажати | souhaiter | wünschen
+  definition: midagi tahtma
+  government: mida, kellele
+  example: Mida te soovite? | Что вы желаете?
+
+sõitma | verb | A1
+  forms: sõitma, sõita, sõidan, sõidetud
+  sense: ride, drive, travel | е́хать | їхати | rouler, voyager | fahren
+  definition: sõidukiga liikuma
+  government: millega, kuhu
+  example: Me sõidame homme Tallinna. | Завтра мы едем в Таллинн.
+
+sööma | verb | A1
+  forms: sööma, süüa, söön, söödud
+  irregular: IndIpfSg1 sõin, IndPrIps süüakse
+  sense: eat | есть | їсти | manger | essen
+  definition: toitu suhu panema ja alla neelama
+  government: mida
+  example: Me sööme kell üks. | Мы едим в час.
+
+tahtma | verb | A1
+  forms: tahtma, tahta, tahan, tahetud
+  sense: want | хоте́ть | хотіти | vouloir | wollen
+  definition: midagi soovima
+  government: mida, mida teha
+  example: Ma tahan koju minna. | Я хочу пойти домой.
+
+tantsima | verb | A1
+  forms: tantsima, tantsida, tantsin, tantsitud
+  sense: dance | танцева́ть | танцювати | danser | tanzen
+  definition: muusika järgi liikuma
+  picture: 💃
+  example: Talle meeldib tantsida. | Ей нравится танцевать.
+
+teadma | verb | A1
+  forms: teadma, teada, tean, teatud
+  sense: know | знать | знати | savoir | wissen
+  definition: millegi kohta infot omama
+  government: mida
+  example: Ma ei tea, kus ta elab. | Я не знаю, где он живёт.
+
+tegema | verb | A1
+  forms: tegema, teha, teen, tehtud
+  irregular: IndIpfSg1 tegin, PtsPtPs teinud, ImpPrPl2 tehke, IndPrIps tehakse
+  sense: do, make | де́лать | робити | faire | machen, tun
+  definition: millegagi tegevuses olema
+  government: mida
+  example: Mida sa täna teed? | Что ты сегодня делаешь?
+  sense: prepare | гото́вить | готувати | préparer | zubereiten
+  definition: toitu või jooki valmistama
+  example: Isa teeb suppi. | Папа готовит суп.
+
+tooma | verb | A1
+  forms: tooma, tuua, toon, toodud
+  irregular: IndIpfSg1 tõin, IndPrIps tuuakse
+  sense: bring | приноси́ть | приносити | apporter | bringen, holen
+  definition: midagi siia kandma
+  government: mida, kellele
+  example: Too mulle klaas vett. | Принеси мне стакан воды.
+
+tulema | verb | A1
+  forms: tulema, tulla, tulen, tuldud
+  irregular: IndIpfSg1 tulin, PtsPtPs tulnud, ImpPrPl2 tulge, IndPrIps tullakse
+  sense: come | приходи́ть, приезжа́ть | приходити, приїжджати | venir | kommen
+  definition: siia poole liikuma
+  government: kuhu, kust
+  example: Tule homme meile! | Приходи завтра к нам!
+  sense: be necessary | сле́довать | належати | falloir | müssen
+  definition: vaja olema
+  government: mida teha
+  example: Arve tuleb täna maksta. | Счёт нужно оплатить сегодня.
+
+tundma | verb | A1
+  forms: tundma, tunda, tunnen, tuntud
+  sense: feel | чу́вствовать | відчувати | sentir | fühlen
+  definition: midagi kehas või hinges kogema
+  government: mida
+  example: Ma tunnen end hästi. | Я хорошо себя чувствую.
+  sense: know | знать | знати | connaître | kennen
+  definition: kellegagi tuttav olema
+  government: keda
+  example: Kas sa tunned teda? | Ты его знаешь?
+
+tänama | verb | A1
+  forms: tänama, tänada, tänan, tänatud
+  sense: thank | благодари́ть | дякувати | remercier | danken
+  definition: aitäh ütlema
+  government: keda, mille eest
+  example: Tänan teid abi eest. | Благодарю вас за помощь.
+
+töötama | verb | A1
+  forms: töötama, töötada, töötan, töötatud
+  sense: work | рабо́тать | працювати | travailler | arbeiten
+  definition: tööd tegema
+  government: kus, kellena
+  example: Ma töötan koolis. | Я работаю в школе.
+  sense: function | де́йствовать | діяти | fonctionner | funktionieren
+  definition: masina kohta: korras olema
+  example: Mu telefon ei tööta. | Мой телефон не работает.
+
+ujuma | verb | A1
+  forms: ujuma, ujuda, ujun, ujutud
+  sense: swim | пла́вать | плавати | nager | schwimmen
+  definition: vees edasi liikuma
+  picture: 🏊
+  example: Mulle meeldib meres ujuda. | Я люблю плавать в море.
+
+vaatama | verb | A1
+  forms: vaatama, vaadata, vaatan, vaadatud
+  sense: watch, look | смотре́ть | дивитися | regarder | schauen, ansehen
+  definition: silmi millegi poole suunama
+  government: keda, mida
+  example: Õhtul vaatame filmi. | Вечером мы посмотрим фильм.
+
+vabandama | verb | A1
+  forms: vabandama, vabandada, vabandan, vabandatud
+  sense: excuse, apologise | извиня́ть | вибачати | excuser | entschuldigen
+  definition: andeks paluma või andma
+  example: Vabandage, kus on jaam? | Извините, где вокзал?
+
+vastama | verb | A1
+  forms: vastama, vastata, vastan, vastatud
+  sense: answer, reply | отвеча́ть | відповідати | répondre | antworten
+  definition: küsimuse peale midagi ütlema
+  government: kellele, millele
+  example: Palun vasta mu küsimusele. | Ответь, пожалуйста, на мой вопрос.
+
+viima | verb | A1
+  forms: viima, viia, viin, viidud
+  irregular: IndPrIps viiakse
+  sense: take, carry | отводи́ть, относи́ть | відводити, відносити | emmener, emporter | bringen
+  definition: kedagi või midagi siit teise kohta toimetama
+  government: keda, kuhu
+  example: Isa viib lapse lasteaeda. | Папа отводит ребёнка в детский сад.
+
+võima | verb | A1
+  forms: võima, võida, võin, võidud
+  sense: may, can | мочь | могти | pouvoir | dürfen, können
+  definition: näitab, et miski on lubatud või võimalik
+  government: mida teha
+  example: Kas ma võin sisse tulla? | Можно войти?
+
+võtma | verb | A1
+  forms: võtma, võtta, võtan, võetud
+  sense: take | брать, взять | брати, взяти | prendre | nehmen
+  definition: midagi kätte või endaga kaasa haarama
+  government: mida
+  example: Võta üks õun! | Возьми яблоко!
+  sense: require | занима́ть | займати | demander | dauern
+  definition: aega või jõudu nõudma
+  example: See töö võtab palju aega. | Эта работа занимает много времени.
+
+õpetama | verb | A1
+  forms: õpetama, õpetada, õpetan, õpetatud
+  sense: teach | учи́ть, преподава́ть | навчати | enseigner | lehren, unterrichten
+  definition: teisele teadmisi andma
+  government: mida, kellele
+  example: Ta õpetab lastele muusikat. | Она преподаёт детям музыку.
+
+õppima | verb | A1
+  forms: õppima, õppida, õpin, õpitud
+  sense: learn, study | учи́ться, изуча́ть | вчитися, вивчати | apprendre, étudier | lernen
+  definition: uusi teadmisi või oskusi omandama
+  government: mida
+  picture: 📚
+  example: Mu tütar õpib Tartus. | Моя дочь учится в Тарту.
+
+ärkama | verb | A1
+  forms: ärkama, ärgata, ärkan, ärgatud
+  sense: wake up | просыпа́ться | прокидатися | se réveiller | aufwachen
+  definition: magamist lõpetama
+  example: Ma ärkan vara. | Я рано просыпаюсь.
+
+ütlema | verb | A1
+  forms: ütlema, öelda/ütelda, ütlen, öeldud/üteldud
+  sense: say, tell | сказа́ть | сказати | dire | sagen
+  definition: midagi sõnadega teatama
+  government: mida, kellele
+  example: Mida sa ütlesid? | Что ты сказал?
+`;
