@@ -50,3 +50,17 @@ export function getPrincipalParts({lemma, forms}) {
   });
   return parts.length > 1 ? parts : [];
 }
+
+/**
+ * Returns the verb that ends a multiword headword, as "võtma" ends "jalgu selga
+ * võtma", or null. Nouns such as "ema" end like a verb, so wordClass or pos must
+ * not contradict it.
+ */
+export function findExpressionVerb({lemma, wordClass, pos}) {
+  const words = lemma.split(' ');
+  const lastWord = words.at(-1);
+  const canBeVerb = (wordClass ?? pos ?? 'verb') === 'verb';
+  return words.length > 1 && canBeVerb && lastWord.endsWith('ma')
+    ? lastWord
+    : null;
+}

@@ -1,0 +1,47 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {AppText, Pill} from '../../components/index.js';
+import {findAlternativeIndexes, isSameWord} from './analyses.js';
+import {useGrammarLabels} from './useGrammarLabels.js';
+import WordPill from './WordPill.js';
+import WrappingRow from './WrappingRow.js';
+
+/** "Could also be": the other forms and words that share the typed spelling. */
+const AlternativeList = ({analyses, currentIndex, onSelect}) => {
+  const {t} = useTranslation('wordDetail');
+  const {getFormLabel} = useGrammarLabels();
+  const indexes = findAlternativeIndexes(analyses, currentIndex);
+
+  if (indexes.length === 0) {
+    return null;
+  }
+
+  function renderAlternative(index) {
+    const analysis = analyses[index];
+    const formLabel =
+      isSameWord(analysis, analyses[currentIndex]) &&
+      getFormLabel(analysis.formCode);
+    const onPress = () => onSelect(index);
+    return formLabel ? (
+      <Pill key={index} label={formLabel} onPress={onPress} />
+    ) : (
+      <WordPill key={index} word={analysis} onPress={onPress} />
+    );
+  }
+
+  return (
+    <WrappingRow style={styles.list}>
+      <AppText variant="secondary" color="secondaryText" style={styles.label}>
+        {t('occurrence.alternatives')}
+      </AppText>
+      {indexes.map(renderAlternative)}
+    </WrappingRow>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: {marginTop: 8, rowGap: 0},
+  label: {paddingLeft: 4},
+});
+
+export default AlternativeList;

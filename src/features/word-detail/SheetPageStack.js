@@ -1,0 +1,21 @@
+import {useState} from 'react';
+import SheetPage from './SheetPage.js';
+
+/** Shows selection, and above it the words that are opened from inside the sheet. */
+const SheetPageStack = ({selection, ...pageProps}) => {
+  const [pushedSelections, setPushedSelections] = useState([]);
+  const selections = [selection, ...pushedSelections];
+
+  return (
+    <SheetPage
+      key={selections.length}
+      selection={selections.at(-1)}
+      previousLemma={selections.at(-2)?.word.lemma}
+      onOpenWord={word => setPushedSelections([...pushedSelections, {word}])}
+      onBack={() => setPushedSelections(pushedSelections.slice(0, -1))}
+      {...pageProps}
+    />
+  );
+};
+
+export default SheetPageStack;
