@@ -98,6 +98,7 @@ export async function loadUsageJournal(storage) {
     newestSegment = createSegment(getSegmentNumber(segmentKey));
     for (const [key, byteCount] of parseSegment(segmentTexts[index])) {
       if (valueKeys.has(key)) moveKey(key, byteCount, newestSegment);
+      else changedSegments.add(newestSegment);
     }
     if (!newestSegment.byteCounts.size) changedSegments.add(newestSegment);
   });

@@ -1,5 +1,4 @@
 import QuickLRU from 'quick-lru';
-import {ESTONIAN} from '../../linguistics/languages.js';
 import {findCitationForm} from '../ekilex/parseParadigms.js';
 import {toHeadword, toMeaningsId} from './cachedWords.js';
 import {createCachedLookup} from './createCachedLookup.js';

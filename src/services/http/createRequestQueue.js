@@ -25,7 +25,7 @@ const isBackground = request =>
 /**
  * Returns the queue of one host. It caps the request rate, starts requests in
  * priority order and shares a request among the callers that use the same key.
- * Background requests get at most a quarter of the rate, and wait while any
+ * Background requests are admitted at a quarter of the rate, and only while no
  * other request is unfinished.
  */
 export function createRequestQueue({
@@ -37,6 +37,8 @@ export function createRequestQueue({
     maxRequestsPerSecond * BACKGROUND_RATE_SHARE,
   );
   const requestsByKey = new Map();
+  let pendingRebuild = null;
+
   const getRequests = () => [...requestsByKey.values()];
   const isUnsettled = request => requestsByKey.get(request.key) === request;
 
@@ -58,6 +60,7 @@ export function createRequestQueue({
   // p-queue removes a task only through AbortSignal.throwIfAborted, which React
   // Native lacks, and a cancelled task that stays queued would use up the rate.
   function rebuildQueues() {
+    pendingRebuild = null;
     mainQueue.clear();
     backgroundQueue.clear();
     updateBackgroundPause();
@@ -67,6 +70,11 @@ export function createRequestQueue({
       .forEach(enqueueRequest);
   }
 
+  // One abort can cancel hundreds of callers; they share one rebuild.
+  function scheduleRebuild() {
+    pendingRebuild ??= Promise.resolve().then(rebuildQueues);
+  }
+
   function settleRequest(request, settleCaller) {
     if (!isUnsettled(request)) return;
     requestsByKey.delete(request.key);
@@ -74,6 +82,7 @@ export function createRequestQueue({
   }
 
   async function startRequest(request) {
+    if (!isUnsettled(request)) return;
     request.isStarted = true;
     try {
       const value = await request.send(request.controller.signal);
@@ -95,7 +104,7 @@ export function createRequestQueue({
     if (sharedRequest) {
       const isPromoted = caller.priority > getPriority(sharedRequest);
       sharedRequest.callers.add(caller);
-      if (isPromoted) rebuildQueues();
+      if (isPromoted) scheduleRebuild();
       return sharedRequest;
     }
     const request = {
@@ -118,7 +127,7 @@ export function createRequestQueue({
       request.callers.delete(caller);
       caller.reject(new DictionaryError('cancelled'));
     }
-    rebuildQueues();
+    scheduleRebuild();
   }
 
   /**
@@ -146,7 +155,7 @@ export function createRequestQueue({
   network.subscribe(isOnline => {
     if (isOnline) return;
     getRequests().forEach(request => abortRequest(request, 'offline'));
-    rebuildQueues();
+    scheduleRebuild();
   });
 
   return {runRequest};

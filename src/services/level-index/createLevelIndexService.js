@@ -19,16 +19,15 @@ export function createLevelIndexService({etlex, cache, network}) {
 
   async function fetchList(level) {
     const rows = await etlex.getLevelList(level);
-    // No real level is empty, so an empty list is requested again next time.
-    if (rows.length > 0) cache.set('level', level, rows);
+    if (rows.length === 0) {
+      throw new DictionaryError('malformed', `Level ${level} has no words`);
+    }
+    cache.set('level', level, rows);
     return rows;
   }
 
   function publishIndex(listsByLevel) {
     const index = buildLevelIndex(listsByLevel);
-    if (index.words.length === 0) {
-      throw new DictionaryError('malformed', 'Every level list is empty');
-    }
     store.setState(index, true);
     return index;
   }
