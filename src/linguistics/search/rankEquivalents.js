@@ -57,6 +57,8 @@ export function rankEquivalents(meanings, {lang, pos, getLevelWord}) {
       -meaning.evidenceCount,
       getLevelRank(levelWord?.cefr),
       -meaningCount,
+      // A compound is the narrower word: "nimi" (name) before "eesnimi".
+      word.value.length,
     ];
   }
 

@@ -7,9 +7,24 @@ import {countCommonPrefix} from './spellingDifference.js';
 // Each function takes words as [{lemma, cefr}] and a lower-case term. It makes
 // one pass with an anchored RegExp, so the first query has no index to build.
 
+/** Kinds of mistake, likeliest first. */
+export const TYPO_RANKS = {
+  // The hardest contrast for learners: "ramat" for "raamat".
+  wrongLength: 0,
+  // "kiirsu" for "kiirus".
+  swappedLetters: 1,
+  // "reont" for "remont".
+  missingLetter: 2,
+  // A replaced or an extra letter: "raamad" for "raamat".
+  wrongLetter: 3,
+  twoEdits: 4,
+};
+
 const MIN_TYPO_LENGTH = 3;
 const MIN_TWO_TYPO_LENGTH = 6;
-const MAX_ANCHOR_LENGTH = 3;
+const MAX_START_LENGTH = 2;
+// Two letters would select every verb, by its ending -ma.
+const MAX_ENDING_LENGTH = 3;
 const MIN_STEM_LENGTH = 4;
 
 const collapseDoubleLetters = text => text.replace(/(.)\1+/g, '$1');
@@ -23,19 +38,21 @@ function isTransposition(typed, spelling) {
   );
 }
 
-// Kinds of mistake, likeliest first, among spellings at most two edits apart.
-const SINGLE_TYPO_TESTS = [
-  // Length is the hardest contrast for learners: "ramat" for "raamat".
-  ({typed, spelling}) =>
-    collapseDoubleLetters(typed) === collapseDoubleLetters(spelling),
-  // Two letters swapped: "kiirsu" for "kiirus".
-  ({typed, spelling}) => isTransposition(typed, spelling),
-  // A letter left out: "reont" for "remont".
-  ({typed, spelling, editCount}) =>
-    editCount === 1 && spelling.length > typed.length,
-  // A wrong or extra letter: "raamad" for "raamat".
-  ({editCount}) => editCount === 1,
-];
+// Returns the rank of the mistake, or Infinity for more than two edits.
+function getTypoRank(typed, spelling) {
+  const editCount = distance(typed, spelling);
+  if (editCount > 2) return Infinity;
+  if (collapseDoubleLetters(typed) === collapseDoubleLetters(spelling)) {
+    return TYPO_RANKS.wrongLength;
+  }
+  if (isTransposition(typed, spelling)) return TYPO_RANKS.swappedLetters;
+  if (editCount === 1) {
+    return spelling.length > typed.length
+      ? TYPO_RANKS.missingLetter
+      : TYPO_RANKS.wrongLetter;
+  }
+  return typed.length >= MIN_TWO_TYPO_LENGTH ? TYPO_RANKS.twoEdits : Infinity;
+}
 
 function filterByLemma(words, source) {
   const expression = new RegExp(source, 'i');
@@ -80,15 +97,12 @@ export function restoreStemDiacritics(words, term) {
 // One mistake cannot change both ends of a word, so the edit distance is
 // needed only for words that start or end like term.
 function filterTypoCandidates(words, term) {
-  const anchorLength = Math.min(
-    Math.floor((term.length - 1) / 2),
-    MAX_ANCHOR_LENGTH,
-  );
+  const halfLength = Math.floor((term.length - 1) / 2);
   const start = new RegExp(
-    `^${buildSpellingSource(term.slice(0, anchorLength))}`,
+    `^${buildSpellingSource(term.slice(0, Math.min(halfLength, MAX_START_LENGTH)))}`,
     'i',
   );
-  const ending = term.slice(-anchorLength);
+  const ending = term.slice(-Math.min(halfLength, MAX_ENDING_LENGTH));
   return words.filter(
     ({lemma}) =>
       Math.abs(lemma.length - term.length) <= 2 &&
@@ -97,26 +111,20 @@ function filterTypoCandidates(words, term) {
 }
 
 /**
- * Returns the words that term may be a misspelling of, likeliest first. A long
- * term may have two mistakes, if no word is a single mistake away.
+ * Returns the words that term may be a misspelling of, likeliest first.
+ * maxTypoRank is the least likely kind of TYPO_RANKS to accept.
  */
-export function findCloseSpellings(words, term) {
+export function findCloseSpellings(words, term, maxTypoRank) {
   if (term.length < MIN_TYPO_LENGTH) return [];
   const typed = removeDiacritics(term);
-  const matches = filterTypoCandidates(words, term).flatMap(word => {
-    const spelling = removeDiacritics(word.lemma);
-    const editCount = distance(typed, spelling);
-    if (editCount > 2) return [];
-    const typoIndex = SINGLE_TYPO_TESTS.findIndex(isTypo =>
-      isTypo({typed, spelling, editCount}),
-    );
-    return [{word, typoIndex}];
-  });
-  const singleTypos = matches.filter(match => match.typoIndex !== -1);
-  const allowsTwoTypos =
-    singleTypos.length === 0 && term.length >= MIN_TWO_TYPO_LENGTH;
-  return sortByKeys(allowsTwoTypos ? matches : singleTypos, match => [
-    match.typoIndex,
-    getLevelRank(match.word.cefr),
-  ]).map(match => match.word);
+  const matches = filterTypoCandidates(words, term)
+    .map(word => ({
+      word,
+      typoRank: getTypoRank(typed, removeDiacritics(word.lemma)),
+    }))
+    .filter(({typoRank}) => typoRank <= maxTypoRank);
+  return sortByKeys(matches, ({word, typoRank}) => [
+    typoRank,
+    getLevelRank(word.cefr),
+  ]).map(({word}) => word);
 }

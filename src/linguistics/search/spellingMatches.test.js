@@ -4,6 +4,7 @@ import {
   findDiacriticMatches,
   findPrefixMatches,
   restoreStemDiacritics,
+  TYPO_RANKS,
 } from './spellingMatches.js';
 
 // Parses "tee:A1 teema:A2".
@@ -80,8 +81,14 @@ describe('restoreStemDiacritics', () => {
 });
 
 describe('findCloseSpellings', () => {
-  const findLemmas = (words, term) =>
-    getLemmas(findCloseSpellings(createWords(words), term));
+  const findLemmas = (words, term, maxTypoRank = TYPO_RANKS.twoEdits) =>
+    getLemmas(findCloseSpellings(createWords(words), term, maxTypoRank));
+
+  test('omits mistakes that are less likely than maxTypoRank', () => {
+    expect(findLemmas('kits kast', 'kats', TYPO_RANKS.missingLetter)).toEqual([
+      'kast',
+    ]);
+  });
 
   test('ranks a mistake in length before a missing letter', () => {
     expect(findLemmas('kala:A1 kaal:B1', 'kal')).toEqual(['kaal', 'kala']);

@@ -1,0 +1,137 @@
+import {ESTONIAN} from '../../linguistics/languages.js';
+import {UNKNOWN_LANGUAGE} from '../../linguistics/detectLanguage.js';
+import {parseQuery} from '../../linguistics/search/parseQuery.js';
+import {REQUEST_PRIORITY} from '../http/requestPriority.js';
+import {createSearchLookups} from './createSearchLookups.js';
+import {findSections} from './findSections.js';
+
+const MIN_SENTENCE_WORD_COUNT = 2;
+const ESTONIAN_VOWELS = /[õäöü]/i;
+const CYRILLIC_LANGUAGES = ['ru', 'uk'];
+// Sections that are listed under "No entries for …" when they come first.
+const NO_ENTRY_KINDS = ['closeSpellings', 'parts'];
+
+/** Creates the service that turns the text of the search field into rows. */
+export function createSearchService({
+  analyzer,
+  dictionary,
+  levelIndex,
+  translation,
+  network,
+}) {
+  /**
+   * Resolves, with no request, to the fields of parseQuery and {detectedLang,
+   * isSentence}. isSentence tells whether to offer "Translate sentence".
+   */
+  async function classifyQuery(rawText, {direction = 'auto'} = {}) {
+    const query = parseQuery(rawText);
+    const detectedLang = await translation
+      .detect(query.text)
+      .catch(() => UNKNOWN_LANGUAGE);
+    const mayBeEstonian =
+      direction === 'auto'
+        ? ESTONIAN_VOWELS.test(query.text) ||
+          [ESTONIAN, UNKNOWN_LANGUAGE].includes(detectedLang)
+        : direction === 'et-x';
+    const isSentence =
+      mayBeEstonian && query.wordCount >= MIN_SENTENCE_WORD_COUNT;
+    return {...query, detectedLang, isSentence};
+  }
+
+  // Without the dictionary, a row that has no cached gloss leads nowhere.
+  async function filterSavedRows(sections) {
+    const rows = sections.flatMap(section => section.rows);
+    const cachedRows = await dictionary.filterCachedWords(rows, {});
+    const cachedIds = new Set(cachedRows.map(row => row.wordId));
+    return sections
+      .map(section => ({
+        ...section,
+        rows: section.rows.filter(
+          row => row.glosses || cachedIds.has(row.wordId),
+        ),
+      }))
+      .filter(section => section.rows.length > 0);
+  }
+
+  /**
+   * Resolves to {query, sections, hasEntries, offersSentence, suggestedLang, isPartial,
+   * errorKind}, also when lookups fail. A section is {kind, lang, rows}.
+   * onProgress receives each earlier result; a later one only appends rows.
+   */
+  async function searchWords(
+    rawText,
+    {lang, direction = 'auto', signal, onProgress},
+  ) {
+    const query = await classifyQuery(rawText, {direction});
+    const lookups = createSearchLookups({dictionary, analyzer, signal});
+    const isCyrillic = CYRILLIC_LANGUAGES.includes(query.detectedLang);
+
+    async function buildResult(allSections) {
+      const errorKind = network.isOnline() ? lookups.getErrorKind() : 'offline';
+      const sections = errorKind
+        ? await filterSavedRows(allSections)
+        : allSections;
+      return {
+        query,
+        sections,
+        hasEntries:
+          sections.length > 0 && !NO_ENTRY_KINDS.includes(sections[0].kind),
+        offersSentence: query.isSentence || isEstonianPhrase(query, sections),
+        suggestedLang: findSuggestedLanguage(query, sections, lang),
+        isPartial: errorKind !== null,
+        errorKind,
+      };
+    }
+
+    if (!query.term) return buildResult([]);
+    if (query.isSentence) onProgress?.(await buildResult([]));
+    const sections = await findSections(
+      {
+        term: query.term,
+        lang,
+        searchesEstonian: direction !== 'x-et' && !isCyrillic,
+        searchesTranslations: direction !== 'et-x',
+        index: levelIndex.getSnapshot(),
+        lookups,
+      },
+      async firstSections => onProgress?.(await buildResult(firstSections)),
+    );
+    return buildResult(sections);
+  }
+
+  /** Resolves to the glosses of row, which a suggested row does not carry. */
+  async function loadRowGlosses(row, {signal} = {}) {
+    const priority = REQUEST_PRIORITY.visible;
+    return row.glosses ?? dictionary.getGlosses(row, {signal, priority});
+  }
+
+  /** Resolves to the morph codes of row.form, in paradigm order. */
+  async function loadRowFormCodes(row, {signal} = {}) {
+    const priority = REQUEST_PRIORITY.visible;
+    const {forms} = await dictionary.getParadigm(row.wordId, {
+      signal,
+      priority,
+    });
+    const matches = forms.filter(form => form.value === row.form);
+    return [...new Set(matches.map(form => form.code))];
+  }
+
+  return {classifyQuery, searchWords, loadRowGlosses, loadRowFormCodes};
+}
+
+function isEstonianPhrase({wordCount}, sections) {
+  return (
+    wordCount >= MIN_SENTENCE_WORD_COUNT &&
+    sections.some(section => section.kind === 'estonian')
+  );
+}
+
+// Returns the language to offer in place of lang, or null.
+function findSuggestedLanguage({detectedLang}, sections, lang) {
+  const matchedLang = sections.find(section => section.lang)?.lang;
+  if (matchedLang) return matchedLang === lang ? null : matchedLang;
+  const isOtherScript =
+    CYRILLIC_LANGUAGES.includes(detectedLang) &&
+    !CYRILLIC_LANGUAGES.includes(lang);
+  return isOtherScript ? detectedLang : null;
+}

@@ -1,0 +1,84 @@
+import {toTitleCase} from '../../linguistics/analysis/letterCase.js';
+import {splitClitic} from '../../linguistics/analysis/splitClitic.js';
+import {buildGlosses} from '../../linguistics/glosses.js';
+import {ESTONIAN} from '../../linguistics/languages.js';
+import {getLevelRank} from '../../linguistics/levels.js';
+import {listRespellings} from '../../linguistics/search/diacritics.js';
+import {sortByKeys} from '../../linguistics/search/sortByKeys.js';
+import {
+  findDiacriticMatches,
+  restoreStemDiacritics,
+} from '../../linguistics/search/spellingMatches.js';
+import {extractSenses} from '../dictionary/extractSenses.js';
+import {createRow, removeRepeatedRows} from './rows.js';
+
+async function findRowsByForms(forms, {lookups, index}) {
+  const rowLists = await Promise.all(
+    forms.map(async form => {
+      const words = await lookups.searchForm(form);
+      return words.map(word =>
+        createRow(word, index, {form: word.lemma === form ? null : form}),
+      );
+    }),
+  );
+  return rowLists.flat();
+}
+
+// Other ways in which the dictionary may store the form that the user typed.
+function listAlternativeForms({term, index}) {
+  const words = term.split(' ');
+  // "aru sain" is stored as "sain aru".
+  if (words.length === 2) return [`${words[1]} ${words[0]}`];
+  if (words.length > 2 || index?.findByLemma(term).length > 0) return [];
+  // Form lookup is case-sensitive, and "eestis" is stored as "Eestis".
+  return [toTitleCase(term), splitClitic(term)?.host].filter(Boolean);
+}
+
+/** Resolves to a row for each word that has term as a form. */
+export async function findFormRows(context) {
+  const [rows, alternativeRows] = await Promise.all([
+    findRowsByForms([context.term], context),
+    findRowsByForms(listAlternativeForms(context), context),
+  ]);
+  return rows.length > 0 ? rows : alternativeRows;
+}
+
+/** Returns a row for each Estonian headword that matched in meanings. */
+export function buildHeadwordRows(meanings, {index}) {
+  const words = meanings
+    .flatMap(meaning => meaning.words)
+    .filter(word => word.isMatch && word.lang === ESTONIAN);
+  return removeRepeatedRows(words).map(word =>
+    createRow({...word, lemma: word.value}, index, {
+      glosses: buildGlosses(extractSenses(meanings, word.wordId)),
+    }),
+  );
+}
+
+/** Orders rows: words with a level first, and headwords before forms. */
+export function rankEstonianRows(rows) {
+  return sortByKeys(removeRepeatedRows(rows), row => [
+    !row.cefr,
+    row.form !== null,
+    getLevelRank(row.cefr),
+    row.homonymNr ?? 1,
+  ]);
+}
+
+/** Resolves to the words and forms that term spells without Estonian letters. */
+export async function findDiacriticRows(context) {
+  const {term, index} = context;
+  const levelWords = index?.words ?? [];
+  const respellings = new Set(
+    term.includes(' ')
+      ? []
+      : [restoreStemDiacritics(levelWords, term), ...listRespellings(term)],
+  );
+  respellings.delete(term);
+  return rankEstonianRows([
+    ...(await findRowsByForms([...respellings], context)),
+    ...findDiacriticMatches(levelWords, term).map(word =>
+      createRow(word, index),
+    ),
+  ]);
+}

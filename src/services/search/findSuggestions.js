@@ -1,0 +1,153 @@
+import {ESTONIAN} from '../../linguistics/languages.js';
+import {buildVowelPattern} from '../../linguistics/search/diacritics.js';
+import {
+  parseQuery,
+  toTermPattern,
+} from '../../linguistics/search/parseQuery.js';
+import {sortByKeys} from '../../linguistics/search/sortByKeys.js';
+import {
+  findCloseSpellings,
+  findDiacriticMatches,
+  findPrefixMatches,
+  TYPO_RANKS,
+} from '../../linguistics/search/spellingMatches.js';
+import {
+  buildEquivalentRows,
+  createRow,
+  findMeanings,
+  hasLevelWord,
+} from './rows.js';
+
+// A shorter prefix matches thousands of words, at 300 bytes each.
+const MIN_REMOTE_PREFIX_LENGTH = 4;
+// Dropped from the prefix, so that "houses" also finds "house".
+const ENDING_LENGTH = 2;
+const MAX_CLOSE_SPELLING_COUNT = 5;
+// Nearly every shorter word is one letter away from several others.
+const MIN_CONFUSABLE_WORD_LENGTH = 5;
+// Each suggested word of the translation language costs one request.
+const MAX_FOREIGN_SUGGESTION_COUNT = 3;
+const MAX_ROWS_PER_FOREIGN_SUGGESTION = 2;
+
+function findLikeliestSpellings(words, term, maxTypoRank) {
+  return findCloseSpellings(words, term, maxTypoRank).slice(
+    0,
+    MAX_CLOSE_SPELLING_COUNT,
+  );
+}
+
+function buildIndexSection(kind, findWords, {index, searchesEstonian}) {
+  const words = index && searchesEstonian ? findWords(index.words) : [];
+  return {kind, rows: words.map(word => createRow(word, index))};
+}
+
+/** Returns the sections of completions and close spellings in the level index. */
+export function findIndexSuggestions(exactRows, context) {
+  const {term} = context;
+  const prefixSection = buildIndexSection(
+    'prefix',
+    words => findPrefixMatches(words, term),
+    context,
+  );
+  const isPlausible = hasLevelWord([...exactRows, ...prefixSection.rows]);
+  if (isPlausible && term.length < MIN_CONFUSABLE_WORD_LENGTH) {
+    return [prefixSection];
+  }
+  // A correct word can still be a slip: "kulutama" (spend) for "kuulutama" (announce).
+  const maxTypoRank = isPlausible
+    ? TYPO_RANKS.missingLetter
+    : TYPO_RANKS.wrongLetter;
+  return [
+    prefixSection,
+    buildIndexSection(
+      'closeSpellings',
+      words => findLikeliestSpellings(words, term, maxTypoRank),
+      context,
+    ),
+  ];
+}
+
+/** Returns the section of level words that are two mistakes away. */
+export function findDistantSpellings(context) {
+  return buildIndexSection(
+    'closeSpellings',
+    words => findLikeliestSpellings(words, context.term, TYPO_RANKS.twoEdits),
+    context,
+  );
+}
+
+// Resolves to the rows of words in either language, Estonian ones first.
+async function buildSuggestedRows(words, context) {
+  const foreignLemmas = new Set(
+    words.filter(word => word.lang !== ESTONIAN).map(word => word.lemma),
+  );
+  const foreignRowLists = await Promise.all(
+    [...foreignLemmas]
+      .slice(0, MAX_FOREIGN_SUGGESTION_COUNT)
+      .map(async lemma => {
+        const meanings = await findMeanings(parseQuery(lemma).term, context);
+        const rows = buildEquivalentRows(meanings, context);
+        return rows.slice(0, MAX_ROWS_PER_FOREIGN_SUGGESTION);
+      }),
+  );
+  const estonianRows = words
+    .filter(word => word.lang === ESTONIAN)
+    .map(word => createRow(word, context.index));
+  return [...estonianRows, ...foreignRowLists.flat()];
+}
+
+async function searchWordsInDirection(pattern, context) {
+  const {lang, searchesEstonian, searchesTranslations, lookups} = context;
+  const words = pattern ? await lookups.searchWords(pattern) : [];
+  return words.filter(word =>
+    word.lang === ESTONIAN
+      ? searchesEstonian
+      : searchesTranslations && word.lang === lang,
+  );
+}
+
+function buildPrefixPattern(term) {
+  if (term.length < MIN_REMOTE_PREFIX_LENGTH) return null;
+  const letters = Array.from(term);
+  const length = Math.max(
+    MIN_REMOTE_PREFIX_LENGTH,
+    letters.length - ENDING_LENGTH,
+  );
+  return `${toTermPattern(letters.slice(0, length).join(''))}*`;
+}
+
+/** Resolves to suggestions from the whole dictionary, in both languages. */
+export async function findRemoteSuggestions(context) {
+  const {term, searchesEstonian} = context;
+  const vowelPattern = searchesEstonian ? buildVowelPattern(term) : null;
+  const [respelledWords, nearbyWords] = await Promise.all([
+    searchWordsInDirection(vowelPattern, context),
+    searchWordsInDirection(buildPrefixPattern(term), context),
+  ]);
+  const group = [
+    {kind: 'diacritics', words: findDiacriticMatches(respelledWords, term)},
+    {kind: 'prefix', words: findPrefixMatches(nearbyWords, term)},
+    {
+      kind: 'closeSpellings',
+      words: findLikeliestSpellings(nearbyWords, term, TYPO_RANKS.twoEdits),
+    },
+  ].find(({words}) => words.length > 0);
+  if (!group) return [];
+  const rows = await buildSuggestedRows(group.words, context);
+  return [{kind: group.kind, rows: sortByKeys(rows, row => [!row.cefr])}];
+}
+
+/** Resolves to the parts of a compound that the dictionary lacks. */
+export async function findCompoundParts(context) {
+  const {term, index, searchesEstonian, lookups} = context;
+  if (!searchesEstonian || term.includes(' ')) return [];
+  const analysis = await lookups.analyzeWord(term);
+  const rows = (analysis?.parts ?? [])
+    .filter(part => part.wordId)
+    .map(part =>
+      createRow(part, index, {
+        form: part.surface === part.lemma ? null : part.surface,
+      }),
+    );
+  return [{kind: 'parts', rows}];
+}
