@@ -1,11 +1,10 @@
 import {
   addEnding,
   buildFormTable,
+  endsInVowel,
   markEnding,
   removeEnding,
 } from './formTable.js';
-
-const endsInVowel = stem => /[aeiouõäöü]$/.test(stem);
 
 // A stop after a short vowel doubles before a vowel ending: võt- -> võttis.
 const doubleFinalStop = stem =>
@@ -89,7 +88,7 @@ function buildPastParticipleForms(participles) {
 }
 
 function buildImperativeForms(secondPluralForms) {
-  const marker = secondPluralForms[0].at(-2);
+  const marker = secondPluralForms[0]?.at(-2);
   return buildFormTable(removeEnding(secondPluralForms, /[gk]e$/), {
     ImpPrPl1: `${marker}em`,
     ImpPrPl2: `${marker}e`,
@@ -136,18 +135,19 @@ export function conjugateVerb({principalParts, irregularForms}) {
     principalParts;
   const {IndIpfSg1, PtsPtPs, ImpPrPl2, ...replacedForms} = irregularForms;
   const supineStem = supine.replace(/ma$/, '');
-  const [stem, imperativeEnding] = deriveParticipleStem(
-    supineStem,
-    infinitives[0],
+  const stems = infinitives.map(infinitive =>
+    deriveParticipleStem(supineStem, infinitive),
   );
+  const imperatives = stems.map(([stem, ending]) => stem + ending);
+  const participles = stems.map(([stem]) => `${stem}nud`);
 
   return {
     ...buildSupineStemForms(supineStem),
     ...buildInfinitiveForms(infinitives),
     ...buildPresentStemForms(firstPersonForms),
     ...buildPastForms(supineStem, IndIpfSg1),
-    ...buildImperativeForms(ImpPrPl2 ?? [stem + imperativeEnding]),
-    ...buildPastParticipleForms(PtsPtPs ?? [`${stem}nud`]),
+    ...buildImperativeForms(ImpPrPl2 ?? imperatives),
+    ...buildPastParticipleForms(PtsPtPs ?? participles),
     ...buildImpersonalForms(impersonalParticiples),
     ...replacedForms,
   };

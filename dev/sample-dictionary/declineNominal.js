@@ -1,4 +1,4 @@
-import {addEnding, markEnding} from './formTable.js';
+import {addEnding, endsInVowel, markEnding} from './formTable.js';
 
 const CASE_ENDINGS = {
   Ill: 'sse',
@@ -18,6 +18,7 @@ const CASES_WITHOUT_SHORT_PLURAL = ['Ter', 'Es', 'Ab', 'Kom'];
 /**
  * The short plural stem comes from the partitive plural: raamatuid -> raamatui-.
  * A vowel plural puts its vowel on the genitive stem: jala, jalgu -> jalu-.
+ * A genitive stem that has lost its consonant has none: poe, poode.
  */
 function deriveShortPluralStems([genitive], partitivePlurals) {
   return partitivePlurals.flatMap(partitive => {
@@ -27,8 +28,10 @@ function deriveShortPluralStems([genitive], partitivePlurals) {
     if (partitive.endsWith('id')) {
       return [partitive.slice(0, -1)];
     }
-    const hasConsonantStem = /[^aeiouõäöü][aeiu]$/.test(genitive ?? '');
-    return hasConsonantStem ? [genitive.slice(0, -1) + partitive.at(-1)] : [];
+    const stem = (genitive ?? partitive).slice(0, -1);
+    const hasShortPlural =
+      !endsInVowel(stem) || partitive.slice(0, -1) === stem;
+    return hasShortPlural ? [stem + partitive.at(-1)] : [];
   });
 }
 

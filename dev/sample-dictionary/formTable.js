@@ -2,6 +2,8 @@
 // As in EKI's displayForm, "[" separates the stem from the ending: "maja[de".
 export const ENDING_MARK = '[';
 
+export const endsInVowel = stem => /[aeiouõäöü]$/.test(stem);
+
 export function addEnding(stems, ending) {
   return stems.map(stem => (ending ? stem + ENDING_MARK + ending : stem));
 }

@@ -1,5 +1,4 @@
-import a1Adjectives1 from './a1/adjectives1.js';
-import a1Adjectives2 from './a1/adjectives2.js';
+import a1Adjectives from './a1/adjectives.js';
 import a1Adverbs1 from './a1/adverbs1.js';
 import a1Adverbs2 from './a1/adverbs2.js';
 import a1Nouns1 from './a1/nouns1.js';
@@ -12,20 +11,23 @@ import a1Verbs2 from './a1/verbs2.js';
 import a1Verbs3 from './a1/verbs3.js';
 import a2Adjectives from './a2/adjectives.js';
 import a2Adverbs from './a2/adverbs.js';
-import a2Nouns from './a2/nouns.js';
+import a2Nouns1 from './a2/nouns1.js';
+import a2Nouns2 from './a2/nouns2.js';
 import a2Verbs from './a2/verbs.js';
 import b1Adjectives from './b1/adjectives.js';
 import b1Adverbs from './b1/adverbs.js';
 import b1Nouns from './b1/nouns.js';
 import b1Verbs from './b1/verbs.js';
 import b2Adjectives from './b2/adjectives.js';
+import b2Adverbs from './b2/adverbs.js';
 import b2Nouns from './b2/nouns.js';
 import b2Verbs from './b2/verbs.js';
 import c1Adjectives from './c1/adjectives.js';
 import c1Nouns from './c1/nouns.js';
 import c1Verbs from './c1/verbs.js';
 import phrases from './expressions/phrases.js';
-import multiwordVerbs from './expressions/verbs.js';
+import multiwordVerbs1 from './expressions/verbs1.js';
+import multiwordVerbs2 from './expressions/verbs2.js';
 import adpositions1 from './function-words/adpositions1.js';
 import adpositions2 from './function-words/adpositions2.js';
 import conjunctions from './function-words/conjunctions.js';
@@ -38,8 +40,7 @@ import noLevelNouns from './no-level/nouns.js';
 import noLevelVerbs from './no-level/verbs.js';
 
 export const ENTRY_TEXTS = [
-  a1Adjectives1,
-  a1Adjectives2,
+  a1Adjectives,
   a1Adverbs1,
   a1Adverbs2,
   a1Nouns1,
@@ -52,20 +53,23 @@ export const ENTRY_TEXTS = [
   a1Verbs3,
   a2Adjectives,
   a2Adverbs,
-  a2Nouns,
+  a2Nouns1,
+  a2Nouns2,
   a2Verbs,
   b1Adjectives,
   b1Adverbs,
   b1Nouns,
   b1Verbs,
   b2Adjectives,
+  b2Adverbs,
   b2Nouns,
   b2Verbs,
   c1Adjectives,
   c1Nouns,
   c1Verbs,
   phrases,
-  multiwordVerbs,
+  multiwordVerbs1,
+  multiwordVerbs2,
   adpositions1,
   adpositions2,
   conjunctions,

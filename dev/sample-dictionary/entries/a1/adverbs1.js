@@ -1,9 +1,4 @@
 export default `
-aeglaselt | adverb | A1
-  sense: slowly | ме́дленно | повільно | lentement | langsam
-  definition: ilma kiirustamata
-  example: Buss sõidab aeglaselt. | Автобус едет медленно.
-
 ainult | adverb | A1
   sense: only | то́лько | тільки, лише | seulement | nur
   definition: mitte rohkem kui
@@ -34,11 +29,6 @@ eile | adverb | A1
   definition: päeval enne tänast
   example: Eile oli külm. | Вчера было холодно.
 
-enam | adverb | A1
-  sense: any more | бо́льше | більше | plus | mehr
-  definition: näitab eitusega, et miski on lõppenud
-  example: Ta ei ela enam siin. | Он здесь больше не живёт.
-
 hilja | adverb | A1
   sense: late | по́здно | пізно | tard | spät
   definition: pärast tavalist aega
@@ -54,15 +44,30 @@ hästi | adverb | A1
   definition: heal viisil
   example: Mul läheb hästi. | У меня всё хорошо.
 
+ikka | adverb | A1
+  sense: still, always | всё ещё | все ще | toujours | immer noch
+  definition: nii nagu varem
+  example: Kas sa elad ikka Tallinnas?
+
 jah | adverb | A1
   sense: yes | да | так | oui | ja
   definition: sõna, millega nõustutakse
   example: Jah, ma tulen. | Да, я приду.
 
+ju | adverb | A1
+  sense: after all | ведь | адже | pourtant | ja, doch
+  definition: näitab, et asi on juba teada
+  example: Sa ju tead seda. | Ты ведь это знаешь.
+
 juba | adverb | A1
   sense: already | уже́ | вже | déjà | schon
   definition: varem, kui arvati
   example: Ma olen juba kodus. | Я уже дома.
+
+just | adverb | A1
+  sense: just, exactly | то́лько что, и́менно | щойно, саме | justement | gerade
+  definition: hetk tagasi või täpselt
+  example: Buss läks just ära.
 
 jälle | adverb | A1
   sense: again | опя́ть, сно́ва | знову | de nouveau | wieder
@@ -74,25 +79,40 @@ ka | adverb | A1
   definition: lisaks teistele
   example: Mina tulen ka. | Я тоже приду.
 
+kaasa | adverb | A1
+  sense: along | с собо́й | із собою | avec soi | mit
+  definition: endaga või teistega ühes
+  example: Kas sa tuled kaasa?
+
 kas | adverb | A1
   sense: whether | ли | чи | est-ce que | ob
   definition: alustab küsimust, millele vastatakse jah või ei
   example: Kas sa oled kodus? | Ты дома?
 
-kaugel | adverb | A1
-  sense: far | далеко́ | далеко | loin | weit
-  definition: pika maa taga
-  example: Kool ei ole kaugel. | Школа недалеко.
+kaua | adverb | A1
+  sense: for a long time | до́лго | довго | longtemps | lange
+  definition: pikka aega
+  example: Kui kaua sa siin oled elanud? | Как долго ты здесь живёшь?
 
 kiiresti | adverb | A1
   sense: quickly, fast | бы́стро | швидко | vite | schnell
   definition: lühikese ajaga
   example: Aeg läheb kiiresti. | Время идёт быстро.
 
+kindlasti | adverb | A1
+  sense: certainly | обяза́тельно | обовʼязково | certainement | bestimmt
+  definition: nii, et selles ei ole kahtlust
+  example: Ma tulen kindlasti. | Я обязательно приду.
+
 kinni | adverb | A1
   sense: closed, shut | закры́то | зачинено | fermé | zu, geschlossen
   definition: nii, et ei ole avatud
   example: Pood on juba kinni. | Магазин уже закрыт.
+
+kohale | adverb, postposition | A1
+  sense: to the spot, above | на ме́сто, над | на місце, над | sur place | hin, über
+  definition: sinna, kuhu oli vaja minna
+  example: Buss jõudis kohale.
 
 kohe | adverb | A1
   sense: at once, immediately | сра́зу, сейча́с | одразу, зараз | tout de suite | sofort
@@ -135,6 +155,11 @@ kõige | adverb | A1
   definition: rohkem kui kõik teised
   example: See on kõige parem kohvik. | Это самое лучшее кафе.
 
+küll | adverb | A1
+  sense: indeed, enough | коне́чно, дово́льно | звісно, досить | certes | schon, wohl
+  definition: kinnitab öeldut
+  example: Ma tean küll.
+
 lahti | adverb | A1
   sense: open | откры́то | відчинено | ouvert | offen, auf
   definition: nii, et ei ole suletud
@@ -144,14 +169,4 @@ liiga | adverb | A1
   sense: too | сли́шком | занадто | trop | zu
   definition: rohkem, kui on hea
   example: Sa räägid liiga kiiresti. | Ты говоришь слишком быстро.
-
-lähedal | adverb, postposition | A1
-  sense: near, nearby | бли́зко | близько | près | nahe
-  definition: väikese maa taga
-  example: Me elame mere lähedal. | Мы живём недалеко от моря.
-
-miks | adverb | A1
-  sense: why | почему́ | чому | pourquoi | warum
-  definition: küsib põhjuse kohta
-  example: Miks sa ei helistanud? | Почему ты не позвонил?
 `;

@@ -1,4 +1,9 @@
 export default `
+miks | adverb | A1
+  sense: why | почему́ | чому | pourquoi | warum
+  definition: küsib põhjuse kohta
+  example: Miks sa ei helistanud? | Почему ты не позвонил?
+
 millal | adverb | A1
   sense: when | когда́ | коли | quand | wann
   definition: küsib aja kohta
@@ -29,11 +34,6 @@ nüüd | adverb | A1
   definition: sel ajal, erinevalt varasemast
   example: Nüüd ma saan aru. | Теперь я понимаю.
 
-otse | adverb | A1
-  sense: straight | пря́мо | прямо | tout droit | geradeaus
-  definition: ilma pööramata
-  example: Ma lähen otse koju.
-
 palju | adverb | A1
   sense: much, many | мно́го | багато | beaucoup | viel
   definition: suurel hulgal
@@ -58,6 +58,11 @@ sealt | adverb | A1
   sense: from there | отту́да | звідти | de là | von dort
   definition: sellest kaugemast kohast
   example: Sealt näeb merd.
+
+sellepärast | adverb | A1
+  sense: that is why | поэ́тому | тому | c'est pourquoi | deshalb
+  definition: sel põhjusel
+  example: Ma olin haige, sellepärast ma ei tulnud.
 
 siia | adverb | A1
   sense: here | сюда́ | сюди | ici | hierher
@@ -109,11 +114,6 @@ vaja | adverb | A1
   definition: näitab, et ilma milleta ei saa
   example: Mul on abi vaja. | Мне нужна помощь.
 
-vara | adverb | A1
-  sense: early | ра́но | рано | tôt | früh
-  definition: enne tavalist aega
-  example: Veel on liiga vara. | Ещё слишком рано.
-
 varsti | adverb | A1
   sense: soon | ско́ро | скоро | bientôt | bald
   definition: lühikese aja pärast
@@ -123,6 +123,11 @@ veel | adverb | A1
   sense: still, more | ещё | ще | encore | noch
   definition: lisaks või endiselt
   example: Kas soovite veel midagi? | Желаете ещё что-нибудь?
+
+vist | adverb | A1
+  sense: probably | наве́рное | мабуть | sans doute | wohl
+  definition: näitab, et rääkija ei ole kindel
+  example: Ta on vist kodus.
 
 väga | adverb | A1
   sense: very | о́чень | дуже | très | sehr
@@ -146,6 +151,11 @@ välja | adverb | A1
   sense: do not | не | не | ne pas | nicht
   definition: sõna, millega keelatakse
   example: Ära mine veel! | Не уходи пока!
+
+üldse | adverb | A1
+  sense: at all | вообще́ | взагалі | du tout | überhaupt
+  definition: mingilgi määral
+  example: Ma ei ole üldse väsinud.
 
 üles | adverb | A1
   sense: up | вверх | угору | en haut | hinauf, auf

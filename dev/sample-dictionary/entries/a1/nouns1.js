@@ -11,8 +11,14 @@ aasta | noun | A1
   definition: kaksteist kuud
   example: Ma olen kakskümmend aastat vana. | Мне двадцать лет.
 
+abi | noun | A1
+  forms: abi, abi, abi, appi, abide, abisid
+  sense: help | по́мощь | допомога | aide | Hilfe
+  definition: see, mida tehakse, et teisel oleks kergem
+  example: Aitäh abi eest! | Спасибо за помощь!
+
 aed | noun | A1
-  forms: aed, aia, aeda, aeda, aedade, aedu/aedasid
+  forms: aed, aia, aeda, aeda, aedade, aedu/aedasid, aiu
   sense: garden | сад | сад | jardin | Garten
   definition: koht maja juures, kus kasvavad puud ja lilled
   example: Aias kasvavad lilled. | В саду растут цветы.
@@ -30,13 +36,6 @@ aeg | noun | A1
   definition: kohtumiseks kokku lepitud kellaaeg
   example: Sain arsti juurde aja. | Я записался к врачу.
 
-ajaleht | noun | A1
-  forms: ajaleht, ajalehe, ajalehte, ajalehte, ajalehtede, ajalehti/ajalehtesid
-  sense: newspaper | газе́та | газета | journal | Zeitung
-  definition: suured lehed, kust saab uudiseid lugeda
-  picture: 📰
-  example: Vanaisa loeb ajalehte. | Дедушка читает газету.
-
 aken | noun | A1
   forms: aken, akna, akent, -, akende, aknaid
   sense: window | окно́ | вікно | fenêtre | Fenster
@@ -44,18 +43,18 @@ aken | noun | A1
   picture: 🪟
   example: Palun tee aken lahti. | Открой, пожалуйста, окно.
 
-apteek | noun | A1
-  forms: apteek, apteegi, apteeki, apteeki, apteekide, apteeke/apteekisid
-  sense: pharmacy | апте́ка | аптека | pharmacie | Apotheke
-  definition: pood, kus müüakse ravimeid
-  example: Kus on apteek? | Где аптека?
-
 arst | noun | A1
   forms: arst, arsti, arsti, arsti, arstide, arste/arstisid
   sense: doctor | врач | лікар | médecin | Arzt
   definition: inimene, kes ravib haigeid
   picture: 🩺
   example: Ma pean arsti juurde minema. | Мне надо пойти к врачу.
+
+arv | noun | A1
+  forms: arv, arvu, arvu, arvu, arvude, arve/arvusid
+  sense: number | число́ | число | nombre | Zahl
+  definition: see, mis näitab, kui palju midagi on
+  example: Õpilaste arv kasvab. | Число учеников растёт.
 
 arvuti | noun | A1
   forms: arvuti, arvuti, arvutit, -, arvutite, arvuteid
@@ -119,13 +118,6 @@ film | noun | A1
   picture: 🎬
   example: Me vaatasime eile head filmi. | Вчера мы смотрели хороший фильм.
 
-haigla | noun | A1
-  forms: haigla, haigla, haiglat, -, haiglate, haiglaid
-  sense: hospital | больни́ца | лікарня | hôpital | Krankenhaus
-  definition: maja, kus ravitakse haigeid
-  picture: 🏥
-  example: Mu õde töötab haiglas. | Моя сестра работает в больнице.
-
 hind | noun | A1
   forms: hind, hinna, hinda, hinda, hindade, hindu/hindasid
   sense: price | цена́ | ціна | prix | Preis
@@ -139,13 +131,6 @@ hommik | noun | A1
   definition: päeva algus
   picture: 🌅
   example: Hommikul joon ma kohvi. | Утром я пью кофе.
-
-hotell | noun | A1
-  forms: hotell, hotelli, hotelli, hotelli, hotellide, hotelle/hotellisid
-  sense: hotel | гости́ница | готель | hôtel | Hotel
-  definition: maja, kus saab reisil raha eest magada
-  picture: 🏨
-  example: Meie hotell on mere ääres. | Наша гостиница у моря.
 
 ilm | noun | A1
   forms: ilm, ilma, ilma, ilma, ilmade, ilmu/ilmasid
@@ -167,15 +152,9 @@ isa | noun | A1
   definition: mees, kellel on laps
   example: Isa tuleb õhtul koju. | Папа придёт домой вечером.
 
-jaam | noun | A1
-  forms: jaam, jaama, jaama, jaama, jaamade, jaamu/jaamasid
-  sense: station | ста́нция, вокза́л | станція, вокзал | gare | Bahnhof
-  definition: koht, kus rongid või bussid peatuvad
-  picture: 🚉
-  example: Rong jõudis jaama. | Поезд прибыл на станцию.
-
 jalg | noun | A1
-  forms: jalg, jala, jalga, jalga, jalgade/jalge, jalgu/jalgasid
+  forms: jalg, jala, jalga, jalga, jalgade, jalgu/jalgasid
+  irregular: PlG jalgade/jalge
   sense: leg, foot | нога́ | нога | jambe, pied | Bein, Fuß
   definition: keha osa, millega seistakse ja kõnnitakse
   picture: 🦵
@@ -185,7 +164,7 @@ jalg | noun | A1
   example: Laual on neli jalga. | У стола четыре ножки.
 
 juust | noun | A1
-  forms: juust, juustu, juustu, juustu, juustude, juustusid
+  forms: juust, juustu, juustu, juustu, juustude, juuste/juustusid
   sense: cheese | сыр | сир | fromage | Käse
   definition: kollane toit, mida tehakse piimast
   picture: 🧀
@@ -220,9 +199,23 @@ kaart | noun | A1
   example: Näita mulle kaardil, kus sa elad. | Покажи мне на карте, где ты живёшь.
 
 kala | noun | A1
-  forms: kala, kala, kala, kalla, kalade, kalu/kalasid
+  forms: kala, kala, kala, -, kalade, kalu/kalasid
   sense: fish | ры́ба | риба | poisson | Fisch
   definition: loom, kes elab ja ujub vees
   picture: 🐟
   example: Täna sööme kala. | Сегодня мы едим рыбу.
+
+kartul | noun | A1
+  forms: kartul, kartuli, kartulit, -, kartulite, kartuleid
+  sense: potato | карто́фель | картопля | pomme de terre | Kartoffel
+  definition: köögivili, mis kasvab mulla sees
+  picture: 🥔
+  example: Me sööme liha ja kartuleid. | Мы едим мясо с картошкой.
+
+kass | noun | A1
+  forms: kass, kassi, kassi, kassi, kasside, kasse/kassisid
+  sense: cat | ко́шка, кот | кішка, кіт | chat | Katze
+  definition: väike koduloom, kes püüab hiiri
+  picture: 🐈
+  example: Kass magab tooli peal. | Кошка спит на стуле.
 `;

@@ -1,18 +1,4 @@
 export default `
-kartul | noun | A1
-  forms: kartul, kartuli, kartulit, -, kartulite, kartuleid
-  sense: potato | карто́фель | картопля | pomme de terre | Kartoffel
-  definition: köögivili, mis kasvab mulla sees
-  picture: 🥔
-  example: Me sööme liha ja kartuleid. | Мы едим мясо с картошкой.
-
-kass | noun | A1
-  forms: kass, kassi, kassi, kassi, kasside, kasse/kassisid
-  sense: cat | ко́шка, кот | кішка, кіт | chat | Katze
-  definition: väike koduloom, kes püüab hiiri
-  picture: 🐈
-  example: Kass magab tooli peal. | Кошка спит на стуле.
-
 keel | noun | A1
   forms: keel, keele, keelt, keelde, keelte, keeli
   sense: language | язы́к | мова | langue | Sprache
@@ -24,7 +10,7 @@ keel | noun | A1
   example: Näita arstile keelt. | Покажи врачу язык.
 
 kell | noun | A1
-  forms: kell, kella, kella, kella, kellade, kellu/kellasid
+  forms: kell, kella, kella, kella, kellade, kelli/kellasid
   sense: clock, watch | часы́ | годинник | horloge, montre | Uhr
   definition: asi, mis näitab aega
   picture: ⏰
@@ -43,20 +29,6 @@ kevad | noun | A1
   picture: 🌷
   example: Kevadel tulevad linnud tagasi. | Весной птицы возвращаются.
 
-king | noun | A1
-  forms: king, kinga, kinga, kinga, kingade, kingi/kingasid
-  sense: shoe | ту́фля | туфля | chaussure | Schuh
-  definition: madal jalanõu
-  picture: 👞
-  example: Need kingad on uued. | Эти туфли новые.
-
-kingitus | noun | A1
-  forms: kingitus, kingituse, kingitust, kingitusse, kingituste, kingitusi/kingituseid
-  sense: gift, present | пода́рок | подарунок | cadeau | Geschenk
-  definition: asi, mis antakse teisele rõõmuks
-  picture: 🎁
-  example: Aitäh kingituse eest! | Спасибо за подарок!
-
 kino | noun | A1
   forms: kino, kino, kino, kinno, kinode, kinosid
   sense: cinema | кино́ | кіно | cinéma | Kino
@@ -74,25 +46,11 @@ kiri | noun | A1
   definition: tähed, millega tekst on kirjutatud
   example: Selle raamatu kiri on liiga väike. | В этой книге слишком мелкий шрифт.
 
-kirik | noun | A1
-  forms: kirik, kiriku, kirikut, -, kirikute, kirikuid
-  sense: church | це́рковь | церква | église | Kirche
-  definition: maja, kus kristlased palvetavad
-  picture: ⛪
-  example: See kirik on väga vana. | Эта церковь очень старая.
-
 klaas | noun | A1
   forms: klaas, klaasi, klaasi, klaasi, klaaside, klaase/klaasisid
   sense: glass | стака́н, стекло́ | склянка, скло | verre | Glas
   definition: läbipaistev nõu, millest juuakse
   example: Ma jõin klaasi piima. | Я выпил стакан молока.
-
-kleit | noun | A1
-  forms: kleit, kleidi, kleiti, kleiti, kleitide, kleite/kleitisid
-  sense: dress | пла́тье | сукня | robe | Kleid
-  definition: ühes tükis riideese naisele või tüdrukule
-  picture: 👗
-  example: Tal on punane kleit. | У неё красное платье.
 
 kodu | noun | A1
   forms: kodu, kodu, kodu, koju, kodude, kodusid
@@ -191,7 +149,7 @@ kuu | noun | A1
   example: Öösel paistab kuu. | Ночью светит луна.
 
 käsi | noun | A1
-  forms: käsi, käe, kätt, kätte, käte, käsi
+  forms: käsi, käe, kätt, kätte, käte, käsi, käsi
   sense: hand, arm | рука́ | рука | main, bras | Hand, Arm
   definition: keha osa, millega asju võetakse
   picture: ✋
@@ -212,15 +170,49 @@ küsimus | noun | A1
   example: Mul on üks küsimus. | У меня есть вопрос.
 
 laps | noun | A1
-  forms: laps, lapse, last, lapse, laste, lapsi
+  forms: laps, lapse, last, -, laste, lapsi
   sense: child, kid | ребёнок | дитина | enfant | Kind
   definition: väike poiss või tüdruk
   picture: 🧒
   example: Lapsed mängivad õues. | Дети играют на улице.
 
-lasteaed | noun | A1
-  forms: lasteaed, lasteaia, lasteaeda, lasteaeda, lasteaedade, lasteaedu/lasteaedasid
-  sense: kindergarten | де́тский сад | дитячий садок | école maternelle | Kindergarten
-  definition: koht, kus väikesed lapsed päeval mängivad ja õpivad
-  example: Mu tütar käib lasteaias. | Моя дочь ходит в детский сад.
+laud | noun | A1
+  forms: laud, laua, lauda, lauda, laudade, laudu/laudasid
+  sense: table, desk | стол | стіл | table | Tisch
+  definition: mööbliese, mille taga süüakse või töötatakse
+  example: Toit on laual. | Еда на столе.
+
+laul | noun | A1
+  forms: laul, laulu, laulu, laulu, laulude, laule/laulusid
+  sense: song | пе́сня | пісня | chanson | Lied
+  definition: sõnad koos viisiga
+  picture: 🎵
+  example: See on ilus laul. | Это красивая песня.
+
+laupäev | noun | A1
+  forms: laupäev, laupäeva, laupäeva, laupäeva, laupäevade, laupäevi/laupäevasid
+  sense: Saturday | суббо́та | субота | samedi | Samstag
+  definition: nädala kuues päev
+  example: Laupäeval ma ei tööta. | В субботу я не работаю.
+
+leht | noun | A1
+  forms: leht, lehe, lehte, lehte, lehtede, lehti/lehtesid
+  sense: leaf, sheet | лист | листок, аркуш | feuille | Blatt
+  definition: taime roheline osa või üks tükk paberit
+  picture: 🍃
+  example: Sügisel on lehed kollased. | Осенью листья жёлтые.
+
+leib | noun | A1
+  forms: leib, leiva, leiba, leiba, leibade, leibu/leibasid
+  sense: bread, rye bread | хлеб | хліб | pain | Brot
+  definition: tume rukkijahust küpsetatud toit
+  picture: 🍞
+  example: Eesti leib on must. | Эстонский хлеб чёрный.
+
+liha | noun | A1
+  forms: liha, liha, liha, lihha, lihade, lihasid
+  sense: meat | мя́со | мʼясо | viande | Fleisch
+  definition: looma keha osa, mida süüakse
+  picture: 🥩
+  example: Ma ei söö liha. | Я не ем мяса.
 `;

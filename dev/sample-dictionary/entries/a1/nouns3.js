@@ -1,43 +1,4 @@
 export default `
-laud | noun | A1
-  forms: laud, laua, lauda, lauda, laudade, laudu/laudasid
-  sense: table, desk | стол | стіл | table | Tisch
-  definition: mööbliese, mille taga süüakse või töötatakse
-  example: Toit on laual. | Еда на столе.
-
-laul | noun | A1
-  forms: laul, laulu, laulu, laulu, laulude, laulusid
-  sense: song | пе́сня | пісня | chanson | Lied
-  definition: sõnad koos viisiga
-  picture: 🎵
-  example: See on ilus laul. | Это красивая песня.
-
-laupäev | noun | A1
-  forms: laupäev, laupäeva, laupäeva, laupäeva, laupäevade, laupäevi/laupäevasid
-  sense: Saturday | суббо́та | субота | samedi | Samstag
-  definition: nädala kuues päev
-  example: Laupäeval ma ei tööta. | В субботу я не работаю.
-
-lause | noun | A1
-  forms: lause, lause, lauset, -, lausete, lauseid
-  sense: sentence | предложе́ние | речення | phrase | Satz
-  definition: sõnad, mis koos ütlevad ühe mõtte
-  example: Kirjuta üks lause. | Напиши одно предложение.
-
-leib | noun | A1
-  forms: leib, leiva, leiba, leiba, leibade, leibu/leibasid
-  sense: bread, rye bread | хлеб | хліб | pain | Brot
-  definition: tume rukkijahust küpsetatud toit
-  picture: 🍞
-  example: Eesti leib on must. | Эстонский хлеб чёрный.
-
-liha | noun | A1
-  forms: liha, liha, liha, lihha, lihade, lihasid
-  sense: meat | мя́со | мʼясо | viande | Fleisch
-  definition: looma keha osa, mida süüakse
-  picture: 🥩
-  example: Ma ei söö liha. | Я не ем мяса.
-
 lill | noun | A1
   forms: lill, lille, lille, lille, lillede, lilli/lillesid
   sense: flower | цвето́к | квітка | fleur | Blume
@@ -59,6 +20,13 @@ linn | noun | A1
   picture: 🏙️
   example: Ma sõidan homme linna. | Завтра я еду в город.
 
+loom | noun | A1
+  forms: loom, looma, looma, looma, loomade, loomi/loomasid
+  sense: animal | живо́тное | тварина | animal | Tier
+  definition: elusolend, kes liigub ja otsib ise toitu
+  picture: 🐾
+  example: Metsas elab palju loomi. | В лесу живёт много животных.
+
 lumi | noun | A1
   forms: lumi, lume, lund, lumme, lumede, lumesid
   sense: snow | снег | сніг | neige | Schnee
@@ -67,7 +35,7 @@ lumi | noun | A1
   example: Õues sajab lund. | На улице идёт снег.
 
 maa | noun | A1
-  forms: maa, maa, maad, -, maade, maid/maasid
+  forms: maa, maa, maad, maha, maade, maid/maasid
   sense: country, land | страна́, земля́ | країна, земля | pays, terre | Land
   definition: riik või suur ala
   example: Eesti on väike maa. | Эстония — маленькая страна.
@@ -77,6 +45,13 @@ maa | noun | A1
   sense: ground | земля́ | земля | sol | Boden
   definition: pind, mille peal me käime
   example: Maa on lumest valge. | Земля белая от снега.
+
+maailm | noun | A1
+  forms: maailm, maailma, maailma, maailma, maailmade, maailmu/maailmasid
+  sense: world | мир | світ | monde | Welt
+  definition: kõik maad ja inimesed
+  picture: 🌍
+  example: Maailm on suur. | Мир велик.
 
 mahl | noun | A1
   forms: mahl, mahla, mahla, mahla, mahlade, mahlu/mahlasid
@@ -99,7 +74,7 @@ maja | noun | A1
   example: Arst ei ole täna majas. | Врача сегодня нет на месте.
 
 mees | noun | A1
-  forms: mees, mehe, meest, mehhe, meeste, mehi
+  forms: mees, mehe, meest, -, meeste, mehi
   sense: man | мужчи́на | чоловік | homme | Mann
   definition: täiskasvanud meessoost inimene
   picture: 👨
@@ -129,18 +104,11 @@ minut | noun | A1
   example: Oota viis minutit! | Подожди пять минут!
 
 muna | noun | A1
-  forms: muna, muna, muna, munna, munade, mune/munasid
+  forms: muna, muna, muna, -, munade, mune/munasid
   sense: egg | яйцо́ | яйце | œuf | Ei
   definition: ovaalne koorega toit, mille muneb kana
   picture: 🥚
   example: Ma söön hommikul kaks muna. | Утром я съедаю два яйца.
-
-muuseum | noun | A1
-  forms: muuseum, muuseumi, muuseumi, muuseumi, muuseumide, muuseume
-  sense: museum | музе́й | музей | musée | Museum
-  definition: maja, kus näidatakse vanu asju või kunsti
-  picture: 🏛️
-  example: Muuseum on esmaspäeval kinni. | В понедельник музей закрыт.
 
 muusika | noun | A1
   forms: muusika, muusika, muusikat, -, muusikate, muusikaid
@@ -149,8 +117,15 @@ muusika | noun | A1
   picture: 🎶
   example: Ma kuulan tihti muusikat. | Я часто слушаю музыку.
 
+mõte | noun | A1
+  forms: mõte, mõtte, mõtet, -, mõtete, mõtteid
+  sense: thought, idea | мысль, иде́я | думка, ідея | pensée, idée | Gedanke, Idee
+  definition: see, mis tuleb pähe, kui mõeldakse
+  picture: 💡
+  example: Mul on üks mõte. | У меня есть идея.
+
 naine | noun | A1
-  forms: naine, naise, naist, naisse, naiste, naisi
+  forms: naine, naise, naist, -, naiste, naisi
   sense: woman | же́нщина | жінка | femme | Frau
   definition: täiskasvanud naissoost inimene
   picture: 👩
@@ -166,7 +141,7 @@ neljapäev | noun | A1
   example: Tule neljapäeval! | Приходи в четверг!
 
 nimi | noun | A1
-  forms: nimi, nime, nime, nimme, nimede, nimesid
+  forms: nimi, nime, nime, -, nimede, nimesid
   sense: name | и́мя, назва́ние | імʼя, назва | nom | Name
   definition: sõna, millega kedagi või midagi kutsutakse
   example: Mis su nimi on? | Как тебя зовут?
@@ -184,12 +159,11 @@ nädal | noun | A1
   definition: seitse päeva
   example: Nädalas on seitse päeva. | В неделе семь дней.
 
-pank 1 | noun | A1
-  forms: pank, panga, panka, panka, pankade, panku/pankasid
-  sense: bank | банк | банк | banque | Bank
-  definition: asutus, kus hoitakse ja laenatakse raha
-  picture: 🏦
-  example: Pank on täna kinni. | Банк сегодня закрыт.
+osa | noun | A1
+  forms: osa, osa, osa, ossa, osade, osi/osasid
+  sense: part | часть | частина | partie | Teil
+  definition: üks tükk tervikust
+  example: Filmi esimene osa oli parem. | Первая часть фильма была лучше.
 
 park | noun | A1
   forms: park, pargi, parki, parki, parkide, parke/parkisid
@@ -205,7 +179,7 @@ pea | noun | A1
   example: Mul valutab pea. | У меня болит голова.
 
 pere | noun | A1
-  forms: pere, pere, pere, perre, perede, peresid
+  forms: pere, pere, peret, perre, perede, peresid
   sense: family | семья́ | сімʼя, родина | famille | Familie
   definition: vanemad ja nende lapsed
   picture: 👪
@@ -217,4 +191,24 @@ piim | noun | A1
   definition: valge jook, mida annab lehm
   picture: 🥛
   example: Kass joob piima. | Кошка пьёт молоко.
+
+pilet | noun | A1
+  forms: pilet, pileti, piletit, -, piletite, pileteid
+  sense: ticket | биле́т | квиток | billet | Fahrkarte, Ticket
+  definition: tõend, et sõidu või sissepääsu eest on makstud
+  picture: 🎫
+  example: Palun kaks piletit. | Два билета, пожалуйста.
+
+pilt | noun | A1
+  forms: pilt, pildi, pilti, pilti, piltide, pilte/piltisid
+  sense: picture, photo | карти́на, фотогра́фия | картина, фото | image, photo | Bild
+  definition: joonistus, maal või foto
+  picture: 🖼️
+  example: Seinal on ilus pilt. | На стене красивая картина.
+
+plaan | noun | A1
+  forms: plaan, plaani, plaani, plaani, plaanide, plaane/plaanisid
+  sense: plan | план | план | plan, projet | Plan
+  definition: mõte sellest, mida ja kuidas teha
+  example: Mis plaanid sul homme on? | Какие у тебя планы на завтра?
 `;

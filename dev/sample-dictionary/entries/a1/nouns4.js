@@ -1,27 +1,6 @@
 export default `
-pilet | noun | A1
-  forms: pilet, pileti, piletit, -, piletite, pileteid
-  sense: ticket | биле́т | квиток | billet | Fahrkarte, Ticket
-  definition: tõend, et sõidu või sissepääsu eest on makstud
-  picture: 🎫
-  example: Palun kaks piletit. | Два билета, пожалуйста.
-
-pilt | noun | A1
-  forms: pilt, pildi, pilti, pilti, piltide, pilte/piltisid
-  sense: picture, photo | карти́на, фотогра́фия | картина, фото | image, photo | Bild
-  definition: joonistus, maal või foto
-  picture: 🖼️
-  example: Seinal on ilus pilt. | На стене красивая картина.
-
-pilv | noun | A1
-  forms: pilv, pilve, pilve, pilve, pilvede, pilvi/pilvesid
-  sense: cloud | о́блако | хмара | nuage | Wolke
-  definition: valge või hall kogum taevas, millest tuleb vihma
-  picture: ☁️
-  example: Päike on pilve taga. | Солнце за облаком.
-
 poeg | noun | A1
-  forms: poeg, poja, poega, poega, poegade, poegi/poegasid
+  forms: poeg, poja, poega, poega, poegade, poegi/poegasid, -
   sense: son | сын | син | fils | Sohn
   definition: meessoost laps oma vanemate jaoks
   example: Mu poeg käib koolis. | Мой сын ходит в школу.
@@ -46,20 +25,6 @@ pood | noun | A1
   definition: koht, kust saab toitu ja muid asju osta
   picture: 🏪
   example: Ma lähen poodi leiba ostma. | Я иду в магазин за хлебом.
-
-prillid | noun | A1
-  forms: -, -, -, -, prillide, prille/prillisid, prille
-  irregular: PlN prillid
-  sense: glasses, spectacles | очки́ | окуляри | lunettes | Brille
-  definition: raamiga klaasid, mis aitavad paremini näha
-  picture: 👓
-  example: Kus mu prillid on? | Где мои очки?
-
-probleem | noun | A1
-  forms: probleem, probleemi, probleemi, probleemi, probleemide, probleeme/probleemisid
-  sense: problem | пробле́ма | проблема | problème | Problem
-  definition: raske olukord, mis vajab lahendust
-  example: See ei ole probleem. | Это не проблема.
 
 puu | noun | A1
   forms: puu, puu, puud, -, puude, puid/puusid
@@ -94,14 +59,6 @@ pühapäev | noun | A1
   definition: nädala seitsmes päev
   example: Pühapäeval me puhkame. | В воскресенье мы отдыхаем.
 
-püksid | noun | A1
-  forms: -, -, -, -, pükste/pükside, pükse/püksisid, pükse
-  irregular: PlN püksid
-  sense: trousers, pants | брю́ки, штаны́ | штани | pantalon | Hose
-  definition: riideese, mis katab mõlemat jalga
-  picture: 👖
-  example: Need püksid on liiga pikad. | Эти брюки слишком длинные.
-
 raamat | noun | A1
   forms: raamat, raamatu, raamatut, -, raamatute, raamatuid
   sense: book | кни́га | книга, книжка | livre | Buch
@@ -110,18 +67,11 @@ raamat | noun | A1
   example: Ma loen head raamatut. | Я читаю хорошую книгу.
 
 raha | noun | A1
-  forms: raha, raha, raha, rahha, rahade, rahasid
+  forms: raha, raha, raha, -, rahade, rahasid
   sense: money | де́ньги | гроші | argent | Geld
   definition: see, millega asjade eest makstakse
   picture: 💰
   example: Mul ei ole raha. | У меня нет денег.
-
-rand | noun | A1
-  forms: rand, ranna, randa, randa, randade, randu/randasid
-  sense: beach, shore | пляж, бе́рег | пляж, берег | plage | Strand
-  definition: liivane ala vee ääres
-  picture: 🏖️
-  example: Suvel käime rannas. | Летом мы ходим на пляж.
 
 reede | noun | A1
   forms: reede, reede, reedet, -, reedete, reedeid
@@ -136,18 +86,18 @@ restoran | noun | A1
   picture: 🍽️
   example: Me sööme täna restoranis. | Сегодня мы едим в ресторане.
 
-riik | noun | A1
-  forms: riik, riigi, riiki, riiki, riikide, riike/riikisid
-  sense: state, country | госуда́рство | держава | État, pays | Staat
-  definition: maa, millel on oma piirid ja valitsus
-  example: Eesti on väike riik. | Эстония — маленькое государство.
-
 rong | noun | A1
   forms: rong, rongi, rongi, rongi, rongide, ronge/rongisid
   sense: train | по́езд | потяг, поїзд | train | Zug
   definition: pikk sõiduk, mis liigub raudteel
   picture: 🚆
   example: Ma sõidan rongiga Tartusse. | Я еду на поезде в Тарту.
+
+ruum | noun | A1
+  forms: ruum, ruumi, ruumi, ruumi, ruumide, ruume/ruumisid
+  sense: space, room | помеще́ние, ме́сто | приміщення, простір | espace, salle | Raum
+  definition: vaba koht või seintega osa majast
+  example: Autos on veel ruumi. | В машине ещё есть место.
 
 sai | noun | A1
   forms: sai, saia, saia, saia, saiade, saiu/saiasid
@@ -157,31 +107,31 @@ sai | noun | A1
   example: Osta poest saia ja piima. | Купи в магазине булку и молоко.
 
 sein | noun | A1
-  forms: sein, seina, seina, seina, seinade, seinu/seinasid
+  forms: sein, seina, seina, seina, seinte/seinade, seinu/seinasid
   sense: wall | стена́ | стіна | mur | Wand
   definition: toa või maja püstine külg
   picture: 🧱
   example: Toa seinad on valged. | Стены комнаты белые.
 
 selg | noun | A1
-  forms: selg, selja, selga, selga, selgade, selgi/selgasid
+  forms: selg, selja, selga, selga, selgade, selgi/selgasid, -
   sense: back | спина́ | спина | dos | Rücken
   definition: keha tagumine pool kaelast allpool
   example: Isa selg on haige. | У отца болит спина.
 
 silm | noun | A1
-  forms: silm, silma, silma, silma, silmade/silme, silmi/silmasid
+  forms: silm, silma, silma, silma, silmade, silmi/silmasid
+  irregular: PlG silmade/silme
   sense: eye | глаз | око | œil | Auge
   definition: keha osa, millega nähakse
   picture: 👁️
   example: Tal on sinised silmad. | У неё голубые глаза.
 
-sport | noun | A1
-  forms: sport, spordi, sporti, sporti, sportide, sporte/sportisid
-  sense: sport | спорт | спорт | sport | Sport
-  definition: keha treenimine ja võistlemine
-  picture: ⚽
-  example: Ma teen iga päev sporti. | Я каждый день занимаюсь спортом.
+soov | noun | A1
+  forms: soov, soovi, soovi, soovi, soovide, soove/soovisid
+  sense: wish, desire | жела́ние | бажання | souhait | Wunsch
+  definition: see, mida keegi tahab
+  example: Mul on üks soov. | У меня есть одно желание.
 
 supp | noun | A1
   forms: supp, supi, suppi, suppi, suppide, suppe/suppisid
@@ -209,17 +159,61 @@ sõna | noun | A1
   definition: keele osa, millel on oma tähendus
   example: Ma õpin iga päev uusi sõnu. | Я каждый день учу новые слова.
 
-süda | noun | A1
-  forms: süda, südame, südant, -, südamete, südameid
-  sense: heart | се́рдце | серце | cœur | Herz
-  definition: elund, mis paneb vere liikuma
-  picture: ❤️
-  example: Tal on hea süda. | У него доброе сердце.
-
 sügis | noun | A1
   forms: sügis, sügise, sügist, -, sügiste, sügiseid
   sense: autumn, fall | о́сень | осінь | automne | Herbst
   definition: aastaaeg suve ja talve vahel
   picture: 🍂
   example: Sügisel sajab tihti vihma. | Осенью часто идёт дождь.
+
+sünnipäev | noun | A1
+  forms: sünnipäev, sünnipäeva, sünnipäeva, sünnipäeva, sünnipäevade, sünnipäevi/sünnipäevasid
+  sense: birthday | день рожде́ния | день народження | anniversaire | Geburtstag
+  definition: päev, mil inimene saab aasta vanemaks
+  picture: 🎂
+  example: Homme on mu õe sünnipäev. | Завтра день рождения моей сестры.
+
+šokolaad | noun | A1
+  forms: šokolaad, šokolaadi, šokolaadi, šokolaadi, šokolaadide, šokolaade/šokolaadisid
+  sense: chocolate | шокола́д | шоколад | chocolat | Schokolade
+  definition: pruun maiustus, mida tehakse kakaost
+  picture: 🍫
+  example: Lapsed armastavad šokolaadi. | Дети любят шоколад.
+
+taim | noun | A1
+  forms: taim, taime, taime, taime, taimede, taimi/taimesid
+  sense: plant | расте́ние | рослина | plante | Pflanze
+  definition: puu, lill või muu, mis kasvab maa seest
+  picture: 🪴
+  example: Taim vajab vett. | Растению нужна вода.
+
+talv | noun | A1
+  forms: talv, talve, talve, talve, talvede, talvi/talvesid
+  sense: winter | зима́ | зима | hiver | Winter
+  definition: kõige külmem aastaaeg
+  picture: ⛄
+  example: Talvel on külm. | Зимой холодно.
+
+tee 1 | noun | A1
+  forms: tee, tee, teed, -, teede, teid/teesid
+  sense: road, way, path | доро́га, путь | дорога, шлях | route, chemin | Weg, Straße
+  definition: maa riba, mida mööda käiakse või sõidetakse
+  picture: 🛣️
+  example: See tee viib linna. | Эта дорога ведёт в город.
+  sense: means | спо́соб | спосіб | moyen | Mittel
+  definition: viis, kuidas eesmärgini jõuda
+  example: Teist teed ei ole. | Другого пути нет.
+
+tee 2 | noun | A1
+  forms: tee, tee, teed, -, teede, teid/teesid
+  sense: tea | чай | чай | thé | Tee
+  definition: kuum jook, mida tehakse taime lehtedest
+  picture: 🍵
+  example: Kas sa tahad teed või kohvi? | Ты хочешь чаю или кофе?
+
+teisipäev | noun | A1
+  forms: teisipäev, teisipäeva, teisipäeva, teisipäeva, teisipäevade, teisipäevi/teisipäevasid
+  sense: Tuesday | вто́рник | вівторок | mardi | Dienstag
+  definition: nädala teine päev
+  example: Täna on teisipäev. | Сегодня вторник.
 `;

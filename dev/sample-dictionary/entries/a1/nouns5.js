@@ -1,54 +1,22 @@
 export default `
-sünnipäev | noun | A1
-  forms: sünnipäev, sünnipäeva, sünnipäeva, sünnipäeva, sünnipäevade, sünnipäevi/sünnipäevasid
-  sense: birthday | день рожде́ния | день народження | anniversaire | Geburtstag
-  definition: päev, mil inimene saab aasta vanemaks
-  picture: 🎂
-  example: Homme on mu õe sünnipäev. | Завтра день рождения моей сестры.
-
-šokolaad | noun | A1
-  forms: šokolaad, šokolaadi, šokolaadi, šokolaadi, šokolaadide, šokolaade/šokolaadisid
-  sense: chocolate | шокола́д | шоколад | chocolat | Schokolade
-  definition: pruun maiustus, mida tehakse kakaost
-  picture: 🍫
-  example: Lapsed armastavad šokolaadi. | Дети любят шоколад.
-
-talv | noun | A1
-  forms: talv, talve, talve, talve, talvede, talvi/talvesid
-  sense: winter | зима́ | зима | hiver | Winter
-  definition: kõige külmem aastaaeg
-  picture: ⛄
-  example: Talvel on külm. | Зимой холодно.
-
-tee 1 | noun | A1
-  forms: tee, tee, teed, -, teede, teid/teesid
-  sense: road, way, path | доро́га, путь | дорога, шлях | route, chemin | Weg, Straße
-  definition: maa riba, mida mööda käiakse või sõidetakse
-  picture: 🛣️
-  example: See tee viib linna. | Эта дорога ведёт в город.
-  sense: means | спо́соб | спосіб | moyen | Mittel
-  definition: viis, kuidas eesmärgini jõuda
-  example: Teist teed ei ole. | Другого пути нет.
-
-tee 2 | noun | A1
-  forms: tee, tee, teed, -, teede, teid/teesid
-  sense: tea | чай | чай | thé | Tee
-  definition: kuum jook, mida tehakse taime lehtedest
-  picture: 🍵
-  example: Kas sa tahad teed või kohvi? | Ты хочешь чаю или кофе?
-
-teisipäev | noun | A1
-  forms: teisipäev, teisipäeva, teisipäeva, teisipäeva, teisipäevade, teisipäevi/teisipäevasid
-  sense: Tuesday | вто́рник | вівторок | mardi | Dienstag
-  definition: nädala teine päev
-  example: Täna on teisipäev. | Сегодня вторник.
+tekst | noun | A1
+  forms: tekst, teksti, teksti, teksti, tekstide, tekste/tekstisid
+  sense: text | текст | текст | texte | Text
+  definition: laused, mis on kirja pandud
+  example: Lugege see tekst läbi. | Прочитайте этот текст.
 
 telefon | noun | A1
-  forms: telefon, telefoni, telefoni, telefoni, telefonide, telefone
+  forms: telefon, telefoni, telefoni, telefoni, telefonide, telefone/telefonisid
   sense: phone, telephone | телефо́н | телефон | téléphone | Telefon
   definition: seade, millega helistatakse
   picture: 📱
   example: Kus mu telefon on? | Где мой телефон?
+
+tervis | noun | A1
+  forms: tervis, tervise, tervist, tervisse, terviste, tervisi/terviseid
+  sense: health | здоро́вье | здоровʼя | santé | Gesundheit
+  definition: see, kui hästi keha töötab
+  example: Kuidas su tervis on? | Как твоё здоровье?
 
 toit | noun | A1
   forms: toit, toidu, toitu, toitu, toitude, toite/toitusid
@@ -79,10 +47,20 @@ tund | noun | A1
   example: Tund algab kell üheksa. | Урок начинается в девять.
 
 turg | noun | A1
-  forms: turg, turu, turgu, turgu, turgude, turge/turgusid
+  forms: turg, turu, turgu, turgu, turgude, turge/turgusid, -
   sense: market | ры́нок | ринок | marché | Markt
   definition: koht, kus paljud müüjad oma kaupa pakuvad
   example: Ma ostsin turult kala. | Я купил на рынке рыбу.
+
+täht | noun | A1
+  forms: täht, tähe, tähte, tähte, tähtede, tähti/tähtesid
+  sense: star | звезда́ | зірка | étoile | Stern
+  definition: väike hele punkt öises taevas
+  picture: ⭐
+  example: Öösel näeb tähti. | Ночью видны звёзды.
+  sense: letter | бу́ква | літера | lettre | Buchstabe
+  definition: märk, millega sõnu kirjutatakse
+  example: Selles sõnas on neli tähte. | В этом слове четыре буквы.
 
 tänav | noun | A1
   forms: tänav, tänava, tänavat, -, tänavate, tänavaid
@@ -91,7 +69,7 @@ tänav | noun | A1
   example: Me elame vaiksel tänaval. | Мы живём на тихой улице.
 
 töö | noun | A1
-  forms: töö, töö, tööd, -, tööde, töid/töösid
+  forms: töö, töö, tööd, töhe, tööde, töid/töösid
   sense: work, job | рабо́та, труд | робота, праця | travail, emploi | Arbeit
   definition: see, mida inimene teeb, et raha teenida
   picture: 💼
@@ -111,7 +89,7 @@ tütar | noun | A1
   example: Neil on kaks tütart. | У них две дочери.
 
 uks | noun | A1
-  forms: uks, ukse, ust, ukse, uste, uksi
+  forms: uks, ukse, ust, -, uste, uksi
   sense: door | дверь | двері | porte | Tür
   definition: see, mille kaudu minnakse tuppa või majja
   picture: 🚪
@@ -132,7 +110,7 @@ vanaisa | noun | A1
   example: Vanaisa istub aias. | Дедушка сидит в саду.
 
 vastus | noun | A1
-  forms: vastus, vastuse, vastust, vastusse, vastuste, vastusi/vastuseid
+  forms: vastus, vastuse, vastust, -, vastuste, vastuseid
   sense: answer, reply | отве́т | відповідь | réponse | Antwort
   definition: see, mida öeldakse küsimuse peale
   example: See on õige vastus. | Это правильный ответ.
@@ -144,11 +122,17 @@ vend | noun | A1
   example: Mu vend elab Soomes. | Мой брат живёт в Финляндии.
 
 vesi | noun | A1
-  forms: vesi, vee, vett, vette, vete, vesi
+  forms: vesi, vee, vett, vette, vete, vesi, vesi
   sense: water | вода́ | вода | eau | Wasser
   definition: selge vedelik, mida juuakse ja millega pestakse
   picture: 💧
   example: Palun üks klaas vett. | Стакан воды, пожалуйста.
+
+viga | noun | A1
+  forms: viga, vea, viga, -, vigade, vigu/vigasid
+  sense: mistake, error | оши́бка | помилка | erreur, faute | Fehler
+  definition: see, mis on valesti tehtud
+  example: Ma tegin kirjas ühe vea. | Я сделал в письме одну ошибку.
 
 vihm | noun | A1
   forms: vihm, vihma, vihma, vihma, vihmade, vihmu/vihmasid
@@ -158,7 +142,7 @@ vihm | noun | A1
   example: Täna sajab vihma. | Сегодня идёт дождь.
 
 voodi | noun | A1
-  forms: voodi, voodi, voodit, -, voodite, voodeid
+  forms: voodi, voodi, voodit, voodi, voodite, voodeid
   sense: bed | крова́ть | ліжко | lit | Bett
   definition: mööbliese, milles magatakse
   picture: 🛏️
@@ -171,15 +155,15 @@ või 1 | noun | A1
   picture: 🧈
   example: Ma panen leiva peale võid. | Я мажу хлеб маслом.
 
-võti | noun | A1
-  forms: võti, võtme, võtit, -, võtmete, võtmeid
-  sense: key | ключ | ключ | clé | Schlüssel
-  definition: asi, millega lukk lahti tehakse
-  picture: 🔑
-  example: Ma ei leia oma võtit. | Я не могу найти свой ключ.
+värv | noun | A1
+  forms: värv, värvi, värvi, värvi, värvide, värve/värvisid
+  sense: colour, paint | цвет, кра́ска | колір, фарба | couleur | Farbe
+  definition: see, kas asi on punane, sinine või muu
+  picture: 🎨
+  example: Mis värvi su auto on? | Какого цвета твоя машина?
 
 õde | noun | A1
-  forms: õde, õe, õde, õtte, õdede, õdesid
+  forms: õde, õe, õde, -, õdede, õdesid
   sense: sister | сестра́ | сестра | sœur | Schwester
   definition: sinu vanemate teine tütar
   example: Mul on kaks õde. | У меня две сестры.
@@ -201,11 +185,17 @@ võti | noun | A1
   example: Õpetaja räägib aeglaselt. | Учитель говорит медленно.
 
 õpilane | noun | A1
-  forms: õpilane, õpilase, õpilast, õpilasse, õpilaste, õpilasi/õpilaseid
+  forms: õpilane, õpilase, õpilast, õpilasse, õpilaste, õpilasi
   sense: pupil, student | учени́к | учень | élève | Schüler
   definition: inimene, kes õpib koolis
   picture: 🎒
   example: Õpilased kuulavad õpetajat. | Ученики слушают учителя.
+
+õu | noun | A1
+  forms: õu, õue, õue, õue, õuede, õuesid
+  sense: yard | двор | двір | cour | Hof
+  definition: lahtine ala maja juures
+  example: Lähme õue! | Пойдём на улицу!
 
 õun | noun | A1
   forms: õun, õuna, õuna, õuna, õunte, õunu/õunasid, -
@@ -216,7 +206,7 @@ võti | noun | A1
   example: Laps sööb õuna. | Ребёнок ест яблоко.
 
 öö | noun | A1
-  forms: öö, öö, ööd, -, ööde, öid/öösid
+  forms: öö, öö, ööd, öhe, ööde, öid/öösid
   sense: night | ночь | ніч | nuit | Nacht
   definition: pime aeg õhtu ja hommiku vahel
   picture: 🌃

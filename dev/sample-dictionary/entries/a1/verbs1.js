@@ -12,6 +12,13 @@ algama | verb | A1
   definition: pihta hakkama
   example: Film algab kell kaheksa. | Фильм начинается в восемь.
 
+alustama | verb | A1
+  forms: alustama, alustada, alustan, alustatud
+  sense: begin, start | начина́ть | починати | commencer | beginnen
+  definition: midagi tegema hakkama
+  government: mida
+  example: Ma alustan tööd kell üheksa. | Я начинаю работу в девять.
+
 andma | verb | A1
   forms: andma, anda, annan, antud
   sense: give | дава́ть | давати | donner | geben
@@ -34,12 +41,12 @@ arvama | verb | A1
   government: millest
   example: Mida sina sellest arvad? | Что ты об этом думаешь?
 
-avama | verb | A1
-  forms: avama, avada, avan, avatud
-  sense: open | открыва́ть | відкривати | ouvrir | öffnen
-  definition: lahti tegema
-  government: mida
-  example: Pood avatakse kell üheksa. | Магазин открывается в девять.
+asuma | verb | A1
+  forms: asuma, asuda, asun, asutud
+  sense: be located | находи́ться | знаходитися | se trouver | sich befinden
+  definition: mingis kohas olema
+  government: kus
+  example: Kool asub pargi kõrval. | Школа находится рядом с парком.
 
 elama | verb | A1
   forms: elama, elada, elan, elatud
@@ -68,13 +75,6 @@ istuma | verb | A1
   definition: toolil või muul istmel olema
   example: Me istume kohvikus. | Мы сидим в кафе.
 
-jalutama | verb | A1
-  forms: jalutama, jalutada, jalutan, jalutatud
-  sense: walk, stroll | гуля́ть | гуляти | se promener | spazieren
-  definition: rahulikult kõndima
-  picture: 🚶
-  example: Õhtul jalutame pargis. | Вечером мы гуляем в парке.
-
 jooksma | verb | A1
   forms: jooksma, joosta, jooksen, joostud
   sense: run | бежа́ть, бе́гать | бігти, бігати | courir | laufen, rennen
@@ -97,28 +97,19 @@ jooma | verb | A1
   government: mida
   example: Ma joon palju vett. | Я пью много воды.
 
-jõudma | verb | A1
-  forms: jõudma, jõuda, jõuan, jõutud
-  sense: arrive, reach | прибыва́ть | прибувати | arriver | ankommen
-  definition: liikudes kohale saama
-  government: kuhu
-  example: Me jõudsime hilja koju. | Мы поздно добрались домой.
-  sense: manage | успева́ть | встигати | avoir le temps | schaffen
-  definition: millekski piisavalt aega või jõudu omama
-  government: mida teha
-  example: Ma ei jõua täna tulla. | Я не успею сегодня прийти.
+kasutama | verb | A1
+  forms: kasutama, kasutada, kasutan, kasutatud
+  sense: use | испо́льзовать | використовувати | utiliser | benutzen
+  definition: millegi abil midagi tegema
+  government: mida
+  example: Kas ma võin su telefoni kasutada? | Можно воспользоваться твоим телефоном?
 
-jääma | verb | A1
-  forms: jääma, jääda, jään, jäädud
-  irregular: IndIpfSg1 jäin
-  sense: stay, remain | остава́ться | залишатися | rester | bleiben
-  definition: samas kohas edasi olema
-  government: kuhu
-  example: Ma jään täna koju. | Я сегодня останусь дома.
-  sense: become | станови́ться | ставати | devenir | werden
-  definition: uude olekusse minema
-  government: milliseks
-  example: Laps jäi haigeks. | Ребёнок заболел.
+kasvama | verb | A1
+  forms: kasvama, kasvada, kasvan, kasvatud
+  sense: grow | расти́ | рости | grandir, pousser | wachsen
+  definition: suuremaks saama
+  picture: 🌱
+  example: Lapsed kasvavad kiiresti. | Дети быстро растут.
 
 kirjutama | verb | A1
   forms: kirjutama, kirjutada, kirjutan, kirjutatud
@@ -127,13 +118,6 @@ kirjutama | verb | A1
   government: mida, kellele
   picture: ✍️
   example: Ma kirjutan sõbrale kirja. | Я пишу другу письмо.
-
-kutsuma | verb | A1
-  forms: kutsuma, kutsuda, kutsun, kutsutud
-  sense: invite, call | приглаша́ть, звать | запрошувати, кликати | inviter | einladen
-  definition: paluma kellelgi tulla
-  government: keda, kuhu
-  example: Ma kutsusin sõbrad sünnipäevale. | Я пригласил друзей на день рождения.
 
 kuulama | verb | A1
   forms: kuulama, kuulata, kuulan, kuulatud
@@ -180,6 +164,12 @@ leidma | verb | A1
   government: mida
   example: Ta leidis uue töö. | Он нашёл новую работу.
 
+liikuma | verb | A1
+  forms: liikuma, liikuda, liigun, liigutud
+  sense: move | дви́гаться | рухатися | bouger | sich bewegen
+  definition: ühest kohast teise minema
+  example: Rong hakkas liikuma. | Поезд тронулся.
+
 lugema | verb | A1
   forms: lugema, lugeda, loen, loetud
   sense: read | чита́ть | читати | lire | lesen
@@ -191,7 +181,7 @@ lugema | verb | A1
   example: Laps loeb kümneni. | Ребёнок считает до десяти.
 
 lõppema | verb | A1
-  forms: lõppema, lõppeda, lõpen, lõpetud
+  forms: lõppema, lõppeda, lõpen/lõppen, lõpetud/lõppetud
   sense: end, finish | конча́ться | закінчуватися | finir | enden
   definition: läbi saama
   example: Tund lõpeb kell kolm. | Урок кончается в три.
@@ -202,4 +192,39 @@ magama | verb | A1
   definition: unes olema
   picture: 😴
   example: Laps magab juba. | Ребёнок уже спит.
+
+maksma | verb | A1
+  forms: maksma, maksta, maksan, makstud
+  sense: pay | плати́ть | платити | payer | zahlen, bezahlen
+  definition: millegi eest raha andma
+  government: mille eest, kellele
+  picture: 💳
+  example: Kas ma saan kaardiga maksta? | Можно заплатить картой?
+  sense: cost | сто́ить | коштувати | coûter | kosten
+  definition: mingi hinnaga olema
+  example: Kui palju see maksab? | Сколько это стоит?
+
+meeldima | verb | A1
+  forms: meeldima, meeldida, meeldin, meelditud
+  sense: please, appeal | нра́виться | подобатися | plaire | gefallen
+  definition: kellegi meelest hea olema
+  government: kellele
+  example: Mulle meeldib see linn. | Мне нравится этот город.
+
+minema | verb | A1
+  forms: minema, minna, lähen, mindud
+  irregular: IndPrPl1 läheme/lähme, IndIpfSg1 läksin, IndIpfSg3 läks, PtsPtPs läinud
+  irregular: ImpPrSg2 mine, ImpPrPl1 mingem/läki, ImpPrPl2 minge, IndPrIps minnakse
+  sense: go | идти́, е́хать | іти, їхати | aller | gehen
+  definition: siit kuhugi mujale liikuma
+  government: kuhu, mida tegema
+  example: Me läheme õhtul kinno. | Вечером мы идём в кино.
+  sense: become, turn | станови́ться | ставати | devenir | werden
+  definition: teistsuguseks muutuma
+  government: milliseks
+  example: Ilm läheb külmaks. | Становится холодно.
+  sense: fare | скла́дываться | складатися | se passer | verlaufen
+  definition: hästi või halvasti edenema
+  government: kellel
+  example: Kuidas sul läheb? | Как у тебя дела?
 `;

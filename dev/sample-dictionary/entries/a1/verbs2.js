@@ -1,39 +1,4 @@
 export default `
-maksma | verb | A1
-  forms: maksma, maksta, maksan, makstud
-  sense: pay | плати́ть | платити | payer | zahlen, bezahlen
-  definition: millegi eest raha andma
-  government: mille eest, kellele
-  picture: 💳
-  example: Kas ma saan kaardiga maksta? | Можно заплатить картой?
-  sense: cost | сто́ить | коштувати | coûter | kosten
-  definition: mingi hinnaga olema
-  example: Kui palju see maksab? | Сколько это стоит?
-
-meeldima | verb | A1
-  forms: meeldima, meeldida, meeldin, meelditud
-  sense: please, appeal | нра́виться | подобатися | plaire | gefallen
-  definition: kellegi meelest hea olema
-  government: kellele
-  example: Mulle meeldib see linn. | Мне нравится этот город.
-
-minema | verb | A1
-  forms: minema, minna, lähen, mindud
-  irregular: IndPrPl1 läheme/lähme, IndIpfSg1 läksin, IndIpfSg3 läks, PtsPtPs läinud
-  irregular: ImpPrSg2 mine, ImpPrPl1 mingem/läki, ImpPrPl2 minge, IndPrIps minnakse
-  sense: go | идти́, е́хать | іти, їхати | aller | gehen
-  definition: siit kuhugi mujale liikuma
-  government: kuhu, mida tegema
-  example: Me läheme õhtul kinno. | Вечером мы идём в кино.
-  sense: become, turn | станови́ться | ставати | devenir | werden
-  definition: teistsuguseks muutuma
-  government: milliseks
-  example: Ilm läheb külmaks. | Становится холодно.
-  sense: fare | скла́дываться | складатися | se passer | verlaufen
-  definition: hästi või halvasti edenema
-  government: kellel
-  example: Kuidas sul läheb? | Как у тебя дела?
-
 mõtlema | verb | A1
   forms: mõtlema, mõelda/mõtelda, mõtlen, mõeldud/mõteldud
   sense: think | ду́мать | думати | penser | denken
@@ -57,6 +22,13 @@ müüma | verb | A1
   definition: midagi raha eest ära andma
   government: mida, kellele
   example: Turul müüakse õunu. | На рынке продают яблоки.
+
+nõudma | verb | A1
+  forms: nõudma, nõuda, nõuan, nõutud
+  sense: demand, require | тре́бовать | вимагати | exiger | fordern
+  definition: ütlema, et midagi peab tegema või andma
+  government: mida
+  example: See töö nõuab aega. | Эта работа требует времени.
 
 nägema | verb | A1
   forms: nägema, näha, näen, nähtud
@@ -119,6 +91,15 @@ otsima | verb | A1
   picture: 🔍
   example: Ma otsin tööd. | Я ищу работу.
 
+paistma | verb | A1
+  forms: paistma, paista, paistan, paistetud
+  sense: shine | свети́ть | світити | briller | scheinen
+  definition: valgust andma
+  example: Täna paistab päike. | Сегодня светит солнце.
+  sense: seem | каза́ться | здаватися | sembler | wirken
+  definition: mingit muljet jätma
+  example: Paistab, et hakkab sadama. | Кажется, начинается дождь.
+
 paluma | verb | A1
   forms: paluma, paluda, palun, palutud
   sense: ask, request | проси́ть | просити | demander, prier | bitten
@@ -156,7 +137,8 @@ pidama 1 | verb | A1
 
 pidama 2 | verb | A1
   forms: pidama, pidada, pean, -
-  irregular: IndIpfSg1 pidin
+  irregular: IndIpfSg1 pidin, ImpPrSg2 -, ImpPrPl2 -, SupIn -, SupEl -, SupTr -, SupAb -
+  irregular: Ger -, PtsPrPs -
   sense: must, have to | быть до́лжным | мусити | devoir | müssen
   definition: näitab, et midagi on kindlasti vaja teha
   government: mida tegema
@@ -202,4 +184,23 @@ saama | verb | A1
   definition: küllalt olema
   register: kõnek
   example: Sellest saab küll. | Этого хватит.
+
+sadama | verb | A1
+  forms: sadama, sadada, sajan, sajatud
+  sense: rain, fall | идти́, выпада́ть | іти, падати | pleuvoir, tomber | regnen, fallen
+  definition: vihma või lumena alla tulema
+  example: Eile sadas terve päeva. | Вчера весь день шёл дождь.
+
+seisma | verb | A1
+  forms: seisma, seista, seisan, seistud
+  sense: stand | стоя́ть | стояти | être debout | stehen
+  definition: püsti ühe koha peal olema
+  example: Auto seisab maja ees. | Машина стоит перед домом.
+
+sobima | verb | A1
+  forms: sobima, sobida, sobin, sobitud
+  sense: suit, fit | подходи́ть | пасувати, підходити | convenir | passen
+  definition: kellegi jaoks hea või õige olema
+  government: kellele
+  example: See aeg sobib mulle. | Это время мне подходит.
 `;

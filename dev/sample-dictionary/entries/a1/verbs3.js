@@ -1,23 +1,4 @@
 export default `
-saatma | verb | A1
-  forms: saatma, saata, saadan, saadetud
-  sense: send | посыла́ть | надсилати | envoyer | schicken
-  definition: midagi kellegi poole teele panema
-  government: mida, kellele
-  example: Saada mulle pilt! | Пришли мне фотографию!
-
-sadama | verb | A1
-  forms: sadama, sadada, sajan, sajatud
-  sense: rain, fall | идти́, выпада́ть | іти, падати | pleuvoir, tomber | regnen, fallen
-  definition: vihma või lumena alla tulema
-  example: Eile sadas terve päeva. | Вчера весь день шёл дождь.
-
-seisma | verb | A1
-  forms: seisma, seista, seisan, seistud
-  sense: stand | стоя́ть | стояти | être debout | stehen
-  definition: püsti ühe koha peal olema
-  example: Auto seisab maja ees. | Машина стоит перед домом.
-
 soovima | verb | A1
   forms: soovima, soovida, soovin, soovitud
   sense: wish | жела́ть | бажати | souhaiter | wünschen
@@ -47,13 +28,6 @@ tahtma | verb | A1
   government: mida, mida teha
   example: Ma tahan koju minna. | Я хочу пойти домой.
 
-tantsima | verb | A1
-  forms: tantsima, tantsida, tantsin, tantsitud
-  sense: dance | танцева́ть | танцювати | danser | tanzen
-  definition: muusika järgi liikuma
-  picture: 💃
-  example: Talle meeldib tantsida. | Ей нравится танцевать.
-
 teadma | verb | A1
   forms: teadma, teada, tean, teatud
   sense: know | знать | знати | savoir | wissen
@@ -71,6 +45,12 @@ tegema | verb | A1
   sense: prepare | гото́вить | готувати | préparer | zubereiten
   definition: toitu või jooki valmistama
   example: Isa teeb suppi. | Папа готовит суп.
+
+toimuma | verb | A1
+  forms: toimuma, toimuda, toimun, toimutud
+  sense: take place, happen | происходи́ть | відбуватися | avoir lieu | stattfinden
+  definition: mingil ajal ja mingis kohas olema
+  example: Kontsert toimub pargis. | Концерт проходит в парке.
 
 tooma | verb | A1
   forms: tooma, tuua, toon, toodud
@@ -103,12 +83,21 @@ tundma | verb | A1
   government: keda
   example: Kas sa tunned teda? | Ты его знаешь?
 
-tänama | verb | A1
-  forms: tänama, tänada, tänan, tänatud
-  sense: thank | благодари́ть | дякувати | remercier | danken
-  definition: aitäh ütlema
-  government: keda, mille eest
-  example: Tänan teid abi eest. | Благодарю вас за помощь.
+tõusma | verb | A1
+  forms: tõusma, tõusta, tõusen, tõustud
+  sense: rise | поднима́ться | підніматися | monter, se lever | steigen
+  definition: kõrgemale liikuma või suuremaks muutuma
+  example: Hinnad tõusevad. | Цены растут.
+  sense: get up | встава́ть | вставати | se lever | aufstehen
+  definition: voodist või toolilt püsti tulema
+  example: Ma tõusen kell seitse. | Я встаю в семь часов.
+
+tähendama | verb | A1
+  forms: tähendama, tähendada, tähendan, tähendatud
+  sense: mean | зна́чить | означати | signifier | bedeuten
+  definition: mingit mõtet kandma
+  government: mida
+  example: Mida see sõna tähendab? | Что значит это слово?
 
 töötama | verb | A1
   forms: töötama, töötada, töötan, töötatud
@@ -127,6 +116,20 @@ ujuma | verb | A1
   picture: 🏊
   example: Mulle meeldib meres ujuda. | Я люблю плавать в море.
 
+unustama | verb | A1
+  forms: unustama, unustada, unustan, unustatud
+  sense: forget | забыва́ть | забувати | oublier | vergessen
+  definition: enam mitte mäletama
+  government: mida
+  example: Ma unustasin võtme koju. | Я забыл ключ дома.
+
+uskuma | verb | A1
+  forms: uskuma, uskuda, usun, usutud/ustud
+  sense: believe | ве́рить | вірити | croire | glauben
+  definition: arvama, et miski on tõsi
+  government: keda, mida
+  example: Ma usun sind. | Я тебе верю.
+
 vaatama | verb | A1
   forms: vaatama, vaadata, vaatan, vaadatud
   sense: watch, look | смотре́ть | дивитися | regarder | schauen, ansehen
@@ -139,6 +142,19 @@ vabandama | verb | A1
   sense: excuse, apologise | извиня́ть | вибачати | excuser | entschuldigen
   definition: andeks paluma või andma
   example: Vabandage, kus on jaam? | Извините, где вокзал?
+
+valima | verb | A1
+  forms: valima, valida, valin, valitud
+  sense: choose | выбира́ть | вибирати | choisir | wählen
+  definition: mitme seast ühte võtma
+  government: mida
+  example: Vali üks raamat. | Выбери одну книгу.
+
+valutama | verb | A1
+  forms: valutama, valutada, valutan, valutatud
+  sense: ache, hurt | боле́ть | боліти | faire mal | wehtun
+  definition: valus olema
+  example: Mu pea valutab. | У меня болит голова.
 
 vastama | verb | A1
   forms: vastama, vastata, vastan, vastatud
@@ -186,12 +202,6 @@ võtma | verb | A1
   government: mida
   picture: 📚
   example: Mu tütar õpib Tartus. | Моя дочь учится в Тарту.
-
-ärkama | verb | A1
-  forms: ärkama, ärgata, ärkan, ärgatud
-  sense: wake up | просыпа́ться | прокидатися | se réveiller | aufwachen
-  definition: magamist lõpetama
-  example: Ma ärkan vara. | Я рано просыпаюсь.
 
 ütlema | verb | A1
   forms: ütlema, öelda/ütelda, ütlen, öeldud/üteldud

@@ -1,43 +1,64 @@
 export default `
 aastane | adjective | A2
-  forms: aastane, aastase, aastast, -, aastaste, aastaseid
+  forms: aastane, aastase, aastast, aastasse, aastaste, aastasi/aastaseid
   sense: year-old | годова́лый | однорічний | âgé d'un an | einjährig
   definition: ühe aasta vanune
   example: Neil on aastane laps. | У них годовалый ребёнок.
+
+keeruline | adjective | A2
+  forms: keeruline, keerulise, keerulist, keerulisse, keeruliste, keerulisi
+  sense: complicated, complex | сло́жный | складний | compliqué | kompliziert
+  definition: selline, millest on raske aru saada
+  example: See on keeruline küsimus. | Это сложный вопрос.
+
+kiire | adjective | A2
+  forms: kiire, kiire, kiiret, -, kiirete, kiireid
+  sense: fast, quick | бы́стрый | швидкий | rapide | schnell
+  definition: selline, mis võtab vähe aega
+  example: See rong on kiire. | Этот поезд быстрый.
 
 kogu | adjective | A2
   sense: whole, entire | весь | весь | tout, entier | ganz
   definition: nii, et midagi ei jää välja
   example: Kogu pere on kodus. | Вся семья дома.
 
-lai | adjective | A2
-  forms: lai, laia, laia, laia, laiade, laiu/laiasid
-  sense: wide, broad | широ́кий | широкий | large | breit
-  definition: selline, mille servad on teineteisest kaugel
-  example: See tänav on lai. | Эта улица широкая.
+kurb | adjective | A2
+  forms: kurb, kurva, kurba, kurba, kurbade, kurbi/kurbasid
+  sense: sad | гру́стный | сумний | triste | traurig
+  definition: selline, kes ei tunne rõõmu
+  picture: 😢
+  example: Miks sa nii kurb oled? | Почему ты такой грустный?
 
-lihtne | adjective | A2
-  forms: lihtne, lihtsa, lihtsat, -, lihtsate, lihtsaid
-  sense: simple, easy | просто́й | простий | simple | einfach
-  definition: selline, mida on kerge teha või mõista
-  example: See on lihtne küsimus. | Это простой вопрос.
+kuum | adjective | A2
+  forms: kuum, kuuma, kuuma, kuuma, kuumade, kuumi/kuumasid
+  sense: hot | горя́чий | гарячий | brûlant, chaud | heiß
+  definition: väga soe
+  picture: 🔥
+  example: Tee on liiga kuum. | Чай слишком горячий.
 
-selge | adjective | A2
-  forms: selge, selge, selget, -, selgete, selgeid
-  sense: clear | я́сный | ясний | clair | klar
-  definition: selline, millest on kerge aru saada
-  example: Nüüd on kõik selge. | Теперь всё ясно.
+kõrge | adjective | A2
+  forms: kõrge, kõrge, kõrget, -, kõrgete, kõrgeid
+  sense: high, tall | высо́кий | високий | haut | hoch
+  definition: selline, mis ulatub kaugele üles
+  example: See maja on väga kõrge. | Этот дом очень высокий.
+
+magus | adjective | A2
+  forms: magus, magusa, magusat, -, magusate, magusaid
+  sense: sweet | сла́дкий | солодкий | sucré | süß
+  definition: suhkru maitsega
+  picture: 🍬
+  example: See õun on magus. | Это яблоко сладкое.
+
+tasuta | adjective | A2
+  sense: free of charge | беспла́тный | безкоштовний | gratuit | kostenlos
+  definition: selline, mille eest ei pea maksma
+  example: Kontsert on tasuta. | Концерт бесплатный.
 
 tähtis | adjective | A2
   forms: tähtis, tähtsa, tähtsat, -, tähtsate, tähtsaid
   sense: important | ва́жный | важливий | important | wichtig
   definition: selline, millest palju sõltub
   example: Pere on mulle väga tähtis. | Семья для меня очень важна.
-
-ukraina | genitiveAttribute | A2
-  sense: Ukrainian | украи́нский | український | ukrainien | ukrainisch
-  definition: ukrainlastele omane
-  example: Kodus räägime ukraina keelt. | Дома мы говорим по-украински.
 
 vaikne | adjective | A2
   forms: vaikne, vaikse, vaikset, -, vaiksete, vaikseid

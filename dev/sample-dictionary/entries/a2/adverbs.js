@@ -1,78 +1,63 @@
 export default `
-alles | adverb | A2
-  sense: only just, still | то́лько, ещё | щойно, ще | seulement, encore | erst
-  definition: mitte varem või mitte rohkem kui
-  example: Kell on alles kuus.
-
 ehk | adverb | A2
   sense: perhaps | мо́жет быть | можливо | peut-être | vielleicht
   definition: näitab, et miski on võimalik
   example: Ehk tuleb ta homme.
+
+eks | adverb | A2
+  sense: right | не так ли | чи не так | n'est-ce pas | nicht wahr
+  definition: sõna, millega oodatakse nõusolekut
+  example: Sa tuled ka, eks?
+
+enam | adverb | A2
+  sense: any more | бо́льше | більше | plus | mehr
+  definition: näitab eitusega, et miski on lõppenud
+  example: Ta ei ela enam siin. | Он здесь больше не живёт.
 
 eriti | adverb | A2
   sense: especially | осо́бенно | особливо | surtout | besonders
   definition: rohkem kui tavaliselt
   example: Täna on eriti külm.
 
-hoopis | adverb | A2
-  sense: instead, quite | совсе́м | зовсім | plutôt | vielmehr
-  definition: teisiti, kui arvati
-  example: Ta läks hoopis koju.
+halvasti | adverb | A2
+  sense: badly | пло́хо | погано | mal | schlecht
+  definition: mitte hästi
+  example: Ma magasin halvasti. | Я плохо спал.
 
-ikka | adverb | A2
-  sense: still, always | всё ещё | все ще | toujours | immer noch
-  definition: nii nagu varem
-  example: Kas sa elad ikka Tallinnas?
+hiljem | adverb | A2
+  sense: later | по́зже | пізніше | plus tard | später
+  definition: pärast seda aega
+  example: Ma helistan hiljem. | Я позвоню позже.
 
-isegi | adverb | A2
-  sense: even | да́же | навіть | même | sogar
-  definition: rõhutab midagi ootamatut
-  example: Isegi laps teab seda.
+ikkagi | adverb | A2
+  sense: nevertheless | всё-таки | все-таки | quand même | trotzdem
+  definition: kõigest hoolimata
+  example: Ta oli haige, aga tuli ikkagi.
 
-ju | adverb | A2
-  sense: after all | ведь | адже | pourtant | ja, doch
-  definition: näitab, et asi on juba teada
-  example: Sa ju tead seda. | Ты ведь это знаешь.
-
-just | adverb | A2
-  sense: just, exactly | то́лько что, и́менно | щойно, саме | justement | gerade
-  definition: hetk tagasi või täpselt
-  example: Buss läks just ära.
-
-kaasa | adverb | A2
-  sense: along | с собо́й | із собою | avec soi | mit
-  definition: endaga või teistega ühes
-  example: Kas sa tuled kaasa?
-
-kohale | adverb, postposition | A2
-  sense: to the spot, above | на ме́сто, над | на місце, над | sur place | hin, über
-  definition: sinna, kuhu oli vaja minna
-  example: Buss jõudis kohale.
+kaugel | adverb | A2
+  sense: far | далеко́ | далеко | loin | weit
+  definition: pika maa taga
+  example: Kool ei ole kaugel. | Школа недалеко.
 
 kunagi | adverb | A2
   sense: ever, once | когда́-то | колись | un jour, jamais | jemals, einst
   definition: mingil ajal
   example: Ma ei ole kunagi Soomes käinud. | Я никогда не был в Финляндии.
 
-kuskil | adverb | A2
-  sense: somewhere | где́-то | десь | quelque part | irgendwo
-  definition: mingis kohas
-  example: Võti on kuskil siin.
-
-küll | adverb | A2
-  sense: indeed, enough | коне́чно, дово́льно | звісно, досить | certes | schon, wohl
-  definition: kinnitab öeldut
-  example: Ma tean küll.
+lähedal | adverb, postposition | A2
+  sense: near, nearby | бли́зко | близько | près | nahe
+  definition: väikese maa taga
+  example: Me elame mere lähedal. | Мы живём недалеко от моря.
 
 maha | adverb | A2
   sense: down, off | вниз, на зе́млю | додолу | par terre | nieder, ab
   definition: maa või põranda peale
   example: Pane kott maha.
 
-muidu | adverb | A2
-  sense: otherwise | ина́че | інакше | sinon | sonst
-  definition: vastasel juhul
-  example: Jookse, muidu jääd hiljaks!
+otse | adverb | A2
+  sense: straight | пря́мо | прямо | tout droit | geradeaus
+  definition: ilma pööramata
+  example: Ma lähen otse koju.
 
 peaaegu | adverb | A2
   sense: almost | почти́ | майже | presque | fast
@@ -84,28 +69,33 @@ samuti | adverb | A2
   definition: samal viisil
   example: Mu vend on samuti arst.
 
-sellepärast | adverb | A2
-  sense: that is why | поэ́тому | тому | c'est pourquoi | deshalb
-  definition: sel põhjusel
-  example: Ma olin haige, sellepärast ma ei tulnud.
+siiski | adverb | A2
+  sense: however, still | всё же | все ж | cependant | dennoch
+  definition: sellest hoolimata
+  example: Ta tuli siiski.
+
+täpselt | adverb | A2
+  sense: exactly | то́чно | точно | exactement | genau
+  definition: nii, et ei ole rohkem ega vähem
+  example: Kell on täpselt kaks. | Сейчас ровно два.
 
 umbes | adverb | A2
   sense: about, approximately | приме́рно | приблизно | environ | ungefähr
   definition: mitte päris täpselt
   example: See maksab umbes kümme eurot.
 
-vist | adverb | A2
-  sense: probably | наве́рное | мабуть | sans doute | wohl
-  definition: näitab, et rääkija ei ole kindel
-  example: Ta on vist kodus.
+vara | adverb | A2
+  sense: early | ра́но | рано | tôt | früh
+  definition: enne tavalist aega
+  example: Veel on liiga vara. | Ещё слишком рано.
 
-üldse | adverb | A2
-  sense: at all | вообще́ | взагалі | du tout | überhaupt
-  definition: mingilgi määral
-  example: Ma ei ole üldse väsinud.
+varem | adverb | A2
+  sense: earlier | ра́ньше | раніше | plus tôt | früher
+  definition: enne seda aega
+  example: Varem elasin ma Tartus. | Раньше я жил в Тарту.
 
-üsna | adverb | A2
-  sense: quite, fairly | дово́льно | досить | assez | ziemlich
-  definition: päris palju, aga mitte väga
-  example: Vesi on üsna soe.
+öösel | adverb | A2
+  sense: at night | но́чью | вночі | la nuit | nachts
+  definition: öö ajal
+  example: Öösel sadas lund. | Ночью шёл снег.
 `;

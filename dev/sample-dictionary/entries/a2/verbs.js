@@ -1,10 +1,10 @@
 export default `
-asuma | verb | A2
-  forms: asuma, asuda, asun, asutud
-  sense: be located | находи́ться | знаходитися | se trouver | sich befinden
-  definition: mingis kohas olema
-  government: kus
-  example: Kool asub pargi kõrval. | Школа находится рядом с парком.
+avama | verb | A2
+  forms: avama, avada, avan, avatud
+  sense: open | открыва́ть | відкривати | ouvrir | öffnen
+  definition: lahti tegema
+  government: mida
+  example: Pood avatakse kell üheksa. | Магазин открывается в девять.
 
 hoidma | verb | A2
   forms: hoidma, hoida, hoian, hoitud
@@ -13,12 +13,30 @@ hoidma | verb | A2
   government: mida
   example: Hoia mu kotti! | Подержи мою сумку!
 
+jalutama | verb | A2
+  forms: jalutama, jalutada, jalutan, jalutatud
+  sense: walk, stroll | гуля́ть | гуляти | se promener | spazieren
+  definition: rahulikult kõndima
+  picture: 🚶
+  example: Õhtul jalutame pargis. | Вечером мы гуляем в парке.
+
 juhtuma | verb | A2
   forms: juhtuma, juhtuda, juhtun, juhtutud
   sense: happen | случа́ться | траплятися | arriver, se passer | passieren
   definition: ootamatult toimuma
   government: kellega
   example: Mis sinuga juhtus? | Что с тобой случилось?
+
+jõudma | verb | A2
+  forms: jõudma, jõuda, jõuan, jõutud
+  sense: arrive, reach | прибыва́ть | прибувати | arriver | ankommen
+  definition: liikudes kohale saama
+  government: kuhu
+  example: Me jõudsime hilja koju. | Мы поздно добрались домой.
+  sense: manage | успева́ть | встигати | avoir le temps | schaffen
+  definition: millekski piisavalt aega või jõudu omama
+  government: mida teha
+  example: Ma ei jõua täna tulla. | Я не успею сегодня прийти.
 
 jätma | verb | A2
   forms: jätma, jätta, jätan, jäetud
@@ -27,26 +45,32 @@ jätma | verb | A2
   government: mida, kuhu
   example: Ma jätsin koti koju. | Я оставил сумку дома.
 
-kasutama | verb | A2
-  forms: kasutama, kasutada, kasutan, kasutatud
-  sense: use | испо́льзовать | використовувати | utiliser | benutzen
-  definition: millegi abil midagi tegema
+jääma | verb | A2
+  forms: jääma, jääda, jään, jäädud
+  irregular: IndIpfSg1 jäin
+  sense: stay, remain | остава́ться | залишатися | rester | bleiben
+  definition: samas kohas edasi olema
+  government: kuhu
+  example: Ma jään täna koju. | Я сегодня останусь дома.
+  sense: become | станови́ться | ставати | devenir | werden
+  definition: uude olekusse minema
+  government: milliseks
+  example: Laps jäi haigeks. | Ребёнок заболел.
+
+kandma | verb | A2
+  forms: kandma, kanda, kannan, kantud
+  sense: carry, wear | нести́, носи́ть | нести, носити | porter | tragen
+  definition: midagi käes või seljas hoidma
   government: mida
-  example: Kas ma võin su telefoni kasutada? | Можно воспользоваться твоим телефоном?
+  example: Ta kannab prille. | Он носит очки.
 
-kasvama | verb | A2
-  forms: kasvama, kasvada, kasvan, kasvatud
-  sense: grow | расти́ | рости | grandir, pousser | wachsen
-  definition: suuremaks saama
-  picture: 🌱
-  example: Lapsed kasvavad kiiresti. | Дети быстро растут.
-
-keelama | verb | A2
-  forms: keelama, keelata, keelan, keelatud
-  sense: forbid, prohibit | запреща́ть | забороняти | interdire | verbieten
-  definition: ütlema, et midagi ei tohi teha
-  government: kellel, mida teha
-  example: Arst keelas tal joosta. | Врач запретил ему бегать.
+kartma | verb | A2
+  forms: kartma, karta, kardan, kardetud
+  sense: fear, be afraid | боя́ться | боятися | craindre | fürchten
+  definition: hirmu tundma
+  government: keda, mida
+  picture: 😨
+  example: Laps kardab koera. | Ребёнок боится собаки.
 
 kestma | verb | A2
   forms: kestma, kesta, kestan, kestetud
@@ -61,13 +85,33 @@ kolima | verb | A2
   government: kuhu
   example: Me kolime uude korterisse. | Мы переезжаем в новую квартиру.
 
-laskma | verb | A2
-  forms: laskma, lasta, lasen, lastud
-  irregular: IndIpfSg1 lasksin/lasin, IndIpfSg3 laskis/lasi
-  sense: let, allow | позволя́ть, пуска́ть | дозволяти, пускати | laisser | lassen
-  definition: lubama kellelgi midagi teha
-  government: kellel, mida teha
-  example: Lase koer tuppa! | Впусти собаку в комнату!
+kordama | verb | A2
+  forms: kordama, korrata, kordan, korratud
+  sense: repeat | повторя́ть | повторювати | répéter | wiederholen
+  definition: veel kord ütlema või tegema
+  government: mida
+  picture: 🔁
+  example: Palun korrake seda lauset. | Повторите, пожалуйста, это предложение.
+
+kutsuma | verb | A2
+  forms: kutsuma, kutsuda, kutsun, kutsutud
+  sense: invite, call | приглаша́ть, звать | запрошувати, кликати | inviter | einladen
+  definition: paluma kellelgi tulla
+  government: keda, kuhu
+  example: Ma kutsusin sõbrad sünnipäevale. | Я пригласил друзей на день рождения.
+
+kuuluma | verb | A2
+  forms: kuuluma, kuuluda, kuulun, kuulutud
+  sense: belong | принадлежа́ть | належати | appartenir | gehören
+  definition: kellegi oma olema
+  government: kellele
+  example: See maja kuulub linnale. | Этот дом принадлежит городу.
+
+lootma | verb | A2
+  forms: lootma, loota, loodan, loodetud
+  sense: hope | наде́яться | сподіватися | espérer | hoffen
+  definition: soovima ja uskuma, et miski läheb hästi
+  example: Ma loodan, et sa tuled. | Надеюсь, что ты придёшь.
 
 lööma | verb | A2
   forms: lööma, lüüa, löön, löödud
@@ -83,6 +127,13 @@ muutuma | verb | A2
   government: milliseks
   example: Ilm muutub kiiresti.
 
+mõjutama | verb | A2
+  forms: mõjutama, mõjutada, mõjutan, mõjutatud
+  sense: influence, affect | влия́ть | впливати | influencer | beeinflussen
+  definition: kedagi või midagi muutuma panema
+  government: keda, mida
+  example: Ilm mõjutab meie tervist. | Погода влияет на наше здоровье.
+
 mäletama | verb | A2
   forms: mäletama, mäletada, mäletan, mäletatud
   sense: remember | по́мнить | памʼятати | se souvenir | sich erinnern
@@ -97,21 +148,47 @@ otsustama | verb | A2
   government: mida teha
   example: Me otsustasime koju jääda. | Мы решили остаться дома.
 
-paistma | verb | A2
-  forms: paistma, paista, paistan, paistetud
-  sense: shine | свети́ть | світити | briller | scheinen
-  definition: valgust andma
-  example: Täna paistab päike. | Сегодня светит солнце.
-  sense: seem | каза́ться | здаватися | sembler | wirken
-  definition: mingit muljet jätma
-  example: Paistab, et hakkab sadama. | Кажется, начинается дождь.
+püüdma | verb | A2
+  forms: püüdma, püüda, püüan, püütud
+  sense: try | стара́ться | намагатися | essayer | versuchen
+  definition: tegema kõik, et miski hästi läheks
+  government: mida teha
+  example: Ma püüan eesti keeles rääkida. | Я стараюсь говорить по-эстонски.
+  sense: catch | лови́ть | ловити | attraper | fangen
+  definition: kedagi või midagi kinni võtma
+  example: Vanaisa püüab kala. | Дедушка ловит рыбу.
 
-teenima | verb | A2
-  forms: teenima, teenida, teenin, teenitud
-  sense: earn, serve | зараба́тывать, служи́ть | заробляти, служити | gagner, servir | verdienen, dienen
-  definition: töö eest raha saama
-  government: mida
-  example: Ta teenib hästi. | Он хорошо зарабатывает.
+ravima | verb | A2
+  forms: ravima, ravida, ravin, ravitud
+  sense: treat, cure | лечи́ть | лікувати | soigner | behandeln
+  definition: haiget terveks tegema
+  government: keda
+  example: See arst ravib lapsi. | Этот врач лечит детей.
+
+saatma | verb | A2
+  forms: saatma, saata, saadan, saadetud
+  sense: send | посыла́ть | надсилати | envoyer | schicken
+  definition: midagi kellegi poole teele panema
+  government: mida, kellele
+  example: Saada mulle pilt! | Пришли мне фотографию!
+
+sõltuma | verb | A2
+  forms: sõltuma, sõltuda, sõltun, sõltutud
+  sense: depend | зави́сеть | залежати | dépendre | abhängen
+  definition: millegi järgi muutuma
+  government: kellest, millest
+  example: Kõik sõltub ilmast. | Всё зависит от погоды.
+
+tasuma | verb | A2
+  forms: tasuma, tasuda, tasun, tasutud
+  sense: pay, settle | опла́чивать | сплачувати | régler, payer | begleichen, bezahlen
+  definition: arvet ära maksma
+  government: mida, mille eest
+  example: Palun tasuge arve täna. | Пожалуйста, оплатите счёт сегодня.
+  sense: be worth | сто́ить | бути вартим | valoir la peine | sich lohnen
+  definition: kasulik olema
+  government: mida teha
+  example: Seda filmi tasub vaadata. | Этот фильм стоит посмотреть.
 
 tellima | verb | A2
   forms: tellima, tellida, tellin, tellitud
@@ -120,53 +197,37 @@ tellima | verb | A2
   government: mida
   example: Ma tellisin supi ja kohvi. | Я заказал суп и кофе.
 
-tõusma | verb | A2
-  forms: tõusma, tõusta, tõusen, tõustud
-  sense: rise | поднима́ться | підніматися | monter, se lever | steigen
-  definition: kõrgemale liikuma või suuremaks muutuma
-  example: Hinnad tõusevad. | Цены растут.
-  sense: get up | встава́ть | вставати | se lever | aufstehen
-  definition: voodist või toolilt püsti tulema
-  example: Ma tõusen kell seitse. | Я встаю в семь часов.
-
-tähendama | verb | A2
-  forms: tähendama, tähendada, tähendan, tähendatud
-  sense: mean | зна́чить | означати | signifier | bedeuten
-  definition: mingit mõtet kandma
+tõlkima | verb | A2
+  forms: tõlkima, tõlkida, tõlgin, tõlgitud
+  sense: translate | переводи́ть | перекладати | traduire | übersetzen
+  definition: teksti teise keelde panema
   government: mida
-  example: Mida see sõna tähendab? | Что значит это слово?
+  example: Tõlgi see kiri eesti keelde. | Переведи это письмо на эстонский.
 
-unustama | verb | A2
-  forms: unustama, unustada, unustan, unustatud
-  sense: forget | забыва́ть | забувати | oublier | vergessen
-  definition: enam mitte mäletama
+täitma | verb | A2
+  forms: täitma, täita, täidan, täidetud
+  sense: fill, fulfil | заполня́ть, выполня́ть | заповнювати, виконувати | remplir | ausfüllen, erfüllen
+  definition: täis tegema või nõutut ära tegema
   government: mida
-  example: Ma unustasin võtme koju. | Я забыл ключ дома.
+  example: Palun täitke see taotlus. | Пожалуйста, заполните это заявление.
 
-uskuma | verb | A2
-  forms: uskuma, uskuda, usun, usutud
-  sense: believe | ве́рить | вірити | croire | glauben
-  definition: arvama, et miski on tõsi
-  government: keda, mida
-  example: Ma usun sind. | Я тебе верю.
+tänama | verb | A2
+  forms: tänama, tänada, tänan, tänatud
+  sense: thank | благодари́ть | дякувати | remercier | danken
+  definition: aitäh ütlema
+  government: keda, mille eest
+  example: Tänan teid abi eest. | Благодарю вас за помощь.
 
-vajama | verb | A2
-  forms: vajama, vajada, vajan, vajatud
-  sense: need | нужда́ться | потребувати | avoir besoin | brauchen
-  definition: millestki puudust tundma
-  government: keda, mida
-  example: Ma vajan sinu abi. | Мне нужна твоя помощь.
+valetama | verb | A2
+  forms: valetama, valetada, valetan, valetatud
+  sense: lie, tell lies | лгать | брехати | mentir | lügen
+  definition: meelega ütlema seda, mis ei ole tõsi
+  government: kellele
+  example: Ära valeta mulle! | Не лги мне!
 
-valima | verb | A2
-  forms: valima, valida, valin, valitud
-  sense: choose | выбира́ть | вибирати | choisir | wählen
-  definition: mitme seast ühte võtma
-  government: mida
-  example: Vali üks raamat. | Выбери одну книгу.
-
-valutama | verb | A2
-  forms: valutama, valutada, valutan, valutatud
-  sense: ache, hurt | боле́ть | боліти | faire mal | wehtun
-  definition: valus olema
-  example: Mu pea valutab. | У меня болит голова.
+ärkama | verb | A2
+  forms: ärkama, ärgata, ärkan, ärgatud
+  sense: wake up | просыпа́ться | прокидатися | se réveiller | aufwachen
+  definition: magamist lõpetama
+  example: Ma ärkan vara. | Я рано просыпаюсь.
 `;

@@ -17,15 +17,38 @@ avalik | adjective | B1
   definition: kõigile avatud või teada
   example: See on avalik rand.
 
+erapooletu | adjective | B1
+  forms: erapooletu, erapooletu, erapooletut, -, erapooletute, erapooletuid
+  sense: impartial, neutral | беспристра́стный | неупереджений | impartial | unparteiisch
+  definition: selline, kes ei ole kellegi poolt
+  example: Ajaleht peab olema erapooletu.
+
+ilmne | adjective | B1
+  forms: ilmne, ilmse, ilmset, -, ilmsete, ilmseid
+  sense: obvious, evident | очеви́дный | очевидний | évident | offensichtlich
+  definition: selline, mida kõik kohe näevad
+  example: See on ilmne viga. | Это очевидная ошибка.
+
 iseseisev | adjective | B1
   forms: iseseisev, iseseisva, iseseisvat, -, iseseisvate, iseseisvaid
   sense: independent | незави́симый | незалежний | indépendant | unabhängig
   definition: selline, kes saab ise hakkama ja otsustab ise
   example: Eesti on iseseisev riik. | Эстония — независимое государство.
 
-keeruline | adjective | B1
-  forms: keeruline, keerulise, keerulist, keerulisse, keeruliste, keerulisi
-  sense: complicated, complex | сло́жный | складний | compliqué | kompliziert
-  definition: selline, millest on raske aru saada
-  example: See on keeruline küsimus. | Это сложный вопрос.
+paindlik | adjective | B1
+  forms: paindlik, paindliku, paindlikku, paindlikku, paindlike/paindlikkude, paindlikke/paindlikkusid
+  sense: flexible | ги́бкий | гнучкий | flexible, souple | flexibel
+  definition: selline, mida saab vajaduse järgi muuta
+  example: Meie plaan on paindlik. | Наш план гибкий.
+
+ukraina | genitiveAttribute | B1
+  sense: Ukrainian | украи́нский | український | ukrainien | ukrainisch
+  definition: ukrainlastele omane
+  example: Kodus räägime ukraina keelt. | Дома мы говорим по-украински.
+
+väsinud | adjective | B1
+  sense: tired | уста́лый | втомлений | fatigué | müde
+  definition: selline, kes vajab puhkust
+  picture: 🥱
+  example: Ma olen väga väsinud. | Я очень устал.
 `;

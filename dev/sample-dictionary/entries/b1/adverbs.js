@@ -1,23 +1,33 @@
 export default `
-eks | adverb | B1
-  sense: right | не так ли | чи не так | n'est-ce pas | nicht wahr
-  definition: sõna, millega oodatakse nõusolekut
-  example: Sa tuled ka, eks?
+aeglaselt | adverb | B1
+  sense: slowly | ме́дленно | повільно | lentement | langsam
+  definition: ilma kiirustamata
+  example: Buss sõidab aeglaselt. | Автобус едет медленно.
 
-hiljemalt | adverb | B1
-  sense: at the latest | не поздне́е | не пізніше | au plus tard | spätestens
-  definition: mitte hiljem kui
-  example: Tule hiljemalt kell kuus. | Приходи не позднее шести.
+alles | adverb | B1
+  sense: only just, still | то́лько, ещё | щойно, ще | seulement, encore | erst
+  definition: mitte varem või mitte rohkem kui
+  example: Kell on alles kuus.
 
-ikkagi | adverb | B1
-  sense: nevertheless | всё-таки | все-таки | quand même | trotzdem
-  definition: kõigest hoolimata
-  example: Ta oli haige, aga tuli ikkagi.
+hoopis | adverb | B1
+  sense: instead, quite | совсе́м | зовсім | plutôt | vielmehr
+  definition: teisiti, kui arvati
+  example: Ta läks hoopis koju.
 
-kuidagi | adverb | B1
-  sense: somehow | ка́к-то | якось | d'une façon ou d'une autre | irgendwie
-  definition: mingil viisil
-  example: Kas ma saan kuidagi aidata?
+isegi | adverb | B1
+  sense: even | да́же | навіть | même | sogar
+  definition: rõhutab midagi ootamatut
+  example: Isegi laps teab seda.
+
+kuskil | adverb | B1
+  sense: somewhere | где́-то | десь | quelque part | irgendwo
+  definition: mingis kohas
+  example: Võti on kuskil siin.
+
+muidu | adverb | B1
+  sense: otherwise | ина́че | інакше | sinon | sonst
+  definition: vastasel juhul
+  example: Jookse, muidu jääd bussist maha!
 
 samas | adverb | B1
   sense: at the same time | в то же вре́мя | водночас | en même temps | zugleich
@@ -29,8 +39,8 @@ seega | adverb | B1
   definition: sellest järeldub, et
   example: Seega jääme me koju.
 
-siiski | adverb | B1
-  sense: however, still | всё же | все ж | cependant | dennoch
-  definition: sellest hoolimata
-  example: Ta tuli siiski.
+üsna | adverb | B1
+  sense: quite, fairly | дово́льно | досить | assez | ziemlich
+  definition: päris palju, aga mitte väga
+  example: Vesi on üsna soe.
 `;

@@ -1,22 +1,45 @@
 export default `
-eesmärk | noun | B1
-  forms: eesmärk, eesmärgi, eesmärki, eesmärki, eesmärkide, eesmärke/eesmärkisid
-  sense: goal, aim | цель | мета | but, objectif | Ziel
-  definition: see, milleni tahetakse jõuda
-  picture: 🎯
-  example: Minu eesmärk on eesti keelt rääkida. | Моя цель — говорить по-эстонски.
+aastaaeg | noun | B1
+  forms: aastaaeg, aastaaja, aastaaega, aastaaega, aastaaegade, aastaaegu/aastaaegasid
+  sense: season | вре́мя го́да | пора року | saison | Jahreszeit
+  definition: kevad, suvi, sügis või talv
+  example: Suvi on ilus aastaaeg. | Лето — прекрасное время года.
 
-elamisluba | noun | B1
-  forms: elamisluba, elamisloa, elamisluba, -, elamislubade, elamislube/elamislubasid
-  sense: residence permit | вид на жи́тельство | посвідка на проживання | titre de séjour | Aufenthaltserlaubnis
-  definition: dokument, mis lubab välismaalasel riigis elada
-  example: Ta sai elamisloa viieks aastaks. | Он получил вид на жительство на пять лет.
+apteek | noun | B1
+  forms: apteek, apteegi, apteeki, apteeki, apteekide, apteeke/apteekisid
+  sense: pharmacy | апте́ка | аптека | pharmacie | Apotheke
+  definition: pood, kus müüakse ravimeid
+  example: Kus on apteek? | Где аптека?
+
+asutus | noun | B1
+  forms: asutus, asutuse, asutust, asutusse, asutuste, asutusi
+  sense: institution, agency | учрежде́ние | установа | organisme | Behörde
+  definition: koht, kus tehakse riigi või linna jaoks tööd
+  example: See asutus on täna kinni.
+
+eeldus | noun | B1
+  forms: eeldus, eelduse, eeldust, eeldusse, eelduste, eeldusi/eelduseid
+  sense: prerequisite, assumption | предпосы́лка | передумова | condition préalable | Voraussetzung
+  definition: see, mis peab enne olemas olema
+  example: Hea tervis on selle töö eeldus.
 
 harjumus | noun | B1
   forms: harjumus, harjumuse, harjumust, harjumusse, harjumuste, harjumusi
   sense: habit | привы́чка | звичка | habitude | Gewohnheit
   definition: see, mida inimene teeb tihti ja mõtlemata
   example: See on halb harjumus. | Это плохая привычка.
+
+hoiak | noun | B1
+  forms: hoiak, hoiaku, hoiakut, -, hoiakute, hoiakuid
+  sense: attitude, stance | пози́ция | ставлення | attitude | Haltung
+  definition: see, kuidas inimene millessegi suhtub
+  example: Tema hoiak on muutunud.
+
+järeldus | noun | B1
+  forms: järeldus, järelduse, järeldust, järeldusse, järelduste, järeldusi
+  sense: conclusion | вы́вод | висновок | conclusion | Schlussfolgerung
+  definition: mõte, milleni jõutakse faktide põhjal
+  example: Sa tegid õige järelduse. | Ты сделал правильный вывод.
 
 keskkond | noun | B1
   forms: keskkond, keskkonna, keskkonda, keskkonda, keskkondade, keskkondi/keskkondasid
@@ -36,25 +59,6 @@ kogemus | noun | B1
   definition: see, mida inimene on elus või tööl õppinud
   example: Tal on palju kogemusi. | У него большой опыт.
 
-kuningas | noun | B1
-  forms: kuningas, kuninga, kuningat, -, kuningate, kuningaid
-  sense: king | коро́ль | король | roi | König
-  definition: mees, kes on sünni järgi riigi valitseja
-  picture: 🤴
-  example: Eestis ei ole kuningat. | В Эстонии нет короля.
-
-leping | noun | B1
-  forms: leping, lepingu, lepingut, -, lepingute, lepinguid
-  sense: contract, agreement | догово́р, контра́кт | договір, угода | contrat | Vertrag
-  definition: kirjalik kokkulepe, mida peab täitma
-  example: Leping kehtib kaks aastat. | Договор действует два года.
-
-otsus | noun | B1
-  forms: otsus, otsuse, otsust, otsusse, otsuste, otsusi/otsuseid
-  sense: decision | реше́ние | рішення | décision | Entscheidung
-  definition: valik, mis tehakse pärast mõtlemist
-  example: See oli raske otsus. | Это было трудное решение.
-
 parkimine | noun | B1
   forms: parkimine, parkimise, parkimist, parkimisse, parkimiste, parkimisi
   sense: parking | парко́вка | паркування | stationnement | Parken
@@ -62,11 +66,19 @@ parkimine | noun | B1
   picture: 🅿️
   example: Parkimine on siin tasuta. | Парковка здесь бесплатная.
 
-põhjus | noun | B1
-  forms: põhjus, põhjuse, põhjust, põhjusse, põhjuste, põhjusi/põhjuseid
-  sense: reason, cause | причи́на | причина | raison, cause | Grund
-  definition: see, miks midagi juhtub
-  example: Mis on selle põhjus?
+pilv | noun | B1
+  forms: pilv, pilve, pilve, pilve, pilvede, pilvi/pilvesid
+  sense: cloud | о́блако | хмара | nuage | Wolke
+  definition: valge või hall kogum taevas, millest tuleb vihma
+  picture: ☁️
+  example: Päike on pilve taga. | Солнце за облаком.
+
+ravim | noun | B1
+  forms: ravim, ravimi, ravimit, -, ravimite, ravimeid
+  sense: medicine, drug | лека́рство | ліки | médicament | Medikament
+  definition: aine, mis aitab terveks saada
+  picture: 💊
+  example: Võtke ravimit kaks korda päevas. | Принимайте лекарство два раза в день.
 
 reegel | noun | B1
   forms: reegel, reegli, reeglit, -, reeglite, reegleid
@@ -74,24 +86,18 @@ reegel | noun | B1
   definition: juhis, mis ütleb, kuidas peab tegema
   example: See reegel on lihtne. | Это правило простое.
 
-seadus | noun | B1
-  forms: seadus, seaduse, seadust, seadusse, seaduste, seadusi/seaduseid
-  sense: law | зако́н | закон | loi | Gesetz
-  definition: riigi reegel, mida kõik peavad täitma
-  picture: ⚖️
-  example: Uus seadus kehtib juba. | Новый закон уже действует.
+takistus | noun | B1
+  forms: takistus, takistuse, takistust, takistusse, takistuste, takistusi
+  sense: obstacle | препя́тствие | перешкода | obstacle | Hindernis
+  definition: see, mis ei lase edasi minna
+  picture: 🚧
+  example: Keel ei ole enam takistus. | Язык больше не препятствие.
 
 taotlus | noun | B1
   forms: taotlus, taotluse, taotlust, taotlusse, taotluste, taotlusi/taotluseid
   sense: application, request | заявле́ние, хода́тайство | заява, клопотання | demande, requête | Antrag
   definition: ametlik kiri, millega midagi palutakse
   example: Saatsin taotluse eile. | Я отправил заявление вчера.
-
-tasu | noun | B1
-  forms: tasu, tasu, tasu, tassu, tasude, tasusid
-  sense: fee, pay | пла́та | плата | frais, rémunération | Gebühr, Entgelt
-  definition: raha, mida töö või teenuse eest makstakse
-  example: Teenuse tasu on viis eurot. | Плата за услугу — пять евро.
 
 teekond | noun | B1
   forms: teekond, teekonna, teekonda, teekonda, teekondade, teekondi/teekondasid
@@ -111,11 +117,11 @@ toetus | noun | B1
   definition: abi või raha, mida kellelegi antakse
   example: Pere saab riigilt toetust. | Семья получает пособие от государства.
 
-tulemus | noun | B1
-  forms: tulemus, tulemuse, tulemust, tulemusse, tulemuste, tulemusi
-  sense: result | результа́т | результат | résultat | Ergebnis
-  definition: see, mis töö või tegevuse lõpuks saadakse
-  example: Eksami tulemus oli hea.
+varas | noun | B1
+  forms: varas, varga, varast, -, varaste, vargaid
+  sense: thief | вор | злодій | voleur | Dieb
+  definition: inimene, kes võtab teiste asju ilma loata
+  example: Politsei otsib varast. | Полиция ищет вора.
 
 viis 2 | noun | B1
   forms: viis, viisi, viisi, viisi, viiside, viise/viisisid
@@ -123,9 +129,35 @@ viis 2 | noun | B1
   definition: see, kuidas midagi tehakse
   example: See on hea viis keelt õppida. | Это хороший способ учить язык.
 
-ühiskond | noun | B1
-  forms: ühiskond, ühiskonna, ühiskonda, ühiskonda, ühiskondade, ühiskondi/ühiskondasid
-  sense: society | о́бщество | суспільство | société | Gesellschaft
-  definition: inimesed, kes elavad koos ühiste reeglite järgi
-  example: Ühiskond muutub kiiresti.
+viis 3 | noun | B1
+  forms: viis, viisi, viisi, viisi, viiside, viise/viisisid
+  sense: tune, melody | мело́дия | мелодія | air, mélodie | Melodie
+  definition: helid, mille järgi laulu lauldakse
+  example: Sellel laulul on ilus viis. | У этой песни красивая мелодия.
+
+võti | noun | B1
+  forms: võti, võtme, võtit, -, võtmete, võtmeid
+  sense: key | ключ | ключ | clé | Schlüssel
+  definition: asi, millega lukk lahti tehakse
+  picture: 🔑
+  example: Ma ei leia oma võtit. | Я не могу найти свой ключ.
+
+väljakutse | noun | B1
+  forms: väljakutse, väljakutse, väljakutset, -, väljakutsete, väljakutseid
+  sense: challenge | вы́зов | виклик | défi | Herausforderung
+  definition: raske ülesanne, mis paneb võimed proovile
+  example: Uus töö on suur väljakutse. | Новая работа — большой вызов.
+
+ülevaade | noun | B1
+  forms: ülevaade, ülevaate, ülevaadet, -, ülevaadete, ülevaateid
+  sense: overview | обзо́р | огляд | aperçu | Überblick
+  definition: lühike kirjeldus kõige tähtsamast
+  example: Raamat annab teemast hea ülevaate.
+
+ülikool | noun | B1
+  forms: ülikool, ülikooli, ülikooli, ülikooli, ülikoolide, ülikoole/ülikoolisid
+  sense: university | университе́т | університет | université | Universität
+  definition: kool, kus saab kõige kõrgema hariduse
+  picture: 🎓
+  example: Ta õpib Tartu ülikoolis. | Она учится в Тартуском университете.
 `;

@@ -5,12 +5,26 @@ arenema | verb | B1
   definition: aja jooksul paremaks või suuremaks muutuma
   example: Linn areneb kiiresti.
 
+eeldama | verb | B1
+  forms: eeldama, eeldada, eeldan, eeldatud
+  sense: assume, presuppose | предполага́ть | припускати | supposer | voraussetzen
+  definition: arvama, et miski on nii, ilma seda kontrollimata
+  government: mida
+  example: Ma eeldan, et sa tead seda.
+
 harjuma | verb | B1
   forms: harjuma, harjuda, harjun, harjutud
   sense: get used | привыка́ть | звикати | s'habituer | sich gewöhnen
   definition: hakkama midagi tavaliseks pidama
   government: millega
   example: Ma harjusin külma ilmaga. | Я привык к холодной погоде.
+
+keelama | verb | B1
+  forms: keelama, keelata, keelan, keelatud
+  sense: forbid, prohibit | запреща́ть | забороняти | interdire | verbieten
+  definition: ütlema, et midagi ei tohi teha
+  government: kellel, mida teha
+  example: Arst keelas tal joosta. | Врач запретил ему бегать.
 
 kehtima | verb | B1
   forms: kehtima, kehtida, kehtin, kehtitud
@@ -25,6 +39,21 @@ kinnitama | verb | B1
   government: mida
   example: Palun kinnitage oma aadress.
 
+kohanema | verb | B1
+  forms: kohanema, kohaneda, kohanen, kohanetud
+  sense: adapt, adjust | приспоса́бливаться | пристосовуватися | s'adapter | sich anpassen
+  definition: uute oludega harjuma
+  government: millega
+  example: Laps kohanes uue kooliga kiiresti. | Ребёнок быстро привык к новой школе.
+
+laskma | verb | B1
+  forms: laskma, lasta, lasen, lastud
+  irregular: IndIpfSg1 lasksin/lasin, IndIpfSg3 laskis/lasi, ImpPrPl2 laske
+  sense: let, allow | позволя́ть, пуска́ть | дозволяти, пускати | laisser | lassen
+  definition: lubama kellelgi midagi teha
+  government: kellel, mida teha
+  example: Lase koer tuppa! | Впусти собаку в комнату!
+
 loobuma | verb | B1
   forms: loobuma, loobuda, loobun, loobutud
   sense: give up | отка́зываться | відмовлятися | renoncer | verzichten
@@ -32,12 +61,12 @@ loobuma | verb | B1
   government: millest
   example: Ta loobus kohvist.
 
-mõjutama | verb | B1
-  forms: mõjutama, mõjutada, mõjutan, mõjutatud
-  sense: influence, affect | влия́ть | впливати | influencer | beeinflussen
-  definition: kedagi või midagi muutuma panema
+mõistma | verb | B1
+  forms: mõistma, mõista, mõistan, mõistetud
+  sense: comprehend | понима́ть | розуміти | comprendre | begreifen
+  definition: aru saama
   government: keda, mida
-  example: Ilm mõjutab meie tervist. | Погода влияет на наше здоровье.
+  example: Ma mõistan sind hästi.
 
 nõustuma | verb | B1
   forms: nõustuma, nõustuda, nõustun, nõustutud
@@ -53,30 +82,33 @@ omama | verb | B1
   government: mida
   example: Ta omab kahte korterit.
 
-sõltuma | verb | B1
-  forms: sõltuma, sõltuda, sõltun, sõltutud
-  sense: depend | зави́сеть | залежати | dépendre | abhängen
-  definition: millegi järgi muutuma
-  government: kellest, millest
-  example: Kõik sõltub ilmast. | Всё зависит от погоды.
+põhinema | verb | B1
+  forms: põhinema, põhineda, põhinen, põhinetud
+  sense: be based | осно́вываться | ґрунтуватися | reposer | beruhen
+  definition: millelegi toetuma
+  government: millel
+  example: Film põhineb raamatul. | Фильм основан на книге.
+
+tantsima | verb | B1
+  forms: tantsima, tantsida, tantsin, tantsitud
+  sense: dance | танцева́ть | танцювати | danser | tanzen
+  definition: muusika järgi liikuma
+  picture: 💃
+  example: Talle meeldib tantsida. | Ей нравится танцевать.
 
 taotlema | verb | B1
-  forms: taotlema, taotleda/taotella, taotlen, taotletud/taoteldud
+  forms: taotlema, taotleda, taotlen, taotletud
   sense: apply for | хода́тайствовать | клопотатися | solliciter | beantragen
   definition: midagi ametlikult paluma
   government: mida
   example: Ta taotleb elamisluba. | Он ходатайствует о виде на жительство.
 
-tasuma | verb | B1
-  forms: tasuma, tasuda, tasun, tasutud
-  sense: pay, settle | опла́чивать | сплачувати | régler, payer | begleichen, bezahlen
-  definition: arvet ära maksma
-  government: mida, mille eest
-  example: Palun tasuge arve täna. | Пожалуйста, оплатите счёт сегодня.
-  sense: be worth | сто́ить | бути вартим | valoir la peine | sich lohnen
-  definition: kasulik olema
-  government: mida teha
-  example: Seda filmi tasub vaadata. | Этот фильм стоит посмотреть.
+teenima | verb | B1
+  forms: teenima, teenida, teenin, teenitud
+  sense: earn, serve | зараба́тывать, служи́ть | заробляти, служити | gagner, servir | verdienen, dienen
+  definition: töö eest raha saama
+  government: mida
+  example: Ta teenib hästi. | Он хорошо зарабатывает.
 
 toetama | verb | B1
   forms: toetama, toetada, toetan, toetatud
@@ -84,6 +116,13 @@ toetama | verb | B1
   definition: kellelegi abiks olema
   government: keda
   example: Pere toetab mind alati.
+
+täpsustama | verb | B1
+  forms: täpsustama, täpsustada, täpsustan, täpsustatud
+  sense: specify, clarify | уточня́ть | уточнювати | préciser | präzisieren
+  definition: midagi täpsemalt ütlema
+  government: mida
+  example: Palun täpsustage oma aadressi. | Пожалуйста, уточните свой адрес.
 
 usaldama | verb | B1
   forms: usaldama, usaldada, usaldan, usaldatud
@@ -99,12 +138,12 @@ uurima | verb | B1
   government: mida
   example: Politsei uurib, mis juhtus.
 
-valetama | verb | B1
-  forms: valetama, valetada, valetan, valetatud
-  sense: lie, tell lies | лгать | брехати | mentir | lügen
-  definition: meelega ütlema seda, mis ei ole tõsi
-  government: kellele
-  example: Ära valeta mulle! | Не лги мне!
+vajama | verb | B1
+  forms: vajama, vajada, vajan, vajatud
+  sense: need | нужда́ться | потребувати | avoir besoin | brauchen
+  definition: millestki puudust tundma
+  government: keda, mida
+  example: Ma vajan sinu abi. | Мне нужна твоя помощь.
 
 vältima | verb | B1
   forms: vältima, vältida, väldin, välditud

@@ -1,15 +1,15 @@
 export default `
-erapooletu | adjective | B2
-  forms: erapooletu, erapooletu, erapooletut, -, erapooletute, erapooletuid
-  sense: impartial, neutral | беспристра́стный | неупереджений | impartial | unparteiisch
-  definition: selline, kes ei ole kellegi poolt
-  example: Ajaleht peab olema erapooletu.
+asjakohane | adjective | B2
+  forms: asjakohane, asjakohase, asjakohast, -, asjakohaste, asjakohaseid
+  sense: relevant, appropriate | уме́стный | доречний | pertinent | sachdienlich
+  definition: selline, mis sobib teema või olukorraga
+  example: See on asjakohane küsimus.
 
-ilmne | adjective | B2
-  forms: ilmne, ilmse, ilmset, -, ilmsete, ilmseid
-  sense: obvious, evident | очеви́дный | очевидний | évident | offensichtlich
-  definition: selline, mida kõik kohe näevad
-  example: See on ilmne viga. | Это очевидная ошибка.
+jõukas | adjective | B2
+  forms: jõukas, jõuka, jõukat, -, jõukate, jõukaid
+  sense: wealthy, prosperous | состоя́тельный | заможний | aisé | wohlhabend
+  definition: selline, kellel on palju vara
+  example: Ta kasvas jõukas peres.
 
 jätkusuutlik | adjective | B2
   forms: jätkusuutlik, jätkusuutliku, jätkusuutlikku, jätkusuutlikku, jätkusuutlike/jätkusuutlikkude, jätkusuutlikke/jätkusuutlikkusid
@@ -17,15 +17,15 @@ jätkusuutlik | adjective | B2
   definition: selline, mis saab kaua kesta
   example: Selline äri ei ole jätkusuutlik.
 
-paindlik | adjective | B2
-  forms: paindlik, paindliku, paindlikku, paindlikku, paindlike/paindlikkude, paindlikke/paindlikkusid
-  sense: flexible | ги́бкий | гнучкий | flexible, souple | flexibel
-  definition: selline, mida saab vajaduse järgi muuta
-  example: Meie plaan on paindlik. | Наш план гибкий.
-
 tõhus | adjective | B2
   forms: tõhus, tõhusa, tõhusat, -, tõhusate, tõhusaid
   sense: effective, efficient | эффекти́вный | ефективний | efficace | wirksam
   definition: selline, mis annab hea tulemuse
   example: See ravim on väga tõhus.
+
+usaldusväärne | adjective | B2
+  forms: usaldusväärne, usaldusväärse, usaldusväärset, -, usaldusväärsete, usaldusväärseid
+  sense: reliable, trustworthy | надёжный | надійний | fiable | zuverlässig
+  definition: selline, keda võib uskuda
+  example: Ta on usaldusväärne inimene. | Он надёжный человек.
 `;

@@ -6,13 +6,6 @@ edendama | verb | B2
   government: mida
   example: Linn edendab sporti.
 
-eeldama | verb | B2
-  forms: eeldama, eeldada, eeldan, eeldatud
-  sense: assume, presuppose | предполага́ть | припускати | supposer | voraussetzen
-  definition: arvama, et miski on nii, ilma seda kontrollimata
-  government: mida
-  example: Ma eeldan, et sa tead seda.
-
 ennetama | verb | B2
   forms: ennetama, ennetada, ennetan, ennetatud
   sense: prevent | предотвраща́ть | запобігати | prévenir | vorbeugen
@@ -27,19 +20,19 @@ hõlmama | verb | B2
   government: mida
   example: Leping hõlmab kõiki teenuseid.
 
+hüvitama | verb | B2
+  forms: hüvitama, hüvitada, hüvitan, hüvitatud
+  sense: compensate, reimburse | возмеща́ть | відшкодовувати | rembourser | erstatten
+  definition: kahju või kulu kinni maksma
+  government: mida, kellele
+  example: Kool hüvitab pileti hinna.
+
 kajastama | verb | B2
   forms: kajastama, kajastada, kajastan, kajastatud
   sense: reflect, report | отража́ть, освеща́ть | висвітлювати | refléter | widerspiegeln
   definition: sündmusest meedias teada andma
   government: mida
   example: Ajaleht kajastas kontserti.
-
-kohanema | verb | B2
-  forms: kohanema, kohaneda, kohanen, kohanetud
-  sense: adapt, adjust | приспоса́бливаться | пристосовуватися | s'adapter | sich anpassen
-  definition: uute oludega harjuma
-  government: millega
-  example: Laps kohanes uue kooliga kiiresti. | Ребёнок быстро привык к новой школе.
 
 leevendama | verb | B2
   forms: leevendama, leevendada, leevendan, leevendatud
@@ -48,12 +41,12 @@ leevendama | verb | B2
   government: mida
   example: See ravim leevendab valu.
 
-põhinema | verb | B2
-  forms: põhinema, põhineda, põhinen, põhinetud
-  sense: be based | осно́вываться | ґрунтуватися | reposer | beruhen
-  definition: millelegi toetuma
-  government: millel
-  example: Film põhineb raamatul. | Фильм основан на книге.
+pühenduma | verb | B2
+  forms: pühenduma, pühenduda, pühendun, pühendutud
+  sense: devote oneself | посвяща́ть себя́ | присвячувати себе | se consacrer | sich widmen
+  definition: oma aega ja jõudu ühele asjale andma
+  government: kellele, millele
+  example: Ta pühendus muusikale. | Она посвятила себя музыке.
 
 rakendama | verb | B2
   forms: rakendama, rakendada, rakendan, rakendatud
@@ -74,7 +67,7 @@ soodustama | verb | B2
   sense: favour, facilitate | спосо́бствовать | сприяти | favoriser | begünstigen
   definition: millekski häid tingimusi looma
   government: mida
-  example: Soe ilm soodustab lillede kasvamist.
+  example: Uus seadus soodustab äri.
 
 tagama | verb | B2
   forms: tagama, tagada, tagan, tagatud
@@ -83,6 +76,13 @@ tagama | verb | B2
   government: mida, kellele
   example: Seadus tagab lapsele hariduse.
 
+taluma | verb | B2
+  forms: taluma, taluda, talun, talutud
+  sense: tolerate, bear | выноси́ть, терпе́ть | витримувати | supporter | ertragen
+  definition: millelegi raskele vastu pidama
+  government: mida
+  example: See lill ei talu külma.
+
 tõlgendama | verb | B2
   forms: tõlgendama, tõlgendada, tõlgendan, tõlgendatud
   sense: interpret | толкова́ть | тлумачити | interpréter | auslegen
@@ -90,10 +90,10 @@ tõlgendama | verb | B2
   government: mida
   example: Kuidas sa seda lauset tõlgendad?
 
-täpsustama | verb | B2
-  forms: täpsustama, täpsustada, täpsustan, täpsustatud
-  sense: specify, clarify | уточня́ть | уточнювати | préciser | präzisieren
-  definition: midagi täpsemalt ütlema
-  government: mida
-  example: Palun täpsustage oma aadressi. | Пожалуйста, уточните свой адрес.
+veenma | verb | B2
+  forms: veenma, veenda, veenan, veendud
+  sense: convince, persuade | убежда́ть | переконувати | convaincre | überzeugen
+  definition: põhjendustega kedagi nõustuma panema
+  government: keda, mida tegema
+  example: Sõber veenis mind kaasa tulema. | Друг убедил меня пойти с ним.
 `;

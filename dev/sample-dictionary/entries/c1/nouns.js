@@ -6,7 +6,7 @@ ajend | noun | C1
   example: Mis oli selle otsuse ajend?
 
 argus | noun | C1
-  forms: argus, arguse, argust, argusse, arguste, argusi
+  forms: argus, arguse, argust, argusse, arguste, argusi/arguseid
   sense: cowardice | тру́сость | боягузтво | lâcheté | Feigheit
   definition: julguse puudumine
   example: Ta valetas argusest.
@@ -18,7 +18,7 @@ edevus | noun | C1
   example: Ta tegi seda edevusest.
 
 hellus | noun | C1
-  forms: hellus, helluse, hellust, hellusse, helluste, hellusi
+  forms: hellus, helluse, hellust, hellusse, helluste, hellusi/helluseid
   sense: tenderness | не́жность | ніжність | tendresse | Zärtlichkeit
   definition: soe ja õrn suhtumine
   example: Laps vajab hellust. | Ребёнку нужна нежность.
@@ -36,7 +36,7 @@ küllus | noun | C1
   example: Sügisel on õunu külluses.
 
 künnis | noun | C1
-  forms: künnis, künnise, künnist, künnisse, künniste, künnisi/künniseid
+  forms: künnis, künnise, künnist, -, künniste, künniseid
   sense: threshold | поро́г | поріг | seuil | Schwelle
   definition: piir, millest alates miski muutub
   example: Me seisame uue aja künnisel.
@@ -72,13 +72,13 @@ väitlus | noun | C1
   example: Väitlus kestis kaks tundi.
 
 õpetlane | noun | C1
-  forms: õpetlane, õpetlase, õpetlast, õpetlasse, õpetlaste, õpetlasi/õpetlaseid
+  forms: õpetlane, õpetlase, õpetlast, õpetlasse, õpetlaste, õpetlasi
   sense: scholar | учёный | учений | savant, érudit | Gelehrter
   definition: inimene, kellel on oma alal väga suured teadmised
   example: Õpetlane uurib vanu raamatuid.
 
 äpardus | noun | C1
-  forms: äpardus, äparduse, äpardust, äpardusse, äparduste, äpardusi/äparduseid
+  forms: äpardus, äparduse, äpardust, äpardusse, äparduste, äpardusi
   sense: mishap | неуда́ча, опло́шность | невдача | mésaventure | Missgeschick
   definition: väike õnnetus või ebaõnn
   example: Köögis juhtus väike äpardus.

@@ -1,15 +1,15 @@
 export default `
-head aega | interjection | A1
+head aega | interjection
   sense: goodbye | до свида́ния | до побачення | au revoir | auf Wiedersehen
   definition: viisakas soov lahkumisel
   example: Aitäh ja head aega! | Спасибо и до свидания!
 
-head ööd | interjection | A1
+head ööd | interjection
   sense: good night | споко́йной но́чи | на добраніч | bonne nuit | gute Nacht
   definition: soov enne magama minekut
   example: Head ööd, lapsed! | Спокойной ночи, дети!
 
-kogu aeg | adverb | A2
+kogu aeg | adverb
   sense: all the time | всё вре́мя | весь час | tout le temps | die ganze Zeit
   definition: ilma vaheta
   example: Ta räägib kogu aeg. | Он всё время говорит.
@@ -26,12 +26,12 @@ nelja silma all | adverb
   definition: kahekesi, ilma teiste kuulmata
   example: Räägime nelja silma all. | Поговорим с глазу на глаз.
 
-tere hommikust | interjection | A1
+tere hommikust | interjection
   sense: good morning | до́брое у́тро | доброго ранку | bonjour | guten Morgen
   definition: tervitus päeva alguses
   example: Tere hommikust, õpetaja! | Доброе утро, учитель!
 
-tere tulemast | interjection | A2
+tere tulemast | interjection
   sense: welcome | добро́ пожа́ловать | ласкаво просимо | bienvenue | willkommen
   definition: tervitus saabujale
   example: Tere tulemast Eestisse! | Добро пожаловать в Эстонию!

@@ -1,11 +1,11 @@
 export default `
-abil | postposition | B1
+abil | postposition | A2
   sense: with the help of | с по́мощью | за допомогою | à l'aide de | mithilfe
   definition: kedagi või midagi kasutades
   government: kelle, mille
   example: Ma leidsin tee kaardi abil.
 
-ajal | postposition | A2
+ajal | postposition
   sense: during | во вре́мя | під час | pendant | während
   definition: siis, kui miski toimub
   government: mille
@@ -23,7 +23,7 @@ all | postposition, adverb | A1
   government: mille
   example: Koer magab laua all. | Собака спит под столом.
 
-alt | postposition, adverb | A2
+alt | postposition, adverb | A1
   sense: from under | из-под | з-під | de dessous | unter hervor
   definition: millestki madalamalt kohalt
   government: mille
@@ -41,7 +41,7 @@ ees | postposition, adverb | A1
   government: kelle, mille
   example: Ma ootan sind kino ees. | Я жду тебя перед кинотеатром.
 
-eest | postposition, adverb | A2
+eest | postposition, adverb | A1
   sense: for | за | за | pour | für
   definition: näitab, mille vastu midagi antakse
   government: kelle, mille
@@ -53,13 +53,13 @@ enne | preposition, adverb | A1
   government: mida
   example: Ma joon enne tööd kohvi. | Перед работой я пью кофе.
 
-ette | postposition, adverb | A2
+ette | postposition, adverb | A1
   sense: in front of, ahead | пе́ред, вперёд | перед, уперед | devant, en avant | vor
   definition: millegi esikülje poole
   government: kelle, mille
   example: Auto sõitis maja ette.
 
-hulgas | postposition | B1
+hulgas | postposition | A2
   sense: among | среди́ | серед | parmi | unter
   definition: mingis rühmas
   government: kelle, mille
@@ -71,13 +71,13 @@ ilma | preposition, adverb | A1
   government: kelleta, milleta
   example: Ma joon kohvi ilma piimata. | Я пью кофе без молока.
 
-jaoks | postposition | A2
+jaoks | postposition | A1
   sense: for | для | для | pour | für
   definition: näitab, kellele või milleks miski on mõeldud
   government: kelle, mille
   example: See kingitus on sinu jaoks. | Этот подарок для тебя.
 
-jooksul | postposition | A2
+jooksul | postposition | A1
   sense: within, during | в тече́ние | протягом | en l'espace de | innerhalb
   definition: mingi aja sees
   government: mille
@@ -95,7 +95,7 @@ juures | postposition, adverb | A1
   government: kelle, mille
   example: Lapsed on vanaema juures. | Дети у бабушки.
 
-juurest | postposition | A2
+juurest | postposition | A1
   sense: from | от | від | de chez | von
   definition: kellegi või millegi lähedalt
   government: kelle, mille
@@ -107,19 +107,19 @@ järel | postposition, adverb | A2
   government: kelle, mille
   example: Koer jookseb poisi järel.
 
-järele | postposition, adverb | A2
+järele | postposition, adverb | A1
   sense: after, for | за | за, по | après | nach
   definition: kedagi või midagi tooma või saama
   government: kelle, mille
   example: Isa läks lapse järele.
 
-järgi | postposition, adverb | A2
+järgi | postposition, adverb | A1
   sense: according to | по | за | selon | nach
   definition: midagi aluseks võttes
   government: mille
   example: Kõik läheb plaani järgi. | Всё идёт по плану.
 
-kaudu | postposition | B1
+kaudu | postposition | A1
   sense: via, through | че́рез | через | par, via | über
   definition: mingit kohta läbides
   government: mille
@@ -131,7 +131,7 @@ keset | preposition | B1
   government: mida
   example: Laud on keset tuba.
 
-kohal | postposition, adverb | A2
+kohal | postposition, adverb | A1
   sense: above, present | над, на ме́сте | над, на місці | au-dessus de, présent | über, anwesend
   definition: millestki kõrgemal või õiges kohas
   government: mille
@@ -149,19 +149,19 @@ kõrval | postposition, adverb | A1
   government: kelle, mille
   example: Apteek on poe kõrval. | Аптека рядом с магазином.
 
-kõrvale | postposition, adverb | A2
+kõrvale | postposition, adverb | A1
   sense: next to, aside | ря́дом с, в сто́рону | поруч із, убік | à côté de | neben, beiseite
   definition: kellegi või millegi külje juurde
   government: kelle, mille
   example: Istu minu kõrvale!
 
-käes | postposition, adverb | A2
+käes | postposition, adverb | B1
   sense: with, in hand | у, в рука́х | у, в руках | en main | bei
   definition: kellegi valduses
   government: kelle
   example: Võti on minu käes.
 
-käest | postposition, adverb | A2
+käest | postposition, adverb | B1
   sense: from | у, от | у, від | de | von
   definition: näitab, kellelt midagi saadakse
   government: kelle

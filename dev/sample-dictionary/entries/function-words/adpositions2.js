@@ -1,11 +1,11 @@
 export default `
-kätte | postposition, adverb | A2
+kätte | postposition, adverb | B1
   sense: to, into the hands of | в ру́ки | до рук | entre les mains de | in die Hände
   definition: kellegi valdusse
   government: kelle
   example: Anna võti ema kätte.
 
-läbi | preposition, postposition, adverb | A2
+läbi | preposition, postposition, adverb | A1
   sense: through | че́рез, сквозь | через, крізь | à travers | durch
   definition: ühelt poolt sisse ja teiselt poolt välja
   government: mille
@@ -57,7 +57,7 @@ poolt | postposition | A2
   government: kelle, mille
   example: Rong tuleb Tallinna poolt.
 
-puhul | postposition | A2
+puhul | postposition | A1
   sense: on the occasion of | по слу́чаю | з нагоди | à l'occasion de | anlässlich
   definition: mingi sündmuse tõttu
   government: mille
@@ -73,7 +73,7 @@ pärast | preposition, postposition, adverb | A1
   government: kelle, mille
   example: Me jäime vihma pärast koju.
 
-seas | postposition | B1
+seas | postposition | A2
   sense: among | среди́ | серед | parmi | unter
   definition: teiste hulgas
   government: kelle, mille
@@ -103,26 +103,26 @@ taga | postposition, adverb | A1
   government: kelle, mille
   example: Maja taga on aed. | За домом сад.
 
-tagant | postposition, adverb | A2
+tagant | postposition, adverb | B1
   sense: from behind | из-за, сза́ди | з-за, ззаду | de derrière | von hinten
   definition: millegi tagumiselt poolelt
   government: kelle, mille
   example: Päike tuli pilve tagant välja.
 
-tõttu | postposition | B1
+tõttu | postposition | A2
   sense: because of | из-за | через | en raison de | wegen
   definition: mingil põhjusel
   government: mille
   example: Kontsert jäi haiguse tõttu ära.
 
-tänu | preposition | B1
-  forms: tänu, tänu, tänu, tännu, tänude, tänusid
+tänu | preposition | A2
+  forms: tänu, tänu, tänu, -, tänude, tänusid
   sense: thanks to | благодаря́ | завдяки | grâce à | dank
   definition: näitab head põhjust
   government: kellele, millele
   example: Tänu sinule leidsin ma töö.
 
-vahel | postposition, adverb | A1
+vahel | postposition, adverb | A2
   sense: between | ме́жду | між | entre | zwischen
   definition: kahe asja keskel
   government: kelle, mille
@@ -131,25 +131,25 @@ vahel | postposition, adverb | A1
   definition: mõnel korral
   example: Vahel käin ma kinos.
 
-vahele | postposition, adverb | A2
+vahele | postposition, adverb | B1
   sense: between | ме́жду | між | entre | zwischen
   definition: kahe asja keskele
   government: kelle, mille
   example: Pane pilt raamatu vahele.
 
-vastu | postposition, preposition, adverb | A2
+vastu | postposition, preposition, adverb | A1
   sense: against, towards | про́тив, навстре́чу | проти, назустріч | contre | gegen, entgegen
   definition: kellegi poole või millelegi vastupidi
   government: kelle, mille
   example: Ma olen selle plaani vastu.
 
-äärde | postposition | A2
+äärde | postposition | B1
   sense: to the edge of | к | до | au bord de | an
   definition: millegi serva juurde
   government: mille
   example: Lähme mere äärde! | Пойдём к морю!
 
-ääres | postposition | A1
+ääres | postposition | B1
   sense: by, at the edge of | у, во́зле | біля | au bord de | an
   definition: millegi serva juures
   government: mille

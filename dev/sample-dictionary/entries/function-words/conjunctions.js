@@ -9,7 +9,7 @@ ega | conjunction | A2
   definition: ühendab eitavaid osi
   example: Ma ei söö liha ega kala.
 
-ehkki | conjunction | B2
+ehkki | conjunction | B1
   sense: although | хотя́ | хоча | bien que | obgleich
   definition: sellest hoolimata, et
   example: Ta tuli, ehkki oli väsinud.
@@ -24,7 +24,7 @@ ja | conjunction | A1
   definition: ühendab sõnu ja lauseid
   example: Ema ja isa on kodus. | Мама и папа дома.
 
-justkui | conjunction | B2
+justkui | conjunction | B1
   sense: as if | как бу́дто | ніби | comme si | als ob
   definition: näitab, et miski ainult paistab nii
   example: Ta räägib, justkui teaks kõike.
@@ -40,12 +40,12 @@ kui | conjunction | A1
   definition: küsib hulga või määra kohta
   example: Kui palju kell on?
 
-kuid | conjunction | A2
+kuid | conjunction | A1
   sense: but, yet | но, одна́ко | але, проте | mais | jedoch
   definition: seob kaks vastandlikku mõtet
   example: Maja on vana, kuid soe.
 
-kuigi | conjunction | A2
+kuigi | conjunction | B1
   sense: although | хотя́ | хоча | bien que | obwohl
   definition: näitab, et takistus ei muuda tulemust
   example: Me läksime randa, kuigi oli külm.
@@ -55,7 +55,7 @@ kuna | conjunction | B1
   definition: alustab lauset, mis ütleb teadaoleva põhjuse
   example: Kuna sadas vihma, jäime koju.
 
-kuni | conjunction, preposition | A2
+kuni | conjunction, preposition | A1
   sense: until | до, пока́ | до, доки | jusqu'à | bis
   definition: näitab aja või koha piiri
   example: Oota, kuni ma tulen. | Подожди, пока я приду.
@@ -65,7 +65,7 @@ nagu | conjunction | A1
   definition: näitab sarnasust
   example: Tee nii, nagu sa tahad. | Делай, как хочешь.
 
-ning | conjunction | A2
+ning | conjunction | A1
   sense: and | и | та | et | sowie, und
   definition: seob osi samamoodi nagu sõna ja
   example: Ostsin leiba ja piima ning läksin koju.

@@ -10,7 +10,7 @@ nägemist | interjection | A1
   definition: öeldakse, kui minnakse ära
   example: Aitäh ja nägemist! | Спасибо и до свидания!
 
-palun | interjection | A1
+palun | interjection
   sense: please | пожа́луйста | будь ласка | s'il vous plaît | bitte
   definition: öeldakse, kui midagi soovitakse või antakse
   example: Üks kohv, palun. | Один кофе, пожалуйста.
@@ -21,7 +21,7 @@ tere | interjection | A1
   picture: 👋
   example: Tere hommikust! | Доброе утро!
 
-tšau | interjection | A1
+tšau | interjection
   sense: hi, bye | приве́т, пока́ | привіт, бувай | salut | tschüss
   definition: öeldakse sõbrale tulles või minnes
   register: kõnek

@@ -30,19 +30,19 @@ kolm | numeral | A1
   example: Mul on kolm last. | У меня трое детей.
 
 kolmas | ordinal | A1
-  forms: kolmas, kolmanda, kolmandat, -, kolmandate, kolmandaid
+  forms: kolmas, kolmanda, kolmandat/kolmat, -, kolmandate, kolmandaid
   sense: third | тре́тий | третій | troisième | dritter
   definition: järjekorras number 3
   example: See on juba kolmas kord.
 
 kuus | numeral | A1
-  forms: kuus, kuue, kuut, kuude, kuute, kuusi
+  forms: kuus, kuue, kuut/kuute, kuude, kuute, kuusi, kuusi
   sense: six | шесть | шість | six | sechs
   definition: arv 6
   example: Laps on kuus aastat vana. | Ребёнку шесть лет.
 
 kümme | numeral | A1
-  forms: kümme, kümne, kümmet/kümmend, -, kümnete, kümneid
+  forms: kümme, kümne, kümmet, -, kümnete, kümneid
   sense: ten | де́сять | десять | dix | zehn
   definition: arv 10
   example: Raamat maksab kümme eurot.
@@ -60,7 +60,7 @@ pool 1 | numeral, noun | A1
   example: Kell on pool kaheksa. | Сейчас половина восьмого.
 
 sada | numeral | A1
-  forms: sada, saja, sada, satta, sadade, sadu/sadasid
+  forms: sada, saja, sada/sadat, -, sadade, sadu/sadasid, -
   sense: hundred | сто | сто | cent | hundert
   definition: arv 100
   example: See maja on sada aastat vana.
@@ -72,7 +72,7 @@ seitse | numeral | A1
   example: Ma ärkan kell seitse.
 
 teine | ordinal, pronoun | A1
-  forms: teine, teise, teist, teisse, teiste, teisi
+  forms: teine, teise, teist, teise, teiste, teisi
   sense: second, other | второ́й, друго́й | другий, інший | deuxième, autre | zweiter, anderer
   definition: esimesele järgnev või mitte see sama
   example: Ta elab teises linnas. | Он живёт в другом городе.
@@ -84,7 +84,7 @@ tuhat | numeral | A1
   example: Arvuti maksab tuhat eurot.
 
 viis 1 | numeral | A1
-  forms: viis, viie, viit, viide, viite, viisi
+  forms: viis, viie, viit/viite, viide, viite, viisi, viisi
   sense: five | пять | пʼять | cinq | fünf
   definition: arv 5
   example: Kell on viis. | Сейчас пять часов.
@@ -96,7 +96,7 @@ viis 1 | numeral | A1
   example: Mu poeg on üheksa aastat vana.
 
 üks | numeral | A1
-  forms: üks, ühe, üht/ühte, ühte, ühtede, ühtesid/üksi
+  forms: üks, ühe, üht/ühte, ühte, ühtede, ühtesid
   sense: one | оди́н | один | un | eins
   definition: arv 1
   example: Mul on üks vend. | У меня один брат.

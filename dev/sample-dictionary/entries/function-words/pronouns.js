@@ -1,6 +1,6 @@
 export default `
 iga | pronoun | A1
-  forms: iga, iga, iga, ikka, igade, igasid
+  forms: iga, iga, iga/igat, -, igade, igasid
   sense: every, each | ка́ждый | кожен | chaque | jeder
   definition: kõik ükshaaval
   example: Ma jooksen igal hommikul. | Я бегаю каждое утро.
@@ -40,7 +40,7 @@ kumbki | pronoun | B1
   example: Kumbki ei tea vastust.
 
 kõik | pronoun | A1
-  forms: kõik, kõige, kõike, kõike, kõikide/kõigi, kõiki/kõikesid, -
+  forms: kõik, kõige, kõike, kõike, kõikide/kõigi, kõiki, -
   irregular: PlN kõik
   sense: all, everything | все, всё | усі, усе | tout, tous | alle, alles
   definition: nii, et keegi ega miski ei puudu
@@ -55,7 +55,7 @@ meie | pronoun | A1
   example: Meie õpime eesti keelt. | Мы учим эстонский язык.
 
 milline | pronoun | A1
-  forms: milline, millise, millist, millisse, milliste, millisi/milliseid
+  forms: milline, millise, millist, -, milliste, milliseid
   sense: which, what kind of | како́й | який | quel | welcher
   definition: küsib omaduse või valiku kohta
   example: Milline ilm täna on? | Какая сегодня погода?
@@ -99,12 +99,13 @@ mitu | pronoun | A1
 
 muu | pronoun | A2
   forms: muu, muu, muud, -, muude, muid/muusid
+  irregular: PlEl muudest
   sense: other, else | друго́й, про́чий | інший | autre | anderer
   definition: see, mida ei ole veel nimetatud
   example: Räägime millestki muust.
 
-mõni | pronoun | A1
-  forms: mõni, mõne, mõnda, mõnda/mõnesse, mõnede, mõnesid
+mõni | pronoun | A2
+  forms: mõni, mõne, mõnda/mõnd, mõnda, mõnede, mõnesid
   sense: some, a few | не́который | деякий | quelques | mancher, einige
   definition: väike hulk või üks mitmest
   example: Ma tulen mõne minuti pärast.
@@ -124,13 +125,13 @@ nemad | pronoun | A1
   example: Nemad elavad maal. | Они живут в деревне.
 
 oma | pronoun | A1
-  forms: oma, oma, oma, omma, omade, omi/omasid
+  forms: oma, oma, oma, -, omade, omi/omasid
   sense: own | свой | свій | son, propre | eigen
   definition: tegijale kuuluv
   example: Ma armastan oma peret. | Я люблю свою семью.
 
-sama | pronoun | A2
-  forms: sama, sama, sama, -, samade, samu/samasid
+sama | pronoun | A1
+  forms: sama, sama, sama, samma, samade, samu/samasid
   sense: same | тот же | той самий | même | derselbe
   definition: mitte teine
   example: Me elame samas majas. | Мы живём в одном доме.
@@ -144,7 +145,7 @@ see | pronoun | A1
   example: See on minu raamat. | Это моя книга.
 
 selline | pronoun | A1
-  forms: selline, sellise, sellist, sellisse, selliste, sellisi/selliseid
+  forms: selline, sellise, sellist, -, selliste, selliseid
   sense: such | тако́й | такий | tel | solcher
   definition: seda liiki
   example: Mulle meeldib selline muusika.
@@ -175,14 +176,14 @@ tema | pronoun | A1
   definition: see, kellest räägitakse
   example: Tema on minu vend. | Он мой брат.
 
-too | pronoun | B1
+too | pronoun | B2
   forms: too, tolle, toda, -, nonde, noid
-  irregular: PlN nood
+  irregular: PlN nood, SgAd tollel/tol
   sense: that | тот | той | celui-là | jener
   definition: näitab asjale või inimesele, kes on kaugemal
   example: Too maja on vana. | Тот дом старый.
 
-ükski | pronoun | A2
+ükski | pronoun | B2
   forms: ükski, ühegi, ühtegi/ühtki, -, -, -
   irregular: SgIll ühessegi, SgIn üheski, SgEl ühestki, SgAll ühelegi, SgAd ühelgi
   irregular: SgAbl üheltki, SgTr ühekski, SgTer ühenigi, SgEs ühenagi, SgAb ühetagi

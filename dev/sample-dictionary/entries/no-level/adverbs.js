@@ -1,6 +1,6 @@
 export default `
-hiljaks | adverb
-  sense: late | с опозда́нием | із запізненням | en retard | verspätet
-  definition: õigest ajast hilisemaks
-  example: Rong jäi hiljaks. | Поезд опоздал.
+kuhugi | adverb
+  sense: somewhere | куда́-то | кудись | quelque part | irgendwohin
+  definition: mingisse kohta
+  example: Ma panin võtme kuhugi.
 `;

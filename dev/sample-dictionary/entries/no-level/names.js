@@ -19,4 +19,11 @@ Tallinn | properNoun
   sense: Tallinn | Та́ллинн | Таллінн | Tallinn | Tallinn
   definition: Eesti pealinn
   example: Tallinn asub mere ääres. | Таллинн находится у моря.
+
+Tartu | properNoun
+  forms: Tartu, Tartu, Tartut, Tartu, -, -
+  irregular: PlN -
+  sense: Tartu | Та́рту | Тарту | Tartu | Tartu
+  definition: ülikoolilinn Lõuna-Eestis
+  example: Tartu on vana linn. | Тарту — старый город.
 `;

@@ -1,4 +1,10 @@
 export default `
+aru | noun
+  forms: aru, aru, aru, -, arude, arusid
+  sense: sense, reason | ум, ра́зум | розум | raison | Verstand
+  definition: võime mõelda ja mõista
+  example: Tal on selge aru. | У него ясный ум.
+
 house | noun
   forms: house, house'i, house'i, house'i, house'ide, house'e/house'isid
   sense: house music, house | ха́ус | хаус | house | House
