@@ -7,25 +7,32 @@ import {sortByKeys} from './sortByKeys.js';
 const MIN_MAIN_SENSE_LANGUAGE_COUNT = 3;
 
 function describeMeaning({words}, lang) {
-  const translations = words.filter(word => word.lang === lang);
   const foreignWords = words.filter(word => word.lang !== ESTONIAN);
   const languageCount = new Set(foreignWords.map(word => word.lang)).size;
-  const isFirstTranslation = translations[0].isMatch;
+  const isFirstTranslation = words.find(word => word.lang === lang).isMatch;
   const isMainSense = languageCount >= MIN_MAIN_SENSE_LANGUAGE_COUNT;
   return {
     headwords: words.filter(word => word.lang === ESTONIAN),
-    translations: sortByKeys(translations, word => [!word.isMatch]).map(
-      word => word.value,
-    ),
+    foreignWords,
     evidenceCount: [isFirstTranslation, isMainSense].filter(Boolean).length,
     languageCount,
   };
 }
 
+function groupTranslations(foreignWords) {
+  const translations = {};
+  for (const {lang, value} of sortByKeys(foreignWords, word => [
+    !word.isMatch,
+  ])) {
+    translations[lang] = [...(translations[lang] ?? []), value];
+  }
+  return translations;
+}
+
 /**
  * Returns the Estonian words of the meanings that have a matching word in lang,
  * best first, as [{wordId, lemma, homonymNr, translations}]. translations are
- * those of the word's best matching meaning, the matching word first.
+ * those of the word's best matching meaning by language, the matching word first.
  * getLevelWord(wordId) returns {cefr, pos} if the word has a level. Words with
  * the part of speech pos, if given, are preferred.
  */
@@ -67,7 +74,7 @@ export function rankEquivalents(meanings, {lang, pos, getLevelWord}) {
       wordId: word.wordId,
       lemma: word.value,
       homonymNr: word.homonymNr,
-      translations: meaning.translations,
+      translations: groupTranslations(meaning.foreignWords),
     }),
   );
 }

@@ -3,6 +3,7 @@ import {UNKNOWN_LANGUAGE} from '../../linguistics/detectLanguage.js';
 import {parseQuery} from '../../linguistics/search/parseQuery.js';
 import {REQUEST_PRIORITY} from '../http/requestPriority.js';
 import {createSearchLookups} from './createSearchLookups.js';
+import {findExactSections} from './findExactSections.js';
 import {findSections} from './findSections.js';
 
 const MIN_SENTENCE_WORD_COUNT = 2;
@@ -38,6 +39,26 @@ export function createSearchService({
     return {...query, detectedLang, isSentence};
   }
 
+  function createContext(query, {lang, direction, signal}) {
+    const isCyrillic = CYRILLIC_LANGUAGES.includes(query.detectedLang);
+    return {
+      term: query.term,
+      lang,
+      searchesEstonian: direction !== 'x-et' && !isCyrillic,
+      searchesTranslations: direction !== 'et-x',
+      index: levelIndex.getSnapshot(),
+      lookups: createSearchLookups({dictionary, analyzer, signal}),
+    };
+  }
+
+  /** Resolves to whether rawText is a sentence, and not an entry such as "ice cream". */
+  async function isSentenceOnly(rawText, options) {
+    const query = await classifyQuery(rawText, options);
+    if (!query.isSentence || !query.term) return query.isSentence;
+    const {sections} = await findExactSections(createContext(query, options));
+    return sections.length === 0;
+  }
+
   // Without the dictionary, a row that has no cached gloss leads nowhere.
   async function filterSavedRows(sections) {
     const rows = sections.flatMap(section => section.rows);
@@ -58,13 +79,10 @@ export function createSearchService({
    * errorKind}, also when lookups fail. A section is {kind, lang, rows}.
    * onProgress receives each earlier result; a later one only appends rows.
    */
-  async function searchWords(
-    rawText,
-    {lang, direction = 'auto', signal, onProgress},
-  ) {
-    const query = await classifyQuery(rawText, {direction});
-    const lookups = createSearchLookups({dictionary, analyzer, signal});
-    const isCyrillic = CYRILLIC_LANGUAGES.includes(query.detectedLang);
+  async function searchWords(rawText, {onProgress, ...options}) {
+    const query = await classifyQuery(rawText, options);
+    const context = createContext(query, options);
+    const {lang, lookups} = context;
 
     async function buildResult(allSections) {
       const errorKind = network.isOnline() ? lookups.getErrorKind() : 'offline';
@@ -85,16 +103,8 @@ export function createSearchService({
 
     if (!query.term) return buildResult([]);
     if (query.isSentence) onProgress?.(await buildResult([]));
-    const sections = await findSections(
-      {
-        term: query.term,
-        lang,
-        searchesEstonian: direction !== 'x-et' && !isCyrillic,
-        searchesTranslations: direction !== 'et-x',
-        index: levelIndex.getSnapshot(),
-        lookups,
-      },
-      async firstSections => onProgress?.(await buildResult(firstSections)),
+    const sections = await findSections(context, async firstSections =>
+      onProgress?.(await buildResult(firstSections)),
     );
     return buildResult(sections);
   }
@@ -116,7 +126,7 @@ export function createSearchService({
     return [...new Set(matches.map(form => form.code))];
   }
 
-  return {classifyQuery, searchWords, loadRowGlosses, loadRowFormCodes};
+  return {searchWords, isSentenceOnly, loadRowGlosses, loadRowFormCodes};
 }
 
 function isEstonianPhrase({wordCount}, sections) {

@@ -9,7 +9,7 @@ import {
   findDiacriticMatches,
   restoreStemDiacritics,
 } from '../../linguistics/search/spellingMatches.js';
-import {extractSenses} from '../dictionary/extractSenses.js';
+import {extractHeadwords, extractSenses} from '../dictionary/extractSenses.js';
 import {createRow, removeRepeatedRows} from './rows.js';
 
 async function findRowsByForms(forms, {lookups, index}) {
@@ -45,11 +45,8 @@ export async function findFormRows(context) {
 
 /** Returns a row for each Estonian headword that matched in meanings. */
 export function buildHeadwordRows(meanings, {index}) {
-  const words = meanings
-    .flatMap(meaning => meaning.words)
-    .filter(word => word.isMatch && word.lang === ESTONIAN);
-  return removeRepeatedRows(words).map(word =>
-    createRow({...word, lemma: word.value}, index, {
+  return extractHeadwords(meanings).map(word =>
+    createRow(word, index, {
       glosses: buildGlosses(extractSenses(meanings, word.wordId)),
     }),
   );

@@ -6,9 +6,9 @@ import {
 import {rankEquivalents} from '../../linguistics/search/rankEquivalents.js';
 
 /**
- * Returns a result row: {wordId, lemma, homonymNr, pos, cefr, glosses, form}.
- * glosses is null until it is loaded. form is the inflected form that matched,
- * or null if the headword did.
+ * Returns a result row. glosses is null until it is loaded. form is the inflected
+ * form that matched, or null if the headword did. direction is 'x-et' if a
+ * translation matched.
  */
 export function createRow({wordId, lemma, homonymNr}, index, fields) {
   const levelWord = index?.getWord(wordId);
@@ -20,6 +20,7 @@ export function createRow({wordId, lemma, homonymNr}, index, fields) {
     cefr: levelWord?.cefr ?? null,
     glosses: null,
     form: null,
+    direction: 'et-x',
     ...fields,
   };
 }
@@ -55,7 +56,8 @@ export function buildEquivalentRows(meanings, {lang, pos, index}) {
   const getLevelWord = wordId => index?.getWord(wordId);
   return rankEquivalents(meanings, {lang, pos, getLevelWord}).map(word =>
     createRow(word, index, {
-      glosses: buildGlosses([{translations: {[lang]: word.translations}}]),
+      glosses: buildGlosses([word]),
+      direction: 'x-et',
     }),
   );
 }

@@ -1,0 +1,44 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Card, Divider, Icon, StateView} from '../../components/index.js';
+import SentenceRow from './SentenceRow.js';
+import {useOpenLookup} from './useOpenLookup.js';
+
+// An inflected word and a split phrasal verb show what the app can do.
+const EXAMPLE_WORD = 'sõbraga';
+const EXAMPLE_SENTENCE = 'Ma ei saa sellest aru.';
+
+const EmptyHistory = ({onTryWord}) => {
+  const {t} = useTranslation('search');
+  const {openSentence} = useOpenLookup();
+  const arrow = <Icon name="arrow-right" size={20} color="primary" />;
+
+  return (
+    <StateView
+      icon="text-search"
+      title={t('history.empty.title')}
+      message={t('history.empty.message')}>
+      <Card isPadded={false} style={styles.examples}>
+        <SentenceRow
+          text={EXAMPLE_WORD}
+          caption={t('history.empty.tryWord')}
+          trailing={arrow}
+          onPress={() => onTryWord(EXAMPLE_WORD)}
+        />
+        <Divider />
+        <SentenceRow
+          text={EXAMPLE_SENTENCE}
+          caption={t('history.empty.trySentence')}
+          trailing={arrow}
+          onPress={() => openSentence(EXAMPLE_SENTENCE)}
+        />
+      </Card>
+    </StateView>
+  );
+};
+
+const styles = StyleSheet.create({
+  examples: {alignSelf: 'stretch'},
+});
+
+export default EmptyHistory;

@@ -1,0 +1,47 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList} from 'react-native';
+import {
+  CardRow,
+  screenContentStyle,
+  SectionLabel,
+} from '../../components/index.js';
+import {useHistoryStore} from '../../store/StoresContext.js';
+import EmptyHistory from './EmptyHistory.js';
+import HistoryRow from './HistoryRow.js';
+
+// Each swipeable row owns gesture handlers, so few are mounted off screen.
+const WINDOW_SIZE = 5;
+
+const HistoryList = ({onTryWord}) => {
+  const {t} = useTranslation('search');
+  const entries = useHistoryStore(state => state.entries);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  return (
+    <FlatList
+      ref={listRef}
+      testID="search-history"
+      data={entries}
+      windowSize={WINDOW_SIZE}
+      contentContainerStyle={screenContentStyle}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={
+        entries.length > 0 ? (
+          <SectionLabel>{t('history.title')}</SectionLabel>
+        ) : null
+      }
+      ListEmptyComponent={<EmptyHistory onTryWord={onTryWord} />}
+      renderItem={({item, index}) => (
+        <CardRow index={index} rowCount={entries.length}>
+          <HistoryRow entry={item} />
+        </CardRow>
+      )}
+    />
+  );
+};
+
+export default HistoryList;
