@@ -68,3 +68,11 @@ describe('a wrong answer', () => {
     expect(result.isCorrect).toBe(false);
   });
 });
+
+test('lists the regular plural before the rare short one', () => {
+  const forms = parseFormList('PlG=majade, PlIn=majus, PlIn=majades');
+
+  const result = checkAnswer('', {forms, formCode: 'PlIn'});
+
+  expect(result.acceptedAnswers).toEqual(['majades', 'majus']);
+});

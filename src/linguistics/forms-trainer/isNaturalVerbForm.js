@@ -4,22 +4,21 @@ import {createLemmaPattern} from './createLemmaPattern.js';
 // The subject is usually a thing or an event: "sajab" (it rains). The suffixes
 // -u- and -ne- derive verbs for what happens by itself.
 const EVENT_VERB = createLemmaPattern(`
-  -duma -tuma -eeruma -enema -anema -unema -inema algama helisema idanema
-  iiveldama ilmuma jaguma jätkuma järgnema eelnema katkema keema kehtima kestma
-  koosnema kuluma kõlama laabuma levima loojuma lõppema läikima mõjuma
-  müristama nappima piisama põlema sadama seisnema sisaldama sulama süttima
-  tekkima toimuma tähendama valutama voolama vältama õitsema`);
+  -duma -tuma -eeruma -nema algama helisema iiveldama ilmuma jaguma jätkuma
+  järgnema eelnema katkema keema kehtima kestma koosnema kuluma kõlama
+  laabuma levima loojuma lõppema läikima mõjuma müristama nappima piisama
+  põlema sadama seisnema sisaldama sulama süttima tekkima toimuma tähendama
+  valutama voolama vältama õitsema`);
 
 // These have such a suffix, but people do them.
 const AGENTIVE_VERB = createLemmaPattern(`
-  keelduma keskenduma kohtuma käituma liituma nõustuma peatuma
-  pöörduma suhtuma toituma valmistuma esinema hilinema põgenema
-  sisenema`);
+  keelduma keskenduma kohtuma käituma liituma nõustuma peatuma pöörduma
+  suhtuma toituma valmistuma esinema hilinema põgenema sisenema`);
 
 // Nobody can be ordered to do these: "võima" (may), "meeldima" (to please).
 const INVOLUNTARY_VERB = createLemmaPattern(`
-  asuma huvitama jaksama kuuluma meeldima näima oskama paistma pidama
-  sobima surema suutma sündima tahtma tohtima vajama võima`);
+  asuma huvitama jaksama kuuluma meeldima näima oskama paistma pidama sobima
+  surema suutma sündima tahtma tohtima vajama võima`);
 
 const EVENT_FORM_CODES = [
   'IndPrSg3',
