@@ -1,0 +1,28 @@
+import {useState} from 'react';
+import {Screen} from '../../components/index.js';
+import FormsRound from './FormsRound.js';
+
+const FormsRoundScreen = ({route, navigation}) => {
+  const {kind} = route.params;
+  const [level, setLevel] = useState(route.params.level);
+  const [roundNumber, setRoundNumber] = useState(1);
+
+  function startRound(nextLevel) {
+    setLevel(nextLevel);
+    setRoundNumber(roundNumber + 1);
+  }
+
+  return (
+    <Screen avoidsKeyboard>
+      <FormsRound
+        key={roundNumber}
+        kind={kind}
+        level={level}
+        onStartRound={startRound}
+        onClose={navigation.goBack}
+      />
+    </Screen>
+  );
+};
+
+export default FormsRoundScreen;
