@@ -17,6 +17,7 @@ export const FAKE_FAILURE_MESSAGE = 'The test store declined the request.';
 export function createFakeSupportStore({clock = Date, latencyMs = 0} = {}) {
   let subscription = NO_SUBSCRIPTION;
   let currentOutcome = 'success';
+  let catalogState = 'available';
   let currentLatencyMs = latencyMs;
 
   async function simulateLatency() {
@@ -45,7 +46,10 @@ export function createFakeSupportStore({clock = Date, latencyMs = 0} = {}) {
   return {
     async getTiers() {
       await simulateLatency();
-      return TIERS;
+      if (catalogState === 'failed') {
+        throw new Error('getTiers failed: catalogState is "failed"');
+      }
+      return catalogState === 'empty' ? [] : TIERS;
     },
     purchase: tierId => runTransaction(() => startSubscription(tierId)),
     donate: () => runTransaction(),
@@ -55,6 +59,10 @@ export function createFakeSupportStore({clock = Date, latencyMs = 0} = {}) {
     /** Sets how later transactions end: 'success', 'cancelled' or 'failed'. */
     setOutcome(outcome) {
       currentOutcome = outcome;
+    },
+    /** Sets how getTiers answers: 'available', 'empty' or 'failed'. */
+    setCatalogState(state) {
+      catalogState = state;
     },
     setLatency(nextLatencyMs) {
       currentLatencyMs = nextLatencyMs;

@@ -1,0 +1,2 @@
+export {default as SupporterBadge} from './SupporterBadge.js';
+export {default as SupportSection} from './SupportSection.js';
