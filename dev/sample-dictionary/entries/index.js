@@ -1,4 +1,5 @@
-import a1Adjectives from './a1/adjectives.js';
+import a1Adjectives1 from './a1/adjectives1.js';
+import a1Adjectives2 from './a1/adjectives2.js';
 import a1Adverbs1 from './a1/adverbs1.js';
 import a1Adverbs2 from './a1/adverbs2.js';
 import a1Nouns1 from './a1/nouns1.js';
@@ -6,6 +7,7 @@ import a1Nouns2 from './a1/nouns2.js';
 import a1Nouns3 from './a1/nouns3.js';
 import a1Nouns4 from './a1/nouns4.js';
 import a1Nouns5 from './a1/nouns5.js';
+import a1Nouns6 from './a1/nouns6.js';
 import a1Verbs1 from './a1/verbs1.js';
 import a1Verbs2 from './a1/verbs2.js';
 import a1Verbs3 from './a1/verbs3.js';
@@ -40,7 +42,8 @@ import noLevelNouns from './no-level/nouns.js';
 import noLevelVerbs from './no-level/verbs.js';
 
 export const ENTRY_TEXTS = [
-  a1Adjectives,
+  a1Adjectives1,
+  a1Adjectives2,
   a1Adverbs1,
   a1Adverbs2,
   a1Nouns1,
@@ -48,6 +51,7 @@ export const ENTRY_TEXTS = [
   a1Nouns3,
   a1Nouns4,
   a1Nouns5,
+  a1Nouns6,
   a1Verbs1,
   a1Verbs2,
   a1Verbs3,

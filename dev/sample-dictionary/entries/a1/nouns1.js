@@ -17,6 +17,13 @@ abi | noun | A1
   definition: see, mida tehakse, et teisel oleks kergem
   example: Aitäh abi eest! | Спасибо за помощь!
 
+abikaasa | noun | A1
+  forms: abikaasa, abikaasa, abikaasat, -, abikaasade, abikaasasid
+  sense: spouse | супру́г, супру́га | чоловік, дружина | conjoint | Ehepartner
+  definition: inimene, kellega ollakse abielus
+  picture: 💍
+  example: See on minu abikaasa. | Это мой супруг.
+
 aed | noun | A1
   forms: aed, aia, aeda, aeda, aedade, aedu/aedasid, aiu
   sense: garden | сад | сад | jardin | Garten
@@ -85,6 +92,12 @@ buss | noun | A1
   definition: suur sõiduk paljudele inimestele
   picture: 🚌
   example: Buss tuleb viie minuti pärast. | Автобус придёт через пять минут.
+
+eestlane | noun | A1
+  forms: eestlane, eestlase, eestlast, eestlasse, eestlaste, eestlasi/eestlaseid
+  sense: Estonian | эсто́нец | естонець | Estonien | Este
+  definition: inimene, kes kuulub eesti rahva hulka
+  example: Mu sõber on eestlane. | Мой друг — эстонец.
 
 elu | noun | A1
   forms: elu, elu, elu, ellu, elude, elusid
@@ -181,41 +194,4 @@ järv | noun | A1
   sense: lake | о́зеро | озеро | lac | See
   definition: suur veekogu, mille ümber on maa
   example: Me ujusime järves. | Мы плавали в озере.
-
-jäätis | noun | A1
-  forms: jäätis, jäätise, jäätist, jäätisse, jäätiste, jäätisi/jäätiseid
-  sense: ice cream | моро́женое | морозиво | glace | Eis, Speiseeis
-  definition: külm magus toit, mida tehakse koorest
-  picture: 🍦
-  example: Suvel sööme palju jäätist. | Летом мы едим много мороженого.
-
-kaart | noun | A1
-  forms: kaart, kaardi, kaarti, kaarti, kaartide, kaarte/kaartisid
-  sense: card | ка́рта, ка́рточка | картка | carte | Karte
-  definition: väike plastist asi, millega saab maksta
-  example: Ma maksan kaardiga. | Я заплачу картой.
-  sense: map | ка́рта | мапа | plan | Landkarte
-  definition: joonis, mis näitab, kus kohad asuvad
-  example: Näita mulle kaardil, kus sa elad. | Покажи мне на карте, где ты живёшь.
-
-kala | noun | A1
-  forms: kala, kala, kala, -, kalade, kalu/kalasid
-  sense: fish | ры́ба | риба | poisson | Fisch
-  definition: loom, kes elab ja ujub vees
-  picture: 🐟
-  example: Täna sööme kala. | Сегодня мы едим рыбу.
-
-kartul | noun | A1
-  forms: kartul, kartuli, kartulit, -, kartulite, kartuleid
-  sense: potato | карто́фель | картопля | pomme de terre | Kartoffel
-  definition: köögivili, mis kasvab mulla sees
-  picture: 🥔
-  example: Me sööme liha ja kartuleid. | Мы едим мясо с картошкой.
-
-kass | noun | A1
-  forms: kass, kassi, kassi, kassi, kasside, kasse/kassisid
-  sense: cat | ко́шка, кот | кішка, кіт | chat | Katze
-  definition: väike koduloom, kes püüab hiiri
-  picture: 🐈
-  example: Kass magab tooli peal. | Кошка спит на стуле.
 `;

@@ -1,4 +1,41 @@
 export default `
+jäätis | noun | A1
+  forms: jäätis, jäätise, jäätist, jäätisse, jäätiste, jäätisi/jäätiseid
+  sense: ice cream | моро́женое | морозиво | glace | Eis, Speiseeis
+  definition: külm magus toit, mida tehakse koorest
+  picture: 🍦
+  example: Suvel sööme palju jäätist. | Летом мы едим много мороженого.
+
+kaart | noun | A1
+  forms: kaart, kaardi, kaarti, kaarti, kaartide, kaarte/kaartisid
+  sense: card | ка́рта, ка́рточка | картка | carte | Karte
+  definition: väike plastist asi, millega saab maksta
+  example: Ma maksan kaardiga. | Я заплачу картой.
+  sense: map | ка́рта | мапа | plan | Landkarte
+  definition: joonis, mis näitab, kus kohad asuvad
+  example: Näita mulle kaardil, kus sa elad. | Покажи мне на карте, где ты живёшь.
+
+kala | noun | A1
+  forms: kala, kala, kala, -, kalade, kalu/kalasid
+  sense: fish | ры́ба | риба | poisson | Fisch
+  definition: loom, kes elab ja ujub vees
+  picture: 🐟
+  example: Täna sööme kala. | Сегодня мы едим рыбу.
+
+kartul | noun | A1
+  forms: kartul, kartuli, kartulit, -, kartulite, kartuleid
+  sense: potato | карто́фель | картопля | pomme de terre | Kartoffel
+  definition: köögivili, mis kasvab mulla sees
+  picture: 🥔
+  example: Me sööme liha ja kartuleid. | Мы едим мясо с картошкой.
+
+kass | noun | A1
+  forms: kass, kassi, kassi, kassi, kasside, kasse/kassisid
+  sense: cat | ко́шка, кот | кішка, кіт | chat | Katze
+  definition: väike koduloom, kes püüab hiiri
+  picture: 🐈
+  example: Kass magab tooli peal. | Кошка спит на стуле.
+
 keel | noun | A1
   forms: keel, keele, keelt, keelde, keelte, keeli
   sense: language | язы́к | мова | langue | Sprache
@@ -148,71 +185,9 @@ kuu | noun | A1
   definition: hele taevakeha, mida näeb öösel
   example: Öösel paistab kuu. | Ночью светит луна.
 
-käsi | noun | A1
-  forms: käsi, käe, kätt, kätte, käte, käsi, käsi
-  sense: hand, arm | рука́ | рука | main, bras | Hand, Arm
-  definition: keha osa, millega asju võetakse
-  picture: ✋
-  example: Pese käed puhtaks! | Вымой руки!
-
-köök | noun | A1
-  forms: köök, köögi, kööki, kööki, köökide, kööke/köökisid
-  sense: kitchen | ку́хня | кухня | cuisine | Küche
-  definition: ruum, kus tehakse süüa
-  picture: 🍳
-  example: Ema on köögis. | Мама на кухне.
-
-küsimus | noun | A1
-  forms: küsimus, küsimuse, küsimust, küsimusse, küsimuste, küsimusi
-  sense: question | вопро́с | питання | question | Frage
-  definition: lause, millele oodatakse vastust
-  picture: ❓
-  example: Mul on üks küsimus. | У меня есть вопрос.
-
-laps | noun | A1
-  forms: laps, lapse, last, -, laste, lapsi
-  sense: child, kid | ребёнок | дитина | enfant | Kind
-  definition: väike poiss või tüdruk
-  picture: 🧒
-  example: Lapsed mängivad õues. | Дети играют на улице.
-
-laud | noun | A1
-  forms: laud, laua, lauda, lauda, laudade, laudu/laudasid
-  sense: table, desk | стол | стіл | table | Tisch
-  definition: mööbliese, mille taga süüakse või töötatakse
-  example: Toit on laual. | Еда на столе.
-
-laul | noun | A1
-  forms: laul, laulu, laulu, laulu, laulude, laule/laulusid
-  sense: song | пе́сня | пісня | chanson | Lied
-  definition: sõnad koos viisiga
-  picture: 🎵
-  example: See on ilus laul. | Это красивая песня.
-
-laupäev | noun | A1
-  forms: laupäev, laupäeva, laupäeva, laupäeva, laupäevade, laupäevi/laupäevasid
-  sense: Saturday | суббо́та | субота | samedi | Samstag
-  definition: nädala kuues päev
-  example: Laupäeval ma ei tööta. | В субботу я не работаю.
-
-leht | noun | A1
-  forms: leht, lehe, lehte, lehte, lehtede, lehti/lehtesid
-  sense: leaf, sheet | лист | листок, аркуш | feuille | Blatt
-  definition: taime roheline osa või üks tükk paberit
-  picture: 🍃
-  example: Sügisel on lehed kollased. | Осенью листья жёлтые.
-
-leib | noun | A1
-  forms: leib, leiva, leiba, leiba, leibade, leibu/leibasid
-  sense: bread, rye bread | хлеб | хліб | pain | Brot
-  definition: tume rukkijahust küpsetatud toit
-  picture: 🍞
-  example: Eesti leib on must. | Эстонский хлеб чёрный.
-
-liha | noun | A1
-  forms: liha, liha, liha, lihha, lihade, lihasid
-  sense: meat | мя́со | мʼясо | viande | Fleisch
-  definition: looma keha osa, mida süüakse
-  picture: 🥩
-  example: Ma ei söö liha. | Я не ем мяса.
+kõht | noun | A1
+  forms: kõht, kõhu, kõhtu, kõhtu, kõhtude, kõhte/kõhtusid
+  sense: stomach, belly | живо́т | живіт | ventre | Bauch
+  definition: keha osa, kuhu läheb toit
+  example: Mu kõht valutab. | У меня болит живот.
 `;

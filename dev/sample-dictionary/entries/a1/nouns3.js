@@ -1,4 +1,86 @@
 export default `
+käsi | noun | A1
+  forms: käsi, käe, kätt, kätte, käte, käsi, käsi
+  sense: hand, arm | рука́ | рука | main, bras | Hand, Arm
+  definition: keha osa, millega asju võetakse
+  picture: ✋
+  example: Pese käed puhtaks! | Вымой руки!
+
+köök | noun | A1
+  forms: köök, köögi, kööki, kööki, köökide, kööke/köökisid
+  sense: kitchen | ку́хня | кухня | cuisine | Küche
+  definition: ruum, kus tehakse süüa
+  picture: 🍳
+  example: Ema on köögis. | Мама на кухне.
+
+küsimus | noun | A1
+  forms: küsimus, küsimuse, küsimust, küsimusse, küsimuste, küsimusi
+  sense: question | вопро́с | питання | question | Frage
+  definition: lause, millele oodatakse vastust
+  picture: ❓
+  example: Mul on üks küsimus. | У меня есть вопрос.
+
+laev | noun | A1
+  forms: laev, laeva, laeva, laeva, laevade, laevu/laevasid
+  sense: ship, boat | кора́бль | корабель | bateau | Schiff
+  definition: suur sõiduk, mis liigub vee peal
+  picture: 🚢
+  example: Me sõidame laevaga Soome. | Мы плывём на корабле в Финляндию.
+
+laps | noun | A1
+  forms: laps, lapse, last, -, laste, lapsi
+  sense: child, kid | ребёнок | дитина | enfant | Kind
+  definition: väike poiss või tüdruk
+  picture: 🧒
+  example: Lapsed mängivad õues. | Дети играют на улице.
+
+laud | noun | A1
+  forms: laud, laua, lauda, lauda, laudade, laudu/laudasid
+  sense: table, desk | стол | стіл | table | Tisch
+  definition: mööbliese, mille taga süüakse või töötatakse
+  example: Toit on laual. | Еда на столе.
+
+laul | noun | A1
+  forms: laul, laulu, laulu, laulu, laulude, laule/laulusid
+  sense: song | пе́сня | пісня | chanson | Lied
+  definition: sõnad koos viisiga
+  picture: 🎵
+  example: See on ilus laul. | Это красивая песня.
+
+laupäev | noun | A1
+  forms: laupäev, laupäeva, laupäeva, laupäeva, laupäevade, laupäevi/laupäevasid
+  sense: Saturday | суббо́та | субота | samedi | Samstag
+  definition: nädala kuues päev
+  example: Laupäeval ma ei tööta. | В субботу я не работаю.
+
+leht | noun | A1
+  forms: leht, lehe, lehte, lehte, lehtede, lehti/lehtesid
+  sense: leaf, sheet | лист | листок, аркуш | feuille | Blatt
+  definition: taime roheline osa või üks tükk paberit
+  picture: 🍃
+  example: Sügisel on lehed kollased. | Осенью листья жёлтые.
+
+leib | noun | A1
+  forms: leib, leiva, leiba, leiba, leibade, leibu/leibasid
+  sense: bread, rye bread | хлеб | хліб | pain | Brot
+  definition: tume rukkijahust küpsetatud toit
+  picture: 🍞
+  example: Eesti leib on must. | Эстонский хлеб чёрный.
+
+lennuk | noun | A1
+  forms: lennuk, lennuki, lennukit, -, lennukite, lennukeid
+  sense: plane, aeroplane | самолёт | літак | avion | Flugzeug
+  definition: tiibadega sõiduk, mis liigub õhus
+  picture: ✈️
+  example: Lennuk jõuab kell viis. | Самолёт прибывает в пять.
+
+liha | noun | A1
+  forms: liha, liha, liha, lihha, lihade, lihasid
+  sense: meat | мя́со | мʼясо | viande | Fleisch
+  definition: looma keha osa, mida süüakse
+  picture: 🥩
+  example: Ma ei söö liha. | Я не ем мяса.
+
 lill | noun | A1
   forms: lill, lille, lille, lille, lillede, lilli/lillesid
   sense: flower | цвето́к | квітка | fleur | Blume
@@ -33,6 +115,15 @@ lumi | noun | A1
   definition: valged helbed, mis talvel taevast sajavad
   picture: ❄️
   example: Õues sajab lund. | На улице идёт снег.
+
+lõuna | noun | A1
+  forms: lõuna, lõuna, lõunat, -, lõunate, lõunaid
+  sense: lunch | обе́д | обід | déjeuner | Mittagessen
+  definition: toit, mida süüakse keset päeva
+  example: Sööme koos lõunat! | Пообедаем вместе!
+  sense: south | юг | південь | sud | Süden
+  definition: suund, kus päike on keset päeva
+  example: Sügisel lähevad linnud lõunasse. | Осенью птицы улетают на юг.
 
 maa | noun | A1
   forms: maa, maa, maad, maha, maade, maid/maasid
@@ -96,119 +187,4 @@ mets | noun | A1
   definition: suur ala, kus kasvavad puud
   picture: 🌲
   example: Me jalutame metsas. | Мы гуляем в лесу.
-
-minut | noun | A1
-  forms: minut, minuti, minutit, -, minutite, minuteid
-  sense: minute | мину́та | хвилина | minute | Minute
-  definition: kuuskümmend sekundit
-  example: Oota viis minutit! | Подожди пять минут!
-
-muna | noun | A1
-  forms: muna, muna, muna, -, munade, mune/munasid
-  sense: egg | яйцо́ | яйце | œuf | Ei
-  definition: ovaalne koorega toit, mille muneb kana
-  picture: 🥚
-  example: Ma söön hommikul kaks muna. | Утром я съедаю два яйца.
-
-muusika | noun | A1
-  forms: muusika, muusika, muusikat, -, muusikate, muusikaid
-  sense: music | му́зыка | музика | musique | Musik
-  definition: helid, mida lauldakse või mängitakse pillil
-  picture: 🎶
-  example: Ma kuulan tihti muusikat. | Я часто слушаю музыку.
-
-mõte | noun | A1
-  forms: mõte, mõtte, mõtet, -, mõtete, mõtteid
-  sense: thought, idea | мысль, иде́я | думка, ідея | pensée, idée | Gedanke, Idee
-  definition: see, mis tuleb pähe, kui mõeldakse
-  picture: 💡
-  example: Mul on üks mõte. | У меня есть идея.
-
-naine | noun | A1
-  forms: naine, naise, naist, -, naiste, naisi
-  sense: woman | же́нщина | жінка | femme | Frau
-  definition: täiskasvanud naissoost inimene
-  picture: 👩
-  example: See naine on meie õpetaja. | Эта женщина — наша учительница.
-  sense: wife | жена́ | дружина | épouse | Ehefrau
-  definition: naissoost abikaasa
-  example: Mu naine töötab pangas. | Моя жена работает в банке.
-
-neljapäev | noun | A1
-  forms: neljapäev, neljapäeva, neljapäeva, neljapäeva, neljapäevade, neljapäevi/neljapäevasid
-  sense: Thursday | четве́рг | четвер | jeudi | Donnerstag
-  definition: nädala neljas päev
-  example: Tule neljapäeval! | Приходи в четверг!
-
-nimi | noun | A1
-  forms: nimi, nime, nime, -, nimede, nimesid
-  sense: name | и́мя, назва́ние | імʼя, назва | nom | Name
-  definition: sõna, millega kedagi või midagi kutsutakse
-  example: Mis su nimi on? | Как тебя зовут?
-
-number | noun | A1
-  forms: number, numbri, numbrit, -, numbrite, numbreid
-  sense: number | но́мер | номер | numéro | Nummer
-  definition: märk või märgid, millega arv kirja pannakse
-  picture: 🔢
-  example: Mis su telefoni number on? | Какой у тебя номер телефона?
-
-nädal | noun | A1
-  forms: nädal, nädala, nädalat, -, nädalate, nädalaid
-  sense: week | неде́ля | тиждень | semaine | Woche
-  definition: seitse päeva
-  example: Nädalas on seitse päeva. | В неделе семь дней.
-
-osa | noun | A1
-  forms: osa, osa, osa, ossa, osade, osi/osasid
-  sense: part | часть | частина | partie | Teil
-  definition: üks tükk tervikust
-  example: Filmi esimene osa oli parem. | Первая часть фильма была лучше.
-
-park | noun | A1
-  forms: park, pargi, parki, parki, parkide, parke/parkisid
-  sense: park | парк | парк | parc | Park
-  definition: puudega ala linnas, kus jalutatakse
-  picture: 🏞️
-  example: Lapsed mängivad pargis. | Дети играют в парке.
-
-pea | noun | A1
-  forms: pea, pea, pead, pähe, peade, päid/peasid
-  sense: head | голова́ | голова | tête | Kopf
-  definition: keha osa, kus on silmad, kõrvad ja suu
-  example: Mul valutab pea. | У меня болит голова.
-
-pere | noun | A1
-  forms: pere, pere, peret, perre, perede, peresid
-  sense: family | семья́ | сімʼя, родина | famille | Familie
-  definition: vanemad ja nende lapsed
-  picture: 👪
-  example: Meil on suur pere. | У нас большая семья.
-
-piim | noun | A1
-  forms: piim, piima, piima, piima, piimade, piimu/piimasid
-  sense: milk | молоко́ | молоко | lait | Milch
-  definition: valge jook, mida annab lehm
-  picture: 🥛
-  example: Kass joob piima. | Кошка пьёт молоко.
-
-pilet | noun | A1
-  forms: pilet, pileti, piletit, -, piletite, pileteid
-  sense: ticket | биле́т | квиток | billet | Fahrkarte, Ticket
-  definition: tõend, et sõidu või sissepääsu eest on makstud
-  picture: 🎫
-  example: Palun kaks piletit. | Два билета, пожалуйста.
-
-pilt | noun | A1
-  forms: pilt, pildi, pilti, pilti, piltide, pilte/piltisid
-  sense: picture, photo | карти́на, фотогра́фия | картина, фото | image, photo | Bild
-  definition: joonistus, maal või foto
-  picture: 🖼️
-  example: Seinal on ilus pilt. | На стене красивая картина.
-
-plaan | noun | A1
-  forms: plaan, plaani, plaani, plaani, plaanide, plaane/plaanisid
-  sense: plan | план | план | plan, projet | Plan
-  definition: mõte sellest, mida ja kuidas teha
-  example: Mis plaanid sul homme on? | Какие у тебя планы на завтра?
 `;

@@ -1,4 +1,119 @@
 export default `
+minut | noun | A1
+  forms: minut, minuti, minutit, -, minutite, minuteid
+  sense: minute | мину́та | хвилина | minute | Minute
+  definition: kuuskümmend sekundit
+  example: Oota viis minutit! | Подожди пять минут!
+
+muna | noun | A1
+  forms: muna, muna, muna, -, munade, mune/munasid
+  sense: egg | яйцо́ | яйце | œuf | Ei
+  definition: ovaalne koorega toit, mille muneb kana
+  picture: 🥚
+  example: Ma söön hommikul kaks muna. | Утром я съедаю два яйца.
+
+muusika | noun | A1
+  forms: muusika, muusika, muusikat, -, muusikate, muusikaid
+  sense: music | му́зыка | музика | musique | Musik
+  definition: helid, mida lauldakse või mängitakse pillil
+  picture: 🎶
+  example: Ma kuulan tihti muusikat. | Я часто слушаю музыку.
+
+mõte | noun | A1
+  forms: mõte, mõtte, mõtet, -, mõtete, mõtteid
+  sense: thought, idea | мысль, иде́я | думка, ідея | pensée, idée | Gedanke, Idee
+  definition: see, mis tuleb pähe, kui mõeldakse
+  picture: 💡
+  example: Mul on üks mõte. | У меня есть идея.
+
+naine | noun | A1
+  forms: naine, naise, naist, -, naiste, naisi
+  sense: woman | же́нщина | жінка | femme | Frau
+  definition: täiskasvanud naissoost inimene
+  picture: 👩
+  example: See naine on meie õpetaja. | Эта женщина — наша учительница.
+  sense: wife | жена́ | дружина | épouse | Ehefrau
+  definition: naissoost abikaasa
+  example: Mu naine töötab pangas. | Моя жена работает в банке.
+
+neljapäev | noun | A1
+  forms: neljapäev, neljapäeva, neljapäeva, neljapäeva, neljapäevade, neljapäevi/neljapäevasid
+  sense: Thursday | четве́рг | четвер | jeudi | Donnerstag
+  definition: nädala neljas päev
+  example: Tule neljapäeval! | Приходи в четверг!
+
+nimi | noun | A1
+  forms: nimi, nime, nime, -, nimede, nimesid
+  sense: name | и́мя, назва́ние | імʼя, назва | nom | Name
+  definition: sõna, millega kedagi või midagi kutsutakse
+  example: Mis su nimi on? | Как тебя зовут?
+
+number | noun | A1
+  forms: number, numbri, numbrit, -, numbrite, numbreid
+  sense: number | но́мер | номер | numéro | Nummer
+  definition: märk või märgid, millega arv kirja pannakse
+  picture: 🔢
+  example: Mis su telefoni number on? | Какой у тебя номер телефона?
+
+nädal | noun | A1
+  forms: nädal, nädala, nädalat, -, nädalate, nädalaid
+  sense: week | неде́ля | тиждень | semaine | Woche
+  definition: seitse päeva
+  example: Nädalas on seitse päeva. | В неделе семь дней.
+
+osa | noun | A1
+  forms: osa, osa, osa, ossa, osade, osi/osasid
+  sense: part | часть | частина | partie | Teil
+  definition: üks tükk tervikust
+  example: Filmi esimene osa oli parem. | Первая часть фильма была лучше.
+
+park | noun | A1
+  forms: park, pargi, parki, parki, parkide, parke/parkisid
+  sense: park | парк | парк | parc | Park
+  definition: puudega ala linnas, kus jalutatakse
+  picture: 🏞️
+  example: Lapsed mängivad pargis. | Дети играют в парке.
+
+pea | noun | A1
+  forms: pea, pea, pead, pähe, peade, päid/peasid
+  sense: head | голова́ | голова | tête | Kopf
+  definition: keha osa, kus on silmad, kõrvad ja suu
+  example: Mul valutab pea. | У меня болит голова.
+
+pere | noun | A1
+  forms: pere, pere, peret, perre, perede, peresid
+  sense: family | семья́ | сімʼя, родина | famille | Familie
+  definition: vanemad ja nende lapsed
+  picture: 👪
+  example: Meil on suur pere. | У нас большая семья.
+
+piim | noun | A1
+  forms: piim, piima, piima, piima, piimade, piimu/piimasid
+  sense: milk | молоко́ | молоко | lait | Milch
+  definition: valge jook, mida annab lehm
+  picture: 🥛
+  example: Kass joob piima. | Кошка пьёт молоко.
+
+pilet | noun | A1
+  forms: pilet, pileti, piletit, -, piletite, pileteid
+  sense: ticket | биле́т | квиток | billet | Fahrkarte, Ticket
+  definition: tõend, et sõidu või sissepääsu eest on makstud
+  picture: 🎫
+  example: Palun kaks piletit. | Два билета, пожалуйста.
+
+pilt | noun | A1
+  forms: pilt, pildi, pilti, pilti, piltide, pilte/piltisid
+  sense: picture, photo | карти́на, фотогра́фия | картина, фото | image, photo | Bild
+  definition: joonistus, maal või foto
+  picture: 🖼️
+  example: Seinal on ilus pilt. | На стене красивая картина.
+
+plaan | noun | A1
+  forms: plaan, plaani, plaani, plaani, plaanide, plaane/plaanisid
+  sense: plan | план | план | plan, projet | Plan
+  definition: mõte sellest, mida ja kuidas teha
+  example: Mis plaanid sul homme on? | Какие у тебя планы на завтра?
+
 poeg | noun | A1
   forms: poeg, poja, poega, poega, poegade, poegi/poegasid, -
   sense: son | сын | син | fils | Sohn
@@ -78,142 +193,4 @@ reede | noun | A1
   sense: Friday | пя́тница | пʼятниця | vendredi | Freitag
   definition: nädala viies päev
   example: Reedel läheme kinno. | В пятницу мы идём в кино.
-
-restoran | noun | A1
-  forms: restoran, restorani, restorani, restorani, restoranide, restorane
-  sense: restaurant | рестора́н | ресторан | restaurant | Restaurant
-  definition: koht, kus toit tellitakse ja tuuakse lauda
-  picture: 🍽️
-  example: Me sööme täna restoranis. | Сегодня мы едим в ресторане.
-
-rong | noun | A1
-  forms: rong, rongi, rongi, rongi, rongide, ronge/rongisid
-  sense: train | по́езд | потяг, поїзд | train | Zug
-  definition: pikk sõiduk, mis liigub raudteel
-  picture: 🚆
-  example: Ma sõidan rongiga Tartusse. | Я еду на поезде в Тарту.
-
-ruum | noun | A1
-  forms: ruum, ruumi, ruumi, ruumi, ruumide, ruume/ruumisid
-  sense: space, room | помеще́ние, ме́сто | приміщення, простір | espace, salle | Raum
-  definition: vaba koht või seintega osa majast
-  example: Autos on veel ruumi. | В машине ещё есть место.
-
-sai | noun | A1
-  forms: sai, saia, saia, saia, saiade, saiu/saiasid
-  sense: white bread | бу́лка, бе́лый хлеб | булка, білий хліб | pain blanc | Weißbrot
-  definition: hele nisujahust küpsetatud toit
-  picture: 🥖
-  example: Osta poest saia ja piima. | Купи в магазине булку и молоко.
-
-sein | noun | A1
-  forms: sein, seina, seina, seina, seinte/seinade, seinu/seinasid
-  sense: wall | стена́ | стіна | mur | Wand
-  definition: toa või maja püstine külg
-  picture: 🧱
-  example: Toa seinad on valged. | Стены комнаты белые.
-
-selg | noun | A1
-  forms: selg, selja, selga, selga, selgade, selgi/selgasid, -
-  sense: back | спина́ | спина | dos | Rücken
-  definition: keha tagumine pool kaelast allpool
-  example: Isa selg on haige. | У отца болит спина.
-
-silm | noun | A1
-  forms: silm, silma, silma, silma, silmade, silmi/silmasid
-  irregular: PlG silmade/silme
-  sense: eye | глаз | око | œil | Auge
-  definition: keha osa, millega nähakse
-  picture: 👁️
-  example: Tal on sinised silmad. | У неё голубые глаза.
-
-soov | noun | A1
-  forms: soov, soovi, soovi, soovi, soovide, soove/soovisid
-  sense: wish, desire | жела́ние | бажання | souhait | Wunsch
-  definition: see, mida keegi tahab
-  example: Mul on üks soov. | У меня есть одно желание.
-
-supp | noun | A1
-  forms: supp, supi, suppi, suppi, suppide, suppe/suppisid
-  sense: soup | суп | суп | soupe | Suppe
-  definition: vedel toit, mida süüakse lusikaga
-  picture: 🍲
-  example: Supp on kuum. | Суп горячий.
-
-suvi | noun | A1
-  forms: suvi, suve, suve, suvve, suvede, suvesid
-  sense: summer | ле́то | літо | été | Sommer
-  definition: kõige soojem aastaaeg
-  picture: 🌻
-  example: Suvi on Eestis lühike. | Лето в Эстонии короткое.
-
-sõber | noun | A1
-  forms: sõber, sõbra, sõpra, sõpra, sõprade, sõpru/sõprasid
-  sense: friend | друг, прия́тель | друг, приятель | ami, copain | Freund
-  definition: inimene, keda sa hästi tunned ja kes sulle meeldib
-  example: Minu sõber elab Tartus. | Мой друг живёт в Тарту.
-
-sõna | noun | A1
-  forms: sõna, sõna, sõna, sõnna, sõnade, sõnu/sõnasid
-  sense: word | сло́во | слово | mot | Wort
-  definition: keele osa, millel on oma tähendus
-  example: Ma õpin iga päev uusi sõnu. | Я каждый день учу новые слова.
-
-sügis | noun | A1
-  forms: sügis, sügise, sügist, -, sügiste, sügiseid
-  sense: autumn, fall | о́сень | осінь | automne | Herbst
-  definition: aastaaeg suve ja talve vahel
-  picture: 🍂
-  example: Sügisel sajab tihti vihma. | Осенью часто идёт дождь.
-
-sünnipäev | noun | A1
-  forms: sünnipäev, sünnipäeva, sünnipäeva, sünnipäeva, sünnipäevade, sünnipäevi/sünnipäevasid
-  sense: birthday | день рожде́ния | день народження | anniversaire | Geburtstag
-  definition: päev, mil inimene saab aasta vanemaks
-  picture: 🎂
-  example: Homme on mu õe sünnipäev. | Завтра день рождения моей сестры.
-
-šokolaad | noun | A1
-  forms: šokolaad, šokolaadi, šokolaadi, šokolaadi, šokolaadide, šokolaade/šokolaadisid
-  sense: chocolate | шокола́д | шоколад | chocolat | Schokolade
-  definition: pruun maiustus, mida tehakse kakaost
-  picture: 🍫
-  example: Lapsed armastavad šokolaadi. | Дети любят шоколад.
-
-taim | noun | A1
-  forms: taim, taime, taime, taime, taimede, taimi/taimesid
-  sense: plant | расте́ние | рослина | plante | Pflanze
-  definition: puu, lill või muu, mis kasvab maa seest
-  picture: 🪴
-  example: Taim vajab vett. | Растению нужна вода.
-
-talv | noun | A1
-  forms: talv, talve, talve, talve, talvede, talvi/talvesid
-  sense: winter | зима́ | зима | hiver | Winter
-  definition: kõige külmem aastaaeg
-  picture: ⛄
-  example: Talvel on külm. | Зимой холодно.
-
-tee 1 | noun | A1
-  forms: tee, tee, teed, -, teede, teid/teesid
-  sense: road, way, path | доро́га, путь | дорога, шлях | route, chemin | Weg, Straße
-  definition: maa riba, mida mööda käiakse või sõidetakse
-  picture: 🛣️
-  example: See tee viib linna. | Эта дорога ведёт в город.
-  sense: means | спо́соб | спосіб | moyen | Mittel
-  definition: viis, kuidas eesmärgini jõuda
-  example: Teist teed ei ole. | Другого пути нет.
-
-tee 2 | noun | A1
-  forms: tee, tee, teed, -, teede, teid/teesid
-  sense: tea | чай | чай | thé | Tee
-  definition: kuum jook, mida tehakse taime lehtedest
-  picture: 🍵
-  example: Kas sa tahad teed või kohvi? | Ты хочешь чаю или кофе?
-
-teisipäev | noun | A1
-  forms: teisipäev, teisipäeva, teisipäeva, teisipäeva, teisipäevade, teisipäevi/teisipäevasid
-  sense: Tuesday | вто́рник | вівторок | mardi | Dienstag
-  definition: nädala teine päev
-  example: Täna on teisipäev. | Сегодня вторник.
 `;

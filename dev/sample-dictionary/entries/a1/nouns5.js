@@ -1,4 +1,148 @@
 export default `
+restoran | noun | A1
+  forms: restoran, restorani, restorani, restorani, restoranide, restorane
+  sense: restaurant | рестора́н | ресторан | restaurant | Restaurant
+  definition: koht, kus toit tellitakse ja tuuakse lauda
+  picture: 🍽️
+  example: Me sööme täna restoranis. | Сегодня мы едим в ресторане.
+
+rong | noun | A1
+  forms: rong, rongi, rongi, rongi, rongide, ronge/rongisid
+  sense: train | по́езд | потяг, поїзд | train | Zug
+  definition: pikk sõiduk, mis liigub raudteel
+  picture: 🚆
+  example: Ma sõidan rongiga Tartusse. | Я еду на поезде в Тарту.
+
+ruum | noun | A1
+  forms: ruum, ruumi, ruumi, ruumi, ruumide, ruume/ruumisid
+  sense: space, room | помеще́ние, ме́сто | приміщення, простір | espace, salle | Raum
+  definition: vaba koht või seintega osa majast
+  example: Autos on veel ruumi. | В машине ещё есть место.
+
+sai | noun | A1
+  forms: sai, saia, saia, saia, saiade, saiu/saiasid
+  sense: white bread | бу́лка, бе́лый хлеб | булка, білий хліб | pain blanc | Weißbrot
+  definition: hele nisujahust küpsetatud toit
+  picture: 🥖
+  example: Osta poest saia ja piima. | Купи в магазине булку и молоко.
+
+sein | noun | A1
+  forms: sein, seina, seina, seina, seinte/seinade, seinu/seinasid
+  sense: wall | стена́ | стіна | mur | Wand
+  definition: toa või maja püstine külg
+  picture: 🧱
+  example: Toa seinad on valged. | Стены комнаты белые.
+
+selg | noun | A1
+  forms: selg, selja, selga, selga, selgade, selgi/selgasid, -
+  sense: back | спина́ | спина | dos | Rücken
+  definition: keha tagumine pool kaelast allpool
+  example: Isa selg on haige. | У отца болит спина.
+
+silm | noun | A1
+  forms: silm, silma, silma, silma, silmade, silmi/silmasid
+  irregular: PlG silmade/silme
+  sense: eye | глаз | око | œil | Auge
+  definition: keha osa, millega nähakse
+  picture: 👁️
+  example: Tal on sinised silmad. | У неё голубые глаза.
+
+soov | noun | A1
+  forms: soov, soovi, soovi, soovi, soovide, soove/soovisid
+  sense: wish, desire | жела́ние | бажання | souhait | Wunsch
+  definition: see, mida keegi tahab
+  example: Mul on üks soov. | У меня есть одно желание.
+
+suhkur | noun | A1
+  forms: suhkur, suhkru, suhkrut, -, suhkrute, suhkruid
+  sense: sugar | са́хар | цукор | sucre | Zucker
+  definition: valge aine, mis teeb toidu magusaks
+  example: Ma joon teed ilma suhkruta. | Я пью чай без сахара.
+
+supp | noun | A1
+  forms: supp, supi, suppi, suppi, suppide, suppe/suppisid
+  sense: soup | суп | суп | soupe | Suppe
+  definition: vedel toit, mida süüakse lusikaga
+  picture: 🍲
+  example: Supp on kuum. | Суп горячий.
+
+suvi | noun | A1
+  forms: suvi, suve, suve, suvve, suvede, suvesid
+  sense: summer | ле́то | літо | été | Sommer
+  definition: kõige soojem aastaaeg
+  picture: 🌻
+  example: Suvi on Eestis lühike. | Лето в Эстонии короткое.
+
+sõber | noun | A1
+  forms: sõber, sõbra, sõpra, sõpra, sõprade, sõpru/sõprasid
+  sense: friend | друг, прия́тель | друг, приятель | ami, copain | Freund
+  definition: inimene, keda sa hästi tunned ja kes sulle meeldib
+  example: Minu sõber elab Tartus. | Мой друг живёт в Тарту.
+
+sõna | noun | A1
+  forms: sõna, sõna, sõna, sõnna, sõnade, sõnu/sõnasid
+  sense: word | сло́во | слово | mot | Wort
+  definition: keele osa, millel on oma tähendus
+  example: Ma õpin iga päev uusi sõnu. | Я каждый день учу новые слова.
+
+sügis | noun | A1
+  forms: sügis, sügise, sügist, -, sügiste, sügiseid
+  sense: autumn, fall | о́сень | осінь | automne | Herbst
+  definition: aastaaeg suve ja talve vahel
+  picture: 🍂
+  example: Sügisel sajab tihti vihma. | Осенью часто идёт дождь.
+
+sünnipäev | noun | A1
+  forms: sünnipäev, sünnipäeva, sünnipäeva, sünnipäeva, sünnipäevade, sünnipäevi/sünnipäevasid
+  sense: birthday | день рожде́ния | день народження | anniversaire | Geburtstag
+  definition: päev, mil inimene saab aasta vanemaks
+  picture: 🎂
+  example: Homme on mu õe sünnipäev. | Завтра день рождения моей сестры.
+
+šokolaad | noun | A1
+  forms: šokolaad, šokolaadi, šokolaadi, šokolaadi, šokolaadide, šokolaade/šokolaadisid
+  sense: chocolate | шокола́д | шоколад | chocolat | Schokolade
+  definition: pruun maiustus, mida tehakse kakaost
+  picture: 🍫
+  example: Lapsed armastavad šokolaadi. | Дети любят шоколад.
+
+taim | noun | A1
+  forms: taim, taime, taime, taime, taimede, taimi/taimesid
+  sense: plant | расте́ние | рослина | plante | Pflanze
+  definition: puu, lill või muu, mis kasvab maa seest
+  picture: 🪴
+  example: Taim vajab vett. | Растению нужна вода.
+
+talv | noun | A1
+  forms: talv, talve, talve, talve, talvede, talvi/talvesid
+  sense: winter | зима́ | зима | hiver | Winter
+  definition: kõige külmem aastaaeg
+  picture: ⛄
+  example: Talvel on külm. | Зимой холодно.
+
+tee 1 | noun | A1
+  forms: tee, tee, teed, -, teede, teid/teesid
+  sense: road, way, path | доро́га, путь | дорога, шлях | route, chemin | Weg, Straße
+  definition: maa riba, mida mööda käiakse või sõidetakse
+  picture: 🛣️
+  example: See tee viib linna. | Эта дорога ведёт в город.
+  sense: means | спо́соб | спосіб | moyen | Mittel
+  definition: viis, kuidas eesmärgini jõuda
+  example: Teist teed ei ole. | Другого пути нет.
+
+tee 2 | noun | A1
+  forms: tee, tee, teed, -, teede, teid/teesid
+  sense: tea | чай | чай | thé | Tee
+  definition: kuum jook, mida tehakse taime lehtedest
+  picture: 🍵
+  example: Kas sa tahad teed või kohvi? | Ты хочешь чаю или кофе?
+
+teisipäev | noun | A1
+  forms: teisipäev, teisipäeva, teisipäeva, teisipäeva, teisipäevade, teisipäevi/teisipäevasid
+  sense: Tuesday | вто́рник | вівторок | mardi | Dienstag
+  definition: nädala teine päev
+  example: Täna on teisipäev. | Сегодня вторник.
+
 tekst | noun | A1
   forms: tekst, teksti, teksti, teksti, tekstide, tekste/tekstisid
   sense: text | текст | текст | texte | Text
@@ -31,184 +175,16 @@ tool | noun | A1
   picture: 🪑
   example: Istu sellele toolile. | Сядь на этот стул.
 
+tualett | noun | A1
+  forms: tualett, tualeti, tualetti, tualetti, tualettide, tualette/tualettisid
+  sense: toilet | туале́т | туалет | toilettes | Toilette
+  definition: väike ruum, kus on WC
+  picture: 🚻
+  example: Vabandust, kus on tualett? | Извините, где туалет?
+
 tuba | noun | A1
   forms: tuba, toa, tuba, tuppa, tubade, tube/tubasid
   sense: room | ко́мната | кімната | pièce, chambre | Zimmer
   definition: ruum, kus elatakse
   example: Minu tuba on väike ja soe. | Моя комната маленькая и тёплая.
-
-tund | noun | A1
-  forms: tund, tunni, tundi, tundi, tundide, tunde/tundisid
-  sense: hour | час | година | heure | Stunde
-  definition: kuuskümmend minutit
-  example: Ma ootasin kaks tundi. | Я ждал два часа.
-  sense: lesson | уро́к | урок | cours | Unterrichtsstunde
-  definition: aeg, mil koolis üht ainet õpitakse
-  example: Tund algab kell üheksa. | Урок начинается в девять.
-
-turg | noun | A1
-  forms: turg, turu, turgu, turgu, turgude, turge/turgusid, -
-  sense: market | ры́нок | ринок | marché | Markt
-  definition: koht, kus paljud müüjad oma kaupa pakuvad
-  example: Ma ostsin turult kala. | Я купил на рынке рыбу.
-
-täht | noun | A1
-  forms: täht, tähe, tähte, tähte, tähtede, tähti/tähtesid
-  sense: star | звезда́ | зірка | étoile | Stern
-  definition: väike hele punkt öises taevas
-  picture: ⭐
-  example: Öösel näeb tähti. | Ночью видны звёзды.
-  sense: letter | бу́ква | літера | lettre | Buchstabe
-  definition: märk, millega sõnu kirjutatakse
-  example: Selles sõnas on neli tähte. | В этом слове четыре буквы.
-
-tänav | noun | A1
-  forms: tänav, tänava, tänavat, -, tänavate, tänavaid
-  sense: street | у́лица | вулиця | rue | Straße
-  definition: tee linnas majade vahel
-  example: Me elame vaiksel tänaval. | Мы живём на тихой улице.
-
-töö | noun | A1
-  forms: töö, töö, tööd, töhe, tööde, töid/töösid
-  sense: work, job | рабо́та, труд | робота, праця | travail, emploi | Arbeit
-  definition: see, mida inimene teeb, et raha teenida
-  picture: 💼
-  example: Ma lähen bussiga tööle. | Я еду на работу на автобусе.
-
-tüdruk | noun | A1
-  forms: tüdruk, tüdruku, tüdrukut, -, tüdrukute, tüdrukuid
-  sense: girl | де́вочка | дівчинка | fille | Mädchen
-  definition: naissoost laps
-  picture: 👧
-  example: Tüdruk loeb raamatut. | Девочка читает книгу.
-
-tütar | noun | A1
-  forms: tütar, tütre, tütart, -, tütarde, tütreid
-  sense: daughter | дочь | дочка, донька | fille | Tochter
-  definition: naissoost laps oma vanemate jaoks
-  example: Neil on kaks tütart. | У них две дочери.
-
-uks | noun | A1
-  forms: uks, ukse, ust, -, uste, uksi
-  sense: door | дверь | двері | porte | Tür
-  definition: see, mille kaudu minnakse tuppa või majja
-  picture: 🚪
-  example: Pane uks kinni! | Закрой дверь!
-
-vanaema | noun | A1
-  forms: vanaema, vanaema, vanaema, -, vanaemade, vanaemasid
-  sense: grandmother | ба́бушка | бабуся | grand-mère | Großmutter
-  definition: ema või isa ema
-  picture: 👵
-  example: Me sõidame vanaema juurde. | Мы едем к бабушке.
-
-vanaisa | noun | A1
-  forms: vanaisa, vanaisa, vanaisa, -, vanaisade, vanaisasid
-  sense: grandfather | де́душка | дідусь | grand-père | Großvater
-  definition: ema või isa isa
-  picture: 👴
-  example: Vanaisa istub aias. | Дедушка сидит в саду.
-
-vastus | noun | A1
-  forms: vastus, vastuse, vastust, -, vastuste, vastuseid
-  sense: answer, reply | отве́т | відповідь | réponse | Antwort
-  definition: see, mida öeldakse küsimuse peale
-  example: See on õige vastus. | Это правильный ответ.
-
-vend | noun | A1
-  forms: vend, venna, venda, venda, vendade, vendi/vendasid
-  sense: brother | брат | брат | frère | Bruder
-  definition: sinu vanemate teine poeg
-  example: Mu vend elab Soomes. | Мой брат живёт в Финляндии.
-
-vesi | noun | A1
-  forms: vesi, vee, vett, vette, vete, vesi, vesi
-  sense: water | вода́ | вода | eau | Wasser
-  definition: selge vedelik, mida juuakse ja millega pestakse
-  picture: 💧
-  example: Palun üks klaas vett. | Стакан воды, пожалуйста.
-
-viga | noun | A1
-  forms: viga, vea, viga, -, vigade, vigu/vigasid
-  sense: mistake, error | оши́бка | помилка | erreur, faute | Fehler
-  definition: see, mis on valesti tehtud
-  example: Ma tegin kirjas ühe vea. | Я сделал в письме одну ошибку.
-
-vihm | noun | A1
-  forms: vihm, vihma, vihma, vihma, vihmade, vihmu/vihmasid
-  sense: rain | дождь | дощ | pluie | Regen
-  definition: vesi, mis pilvedest alla tuleb
-  picture: 🌧️
-  example: Täna sajab vihma. | Сегодня идёт дождь.
-
-voodi | noun | A1
-  forms: voodi, voodi, voodit, voodi, voodite, voodeid
-  sense: bed | крова́ть | ліжко | lit | Bett
-  definition: mööbliese, milles magatakse
-  picture: 🛏️
-  example: Laps on juba voodis. | Ребёнок уже в кровати.
-
-või 1 | noun | A1
-  forms: või, või, võid, -, võide, võisid
-  sense: butter | сли́вочное ма́сло | вершкове масло | beurre | Butter
-  definition: kollane rasv, mida tehakse koorest
-  picture: 🧈
-  example: Ma panen leiva peale võid. | Я мажу хлеб маслом.
-
-värv | noun | A1
-  forms: värv, värvi, värvi, värvi, värvide, värve/värvisid
-  sense: colour, paint | цвет, кра́ска | колір, фарба | couleur | Farbe
-  definition: see, kas asi on punane, sinine või muu
-  picture: 🎨
-  example: Mis värvi su auto on? | Какого цвета твоя машина?
-
-õde | noun | A1
-  forms: õde, õe, õde, -, õdede, õdesid
-  sense: sister | сестра́ | сестра | sœur | Schwester
-  definition: sinu vanemate teine tütar
-  example: Mul on kaks õde. | У меня две сестры.
-  sense: nurse | медсестра́ | медсестра | infirmière | Krankenschwester
-  definition: inimene, kes aitab arstil haigeid ravida
-  example: Õde andis mulle ravimit. | Медсестра дала мне лекарство.
-
-õhtu | noun | A1
-  forms: õhtu, õhtu, õhtut, -, õhtute, õhtuid
-  sense: evening | ве́чер | вечір | soir | Abend
-  definition: päeva lõpp enne ööd
-  picture: 🌆
-  example: Mida sa õhtul teed? | Что ты делаешь вечером?
-
-õpetaja | noun | A1
-  forms: õpetaja, õpetaja, õpetajat, -, õpetajate, õpetajaid
-  sense: teacher | учи́тель | учитель | professeur | Lehrer
-  definition: inimene, kes teisi õpetab
-  example: Õpetaja räägib aeglaselt. | Учитель говорит медленно.
-
-õpilane | noun | A1
-  forms: õpilane, õpilase, õpilast, õpilasse, õpilaste, õpilasi
-  sense: pupil, student | учени́к | учень | élève | Schüler
-  definition: inimene, kes õpib koolis
-  picture: 🎒
-  example: Õpilased kuulavad õpetajat. | Ученики слушают учителя.
-
-õu | noun | A1
-  forms: õu, õue, õue, õue, õuede, õuesid
-  sense: yard | двор | двір | cour | Hof
-  definition: lahtine ala maja juures
-  example: Lähme õue! | Пойдём на улицу!
-
-õun | noun | A1
-  forms: õun, õuna, õuna, õuna, õunte, õunu/õunasid, -
-  forms: õun, õuna, õuna, õuna, õunade, õunu/õunasid
-  sense: apple | я́блоко | яблуко | pomme | Apfel
-  definition: ümmargune punane, kollane või roheline puuvili
-  picture: 🍎
-  example: Laps sööb õuna. | Ребёнок ест яблоко.
-
-öö | noun | A1
-  forms: öö, öö, ööd, öhe, ööde, öid/öösid
-  sense: night | ночь | ніч | nuit | Nacht
-  definition: pime aeg õhtu ja hommiku vahel
-  picture: 🌃
-  example: Öö oli külm. | Ночь была холодной.
 `;

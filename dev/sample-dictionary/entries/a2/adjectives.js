@@ -60,6 +60,12 @@ tähtis | adjective | A2
   definition: selline, millest palju sõltub
   example: Pere on mulle väga tähtis. | Семья для меня очень важна.
 
+tühi | adjective | A2
+  forms: tühi, tühja, tühja, tühja, tühjade, tühje/tühjasid
+  sense: empty | пусто́й | порожній | vide | leer
+  definition: selline, mille sees ei ole midagi
+  example: Mul on kõht tühi. | Я голоден.
+
 vaikne | adjective | A2
   forms: vaikne, vaikse, vaikset, -, vaiksete, vaikseid
   sense: quiet, silent | ти́хий | тихий | calme, silencieux | still, leise

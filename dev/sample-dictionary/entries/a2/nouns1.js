@@ -7,7 +7,7 @@ ajaleht | noun | A2
   example: Vanaisa loeb ajalehte. | Дедушка читает газету.
 
 ala | noun | A2
-  forms: ala, ala, ala, -, alade, alasid
+  forms: ala, ala, ala, -, alade, alu/alasid
   sense: area, field | о́бласть, террито́рия | територія, галузь | zone, domaine | Gebiet
   definition: mingi osa maast või tööst
   example: Sellel alal on parkimine tasuta.
@@ -66,6 +66,13 @@ haridus | noun | A2
   definition: teadmised ja oskused, mis saadakse koolis
   example: Tal on hea haridus.
 
+hommikusöök | noun | A2
+  forms: hommikusöök, hommikusöögi, hommikusööki, hommikusööki, hommikusöökide, hommikusööke/hommikusöökisid
+  sense: breakfast | за́втрак | сніданок | petit déjeuner | Frühstück
+  definition: toit, mida süüakse hommikul
+  picture: 🥣
+  example: Hommikusöök on kell kaheksa. | Завтрак в восемь.
+
 hotell | noun | A2
   forms: hotell, hotelli, hotelli, hotelli, hotellide, hotelle/hotellisid
   sense: hotel | гости́ница | готель | hôtel | Hotel
@@ -101,7 +108,7 @@ jõud | noun | A2
   example: Mul ei ole enam jõudu. | У меня больше нет сил.
 
 keha | noun | A2
-  forms: keha, keha, keha, kehha, kehade, kehasid
+  forms: keha, keha, keha, kehha, kehade, kehi/kehasid
   sense: body | те́ло | тіло | corps | Körper
   definition: inimese pea, selg, käed ja jalad kokku
   example: Terve keha valutab. | Всё тело болит.
@@ -177,4 +184,10 @@ muuseum | noun | A2
   definition: maja, kus näidatakse vanu asju või kunsti
   picture: 🏛️
   example: Muuseum on esmaspäeval kinni. | В понедельник музей закрыт.
+
+naaber | noun | A2
+  forms: naaber, naabri, naabrit, -, naabrite, naabreid
+  sense: neighbour | сосе́д | сусід | voisin | Nachbar
+  definition: inimene, kes elab sinu kõrval
+  example: Meie naabril on suur koer. | У нашего соседа большая собака.
 `;

@@ -1,10 +1,4 @@
 export default `
-naaber | noun | A2
-  forms: naaber, naabri, naabrit, -, naabrite, naabreid
-  sense: neighbour | сосе́д | сусід | voisin | Nachbar
-  definition: inimene, kes elab sinu kõrval
-  example: Meie naabril on suur koer. | У нашего соседа большая собака.
-
 olukord | noun | A2
   forms: olukord, olukorra, olukorda, olukorda, olukordade, olukordi/olukordasid
   sense: situation | ситуа́ция | ситуація | situation | Lage
@@ -104,6 +98,13 @@ sõiduk | noun | A2
   definition: auto, buss või muu asi, millega sõidetakse
   example: Kelle sõiduk see on?
 
+särk | noun | A2
+  forms: särk, särgi, särki, särki, särkide, särke/särkisid
+  sense: shirt | руба́шка | сорочка | chemise | Hemd
+  definition: kerge riideese, mis pannakse selga
+  picture: 👕
+  example: Kui palju see särk maksab? | Сколько стоит эта рубашка?
+
 süda | noun | A2
   forms: süda, südame, südant, -, südamete, südameid
   sense: heart | се́рдце | серце | cœur | Herz
@@ -122,6 +123,13 @@ teema | noun | A2
   sense: topic, subject | те́ма | тема | sujet, thème | Thema
   definition: see, millest räägitakse või kirjutatakse
   example: See on huvitav teema. | Это интересная тема.
+
+teler | noun | A2
+  forms: teler, teleri, telerit, -, telerite, telereid
+  sense: television, TV | телеви́зор | телевізор | téléviseur | Fernseher
+  definition: seade, millest vaadatakse saateid ja filme
+  picture: 📺
+  example: Õhtul vaatan ma telerit. | Вечером я смотрю телевизор.
 
 tulemus | noun | A2
   forms: tulemus, tulemuse, tulemust, tulemusse, tulemuste, tulemusi
@@ -146,6 +154,13 @@ vastuvõtt | noun | A2
   sense: reception, appointment | приём | прийом | réception, consultation | Empfang, Sprechstunde
   definition: aeg, millal arst või ametnik inimestega kohtub
   example: Arsti vastuvõtt algab kell kaks. | Приём у врача начинается в два часа.
+
+õnn | noun | A2
+  forms: õnn, õnne, õnne, õnne, õnnede, õnni/õnnesid
+  sense: happiness, luck | сча́стье | щастя | bonheur, chance | Glück
+  definition: tunne, et elus on kõik hästi
+  picture: 🍀
+  example: Palju õnne sünnipäevaks! | С днём рождения!
 
 äri | noun | A2
   forms: äri, äri, äri, -, äride, ärisid

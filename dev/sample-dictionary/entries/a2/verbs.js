@@ -148,6 +148,13 @@ otsustama | verb | A2
   government: mida teha
   example: Me otsustasime koju jääda. | Мы решили остаться дома.
 
+pöörama | verb | A2
+  forms: pöörama, pöörata, pööran, pööratud
+  sense: turn | повора́чивать | повертати | tourner | abbiegen, drehen
+  definition: teisele poole liikuma hakkama
+  government: kuhu
+  example: Pöörake siit paremale. | Поверните здесь направо.
+
 püüdma | verb | A2
   forms: püüdma, püüda, püüan, püütud
   sense: try | стара́ться | намагатися | essayer | versuchen
@@ -196,6 +203,13 @@ tellima | verb | A2
   definition: paluma, et midagi raha eest toodaks
   government: mida
   example: Ma tellisin supi ja kohvi. | Я заказал суп и кофе.
+
+tutvuma | verb | A2
+  forms: tutvuma, tutvuda, tutvun, tutvutud
+  sense: get acquainted | знако́миться | знайомитися | faire connaissance | kennenlernen
+  definition: kellegagi esimest korda kokku saama
+  government: kellega
+  example: Me tutvusime koolis. | Мы познакомились в школе.
 
 tõlkima | verb | A2
   forms: tõlkima, tõlkida, tõlgin, tõlgitud

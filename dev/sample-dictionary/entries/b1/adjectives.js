@@ -46,6 +46,12 @@ ukraina | genitiveAttribute | B1
   definition: ukrainlastele omane
   example: Kodus räägime ukraina keelt. | Дома мы говорим по-украински.
 
+vasak | adjective | B1
+  forms: vasak, vasaku, vasakut, -, vasakute, vasakuid
+  sense: left | ле́вый | лівий | gauche | linke
+  definition: sellel poolel, kus on süda
+  example: Pood on vasakul. | Магазин слева.
+
 väsinud | adjective | B1
   sense: tired | уста́лый | втомлений | fatigué | müde
   definition: selline, kes vajab puhkust

@@ -35,6 +35,12 @@ hoiak | noun | B1
   definition: see, kuidas inimene millessegi suhtub
   example: Tema hoiak on muutunud.
 
+isu | noun | B1
+  forms: isu, isu, isu, -, isude, isusid
+  sense: appetite | аппети́т | апетит | appétit | Appetit
+  definition: soov süüa
+  example: Head isu! | Приятного аппетита!
+
 järeldus | noun | B1
   forms: järeldus, järelduse, järeldust, järeldusse, järelduste, järeldusi
   sense: conclusion | вы́вод | висновок | conclusion | Schlussfolgerung

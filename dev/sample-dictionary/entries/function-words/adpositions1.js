@@ -24,7 +24,7 @@ all | postposition, adverb | A1
   example: Koer magab laua all. | Собака спит под столом.
 
 alt | postposition, adverb | A1
-  sense: from under | из-под | з-під | de dessous | unter hervor
+  sense: from under | из-по́д | з-під | de dessous | unter hervor
   definition: millestki madalamalt kohalt
   government: mille
   example: Kass tuli voodi alt välja.

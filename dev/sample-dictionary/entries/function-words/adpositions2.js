@@ -68,7 +68,7 @@ pärast | preposition, postposition, adverb | A1
   definition: millestki hiljem
   government: mida
   example: Pärast kooli lähen koju. | После школы я иду домой.
-  sense: because of | из-за | через | à cause de | wegen
+  sense: because of | из-за́ | через | à cause de | wegen
   definition: näitab põhjust
   government: kelle, mille
   example: Me jäime vihma pärast koju.
@@ -104,13 +104,13 @@ taga | postposition, adverb | A1
   example: Maja taga on aed. | За домом сад.
 
 tagant | postposition, adverb | B1
-  sense: from behind | из-за, сза́ди | з-за, ззаду | de derrière | von hinten
+  sense: from behind | из-за́, сза́ди | з-за, ззаду | de derrière | von hinten
   definition: millegi tagumiselt poolelt
   government: kelle, mille
   example: Päike tuli pilve tagant välja.
 
 tõttu | postposition | A2
-  sense: because of | из-за | через | en raison de | wegen
+  sense: because of | из-за́ | через | en raison de | wegen
   definition: mingil põhjusel
   government: mille
   example: Kontsert jäi haiguse tõttu ära.

@@ -26,4 +26,11 @@ Tartu | properNoun
   sense: Tartu | Та́рту | Тарту | Tartu | Tartu
   definition: ülikoolilinn Lõuna-Eestis
   example: Tartu on vana linn. | Тарту — старый город.
+
+Ukraina | properNoun
+  forms: Ukraina, Ukraina, Ukrainat, Ukraina, -, -
+  irregular: PlN -
+  sense: Ukraine | Украи́на | Україна | Ukraine | Ukraine
+  definition: suur riik Musta mere ääres
+  example: Ma olen pärit Ukrainast. | Я родом из Украины.
 `;
