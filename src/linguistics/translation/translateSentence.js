@@ -1,9 +1,29 @@
-import {glossSentence} from './glossSentence.js';
+import {getGrammar} from './languages/getGrammar.js';
+import {isSentenceEnd} from './parsing/parseClauses.js';
+import {joinSegments} from './rendering/segments.js';
+import {renderSentence} from './renderSentence.js';
+
+const capitalizeText = text =>
+  text.replace(/^\P{L}?\p{L}/u, start => start.toUpperCase());
 
 /** Returns the literal translation of an analyzed sentence in lang. */
 export function translateSentence(analyzedSentence, lang) {
-  return glossSentence(analyzedSentence, lang)
-    .tokens.map(token => token.gloss ?? token.surface)
-    .join(' ')
-    .replace(/ ([.,!?:;])/g, '$1');
+  const {applySoundChanges} = getGrammar(lang);
+  let translation = '';
+  let isSentenceStart = true;
+  for (const {punctuation, segments, words} of renderSentence(
+    analyzedSentence,
+    lang,
+  )) {
+    if ((punctuation ?? words[0]).hasSpaceBefore) translation += ' ';
+    if (punctuation) {
+      translation += punctuation.surface;
+      isSentenceStart ||= isSentenceEnd(punctuation);
+    } else {
+      const text = applySoundChanges(joinSegments(segments));
+      translation += isSentenceStart ? capitalizeText(text) : text;
+      isSentenceStart = false;
+    }
+  }
+  return translation.trim();
 }

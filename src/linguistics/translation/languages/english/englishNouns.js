@@ -1,0 +1,97 @@
+import pluralize from 'pluralize';
+import {isPlural} from '../../parsing/groupPhrases.js';
+import {isAnimate, isName} from '../../parsing/wordClasses.js';
+import {createWordSet} from '../../tables.js';
+
+// Nouns that take no "a" in everyday use, although pluralize has their plural.
+const MASS_NOUNS = createWordSet(`
+  time water food bread cheese meat milk coffee tea juice wine beer sugar salt
+  soup help work love luck happiness weather air snow ice electricity peace
+  pain fun sleep space permission trouble breakfast lunch dinner`);
+
+// "to school", "at work", "after lunch", "mother said"
+const NOUNS_WITHOUT_THE = createWordSet(
+  'school work home bed breakfast lunch dinner mother father grandmother grandfather',
+);
+
+// "per month", "by bus", "a glass of water"
+const RELATIONS_WITHOUT_ARTICLE = ['per', 'means', 'measured'];
+const INDEFINITE_RELATIONS = [
+  'object',
+  'predicate',
+  'result',
+  'as',
+  'without',
+  'with',
+  'adverbial',
+  'forPeriod',
+];
+
+const UNIQUE_MODIFIER =
+  /^(most|best|worst|first|last|next|only|same|whole|right|wrong|\w{3,}est)$/;
+
+const isMassNoun = noun =>
+  MASS_NOUNS.has(noun) || (pluralize.isPlural(noun) && !noun.endsWith('ss'));
+
+/** "the brother's car", "the school hall" or "the door of the old house". */
+export function getEnglishPossessorStyle(possessor) {
+  const {head, modifiers, quantifiers} = possessor;
+  if (isAnimate(head) || isName(head)) return 'determiner';
+  const isBare =
+    modifiers.length + quantifiers.length === 0 && !possessor.possessor;
+  return isBare && head.pos === 'noun' && !isPlural(possessor)
+    ? 'attribute'
+    : 'complement';
+}
+
+const hasDeterminer = ({modifiers, quantifiers, possessor}) =>
+  quantifiers.length > 0 ||
+  modifiers.some(({pos, kind}) => pos === 'pronoun' || kind === 'number') ||
+  (possessor &&
+    (possessor.head.pos === 'pronoun' ||
+      getEnglishPossessorStyle(possessor) === 'determiner'));
+
+const takesNoArticle = (phrase, noun) =>
+  phrase.head.pos !== 'noun' ||
+  /^\p{Lu}\S*$/u.test(noun) ||
+  phrase.possessorStyle === 'attribute' ||
+  RELATIONS_WITHOUT_ARTICLE.includes(phrase.relation) ||
+  // "parkimine" (parking) names an activity.
+  (phrase.head.lemma.endsWith('mine') && noun.endsWith('ing')) ||
+  hasDeterminer(phrase);
+
+/** New information follows the verb: an object, a predicate, what "there is". */
+const isNewInformation = (phrase, {construction}) =>
+  !phrase.possessorStyle &&
+  (INDEFINITE_RELATIONS.includes(phrase.relation) ||
+    phrase.head === construction?.theme?.head);
+
+/** Estonian has no articles, so the role of phrase in clause decides. */
+export function chooseEnglishArticle(phrase, clause) {
+  const noun = phrase.head.equivalent?.text;
+  const isHeading =
+    !clause.verb &&
+    !clause.previous &&
+    ['subject', 'object'].includes(phrase.relation);
+  if (!noun || isHeading || takesNoArticle(phrase, noun)) return '';
+  const isUnique = phrase.modifiers.some(
+    ({pos, equivalent}) =>
+      pos === 'ordinal' || UNIQUE_MODIFIER.test(equivalent?.text),
+  );
+  if (isUnique) return 'the';
+  if (isNewInformation(phrase, clause))
+    return isPlural(phrase) || isMassNoun(noun) ? '' : 'a';
+  return NOUNS_WITHOUT_THE.has(noun) && phrase.modifiers.length === 0
+    ? ''
+    : 'the';
+}
+
+/** Pluralizes the head of text: "places of work", "bus stops". */
+export function inflectEnglishNoun(text, {number}) {
+  if (number !== 'plural') return text;
+  const [head, ...complements] = text.split(' of ');
+  return [
+    head.replace(/\S+$/, noun => pluralize.plural(noun)),
+    ...complements,
+  ].join(' of ');
+}

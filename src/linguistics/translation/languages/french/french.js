@@ -1,0 +1,192 @@
+import {isAdjective} from '../../parsing/wordClasses.js';
+import {createWordSet} from '../../tables.js';
+import {parseSlotOrder, replaceEnding} from '../inflection.js';
+import {
+  conjugateFrenchVerb,
+  FRENCH_NEGATION,
+  inflectFrenchNonFinite,
+} from './frenchVerbs.js';
+
+const createSlotOrder = verbSlots =>
+  parseSlotOrder(
+    `opener questionParticle questionWord topic subject negationPrefix ${verbSlots} object rest time`,
+  );
+
+// A pronoun precedes its own verb: "je te vois", "je veux te voir".
+const FINITE_ORDER = createSlotOrder(
+  'causee pronoun finite negation adverb main predicate infinitive',
+);
+const INFINITIVE_ORDER = createSlotOrder(
+  'causee finite negation adverb main predicate pronoun infinitive',
+);
+
+const hasPronounAfterFinite = ({phrases, verb}) =>
+  phrases.some(({slot}) => slot === 'infinitive') ||
+  (verb?.mood === 'imperative' && !verb.isNegative);
+
+const PLURAL_ENDINGS = {
+  s: 's',
+  x: 'x',
+  z: 'z',
+  au: 'aux',
+  eu: 'eux',
+  al: 'aux',
+  '^mon': 'mes',
+  '^ton': 'tes',
+  '^son': 'ses',
+  '^notre': 'nos',
+  '^votre': 'vos',
+  '^ce': 'ces',
+  '^tout': 'tous',
+  '^bleu': 'bleus',
+  '^œil': 'yeux',
+  '^qui': 'qui',
+};
+
+/** The dictionary gives no gender, so only the number is inflected. */
+const inflectNumber = (text, {number}) =>
+  number === 'plural'
+    ? text.replace(
+        /^\p{L}+/u,
+        word => replaceEnding(word, PLURAL_ENDINGS, 0) ?? `${word}s`,
+      )
+    : text;
+
+const ADJECTIVES_BEFORE_NOUN = createWordSet(
+  'beau bon cher dernier grand gros jeune joli mauvais meilleur nouveau petit vieux',
+);
+
+/** "un livre très intéressant": an adverb moves with its adjective. */
+const listPostposedModifiers = modifiers =>
+  modifiers.filter((word, index) => {
+    const head =
+      modifiers.slice(index).find(({pos}) => pos !== 'adverb') ?? word;
+    return (
+      (isAdjective(head) || head.pos === 'verb') &&
+      !ADJECTIVES_BEFORE_NOUN.has(head.equivalent?.text)
+    );
+  });
+
+const ELISION =
+  /(^| )(j|n|m|t|s|d|l|qu)e (?=[aeiouyàâéèêîôœ]|h[aeiouô][bmuvpi])/g;
+
+export const FRENCH = {
+  lang: 'fr',
+  pronounCases: ['nominative', 'accusative', 'dative', 'prepositional'],
+  pronouns: {
+    mina: 'je me me moi',
+    sina: 'tu te te toi',
+    tema: 'il/elle le/la lui lui/elle',
+    meie: 'nous nous nous nous',
+    teie: 'vous vous vous vous',
+    nemad: 'ils les leur eux',
+    see: 'cela cela cela cela',
+    need: 'ceux-ci ceux-ci ceux-ci ceux-ci',
+    mis: 'quoi que quoi quoi',
+  },
+  possessives: {
+    mina: 'mon',
+    sina: 'ton',
+    tema: 'son',
+    meie: 'notre',
+    teie: 'votre',
+    nemad: 'leur',
+    need: 'leur',
+    see: 'son',
+  },
+  determiners: {mis: 'quel'},
+  words: {
+    afterPeriod: 'dans',
+    ago: 'plus tôt',
+    as: 'que',
+    atClockTime: 'à',
+    dummySubject: 'il',
+    how: 'combien',
+    howMany: 'combien de',
+    howMuch: 'combien',
+    inOrderTo: 'pour',
+    many: 'beaucoup de',
+    more: 'encore',
+    much: 'beaucoup de',
+    never: 'jamais',
+    no: 'non',
+    nobody: 'personne',
+    nothing: 'rien',
+    nowhere: 'nulle part',
+    only: 'seulement',
+    own: 'propre',
+    please: "s'il vous plaît",
+    questionParticle: 'est-ce que',
+    soThat: 'que',
+    than: 'que',
+    when: 'quand',
+    which: 'qui',
+    who: 'qui',
+    within: 'dans un délai de',
+    yet: 'encore',
+  },
+  relations: {
+    subject: ['', 'nominative'],
+    predicate: [''],
+    object: ['', 'accusative'],
+    indirectObject: ['', 'dative'],
+    adverbial: [''],
+    result: [''],
+    about: ['de'],
+    among: ['de'],
+    as: ['comme'],
+    atPerson: ['chez'],
+    deadline: ['pour'],
+    duration: ['pendant'],
+    forPeriod: ['pour'],
+    fromPerson: ['de'],
+    in: ['dans'],
+    inCyclicPeriod: ['pendant'],
+    inPeriod: ['en'],
+    into: ['à'],
+    means: ['par'],
+    measured: ['de'],
+    of: ['de'],
+    off: ['de'],
+    on: ['sur'],
+    onDate: ['le'],
+    onDay: [''],
+    onto: ['à'],
+    ontoSurface: ['sur'],
+    outOf: ['de'],
+    per: ['par'],
+    purpose: ['pour'],
+    recipient: ['à'],
+    since: ['de'],
+    than: ['que'],
+    until: ["jusqu'à"],
+    with: ['avec'],
+    without: ['sans'],
+  },
+  constructions: {
+    can: {verb: 'pouvoir'},
+    exist: {verb: 'y avoir', subject: 'il'},
+    feel: {verb: 'avoir'},
+    have: {verb: 'avoir'},
+    knowHow: {verb: 'savoir'},
+    like: {verb: 'aimer'},
+    may: {verb: 'pouvoir'},
+    must: {verb: 'devoir'},
+    necessary: {verb: 'devoir', subject: 'on'},
+    need: {verb: 'avoir besoin de', subject: 'on'},
+    permitted: {verb: 'avoir le droit de', subject: 'on'},
+    possible: {verb: 'pouvoir', subject: 'on'},
+  },
+  impersonalSubject: {text: 'on'},
+  negation: FRENCH_NEGATION,
+  getSlotOrder: clause =>
+    hasPronounAfterFinite(clause) ? INFINITIVE_ORDER : FINITE_ORDER,
+  conjugate: conjugateFrenchVerb,
+  inflectNonFinite: inflectFrenchNonFinite,
+  inflectNoun: inflectNumber,
+  inflectModifier: inflectNumber,
+  joinCompound: (modifier, head) => `${head} de ${modifier}`,
+  derivations: {m: text => `plus ${text}`, tu: text => `sans ${text}`},
+  listPostposedModifiers,
+  applySoundChanges: text => text.replace(ELISION, "$1$2'"),
+};

@@ -1,0 +1,41 @@
+import {ENGLISH} from './english/english.js';
+import {FRENCH} from './french/french.js';
+import {GERMAN} from './german/german.js';
+import {RUSSIAN} from './russian/russian.js';
+import {UKRAINIAN} from './ukrainian/ukrainian.js';
+
+const keepText = text => text;
+
+/** What a language gets for each optional field that its table leaves out. */
+const DEFAULT_GRAMMAR = {
+  /** Target verb -> relations that it marks in a way of its own. */
+  verbRelations: {},
+  /** Estonian suffix -> function that derives the translation from the base's. */
+  derivations: {},
+  /** Whether an impersonal clause with an object becomes a passive. */
+  prefersPassive: false,
+  getGender: () => 'masculine',
+  getPrepositionCase: () => 'prepositional',
+  /** 'determiner' (Mari's car), 'attribute' (car door) or 'complement' (of the car). */
+  getPossessorStyle: () => 'complement',
+  /** Returns the agreement of a noun that follows the quantifier. */
+  applyQuantifier: agreement => agreement,
+  chooseArticle: () => '',
+  listPostposedModifiers: () => [],
+  inflectModifier: keepText,
+  adaptPronounToPreposition: keepText,
+  formatOrdinal: keepText,
+  spellName: keepText,
+  /** Adjusts adjacent words to each other: "a apple" becomes "an apple". */
+  applySoundChanges: keepText,
+};
+
+const GRAMMARS = Object.fromEntries(
+  [ENGLISH, RUSSIAN, UKRAINIAN, FRENCH, GERMAN].map(table => [
+    table.lang,
+    {...DEFAULT_GRAMMAR, ...table},
+  ]),
+);
+
+/** Returns the table of lang. english.js documents the required fields. */
+export const getGrammar = lang => GRAMMARS[lang];

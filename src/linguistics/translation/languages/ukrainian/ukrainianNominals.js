@@ -1,0 +1,139 @@
+import {createWordSet} from '../../tables.js';
+import {
+  createModifierInflector,
+  createNounPhraseInflector,
+  getCaseIndex,
+  getSurfaceCase,
+  SLAVIC_CASES,
+} from '../east-slavic/nominals.js';
+import {replaceEnding} from '../inflection.js';
+
+const inflectAdjective = createModifierInflector({
+  ий: 'ий ого ому ий им ому | а ої ій у ою ій | е ого ому е им ому | і их им і ими их',
+  ій: 'ій ього ьому ій ім ьому | я ьої ій ю ьою ій | є ього ьому є ім ьому | і іх ім і іми іх',
+  '^мій':
+    'мій мого моєму мій моїм моєму | моя моєї моїй мою моєю моїй | моє мого моєму моє моїм моєму | мої моїх моїм мої моїми моїх',
+  вій: 'вій вого воєму вій воїм воєму | воя воєї воїй вою воєю воїй | воє вого воєму воє воїм воєму | вої воїх воїм вої воїми воїх',
+  аш: 'аш ашого ашому аш ашим ашому | аша ашої ашій ашу ашою ашій | аше ашого ашому аше ашим ашому | аші аших ашим аші ашими аших',
+  '^цей':
+    'цей цього цьому цей цим цьому | ця цієї цій цю цією цій | це цього цьому це цим цьому | ці цих цим ці цими цих',
+  '^весь':
+    'весь всього всьому весь всім всьому | вся всієї всій всю всією всій | все всього всьому все всім всьому | всі всіх всім всі всіма всіх',
+  '^один':
+    'один одного одному один одним одному | одна однієї одній одну однією одній | одне одного одному одне одним одному',
+  '^чий': 'чий | чия | чиє | чиї',
+  '^два': 'два двох двом два двома двох | дві двох двом дві двома двох',
+  '^три': 'три трьох трьом три трьома трьох',
+});
+
+export function inflectUkrainianModifier(text, agreement) {
+  // "Це цікаво", "Мені холодно": with no noun to describe, it is an adverb.
+  const isAdverb =
+    agreement.isPredicate &&
+    agreement.gender === 'neuter' &&
+    agreement.case === 'nominative';
+  return isAdverb
+    ? text.replace(/ий$/, 'о')
+    : inflectAdjective(text, agreement);
+}
+
+// Ending -> six cases in the singular, then in the plural. The masculine
+// genitive is that of things (-у); declineNoun changes it for people.
+const NOUN_ENDINGS = {
+  а: 'а и і у ою і и - ам и ами ах',
+  ка: 'ка ки ці ку кою ці ки ? кам ки ками ках',
+  га: 'га ги зі гу гою зі ги г гам ги гами гах',
+  ха: 'ха хи сі ху хою сі хи х хам хи хами хах',
+  жа: 'жа жі жі жу жею жі жі ж жам жі жами жах',
+  ча: 'ча чі чі чу чею чі чі ч чам чі чами чах',
+  ша: 'ша ші ші шу шею ші ші ш шам ші шами шах',
+  ща: 'ща щі щі щу щею щі щі щ щам щі щами щах',
+  я: 'я і і ю ею і і ь ям і ями ях',
+  ія: 'ія ії ії ію ією ії ії ій іям ії іями іях',
+  ʼя: '?',
+  ння: 'ння ння нню ння нням нні ння нь нням ння ннями ннях',
+  ття: 'ття ття ттю ття ттям тті ття ть ттям ття ттями ттях',
+  о: 'о а у о ом і а ? ам а ами ах',
+  ко: 'ко ка ку ко ком ку ка к кам ка ками ках',
+  це: 'це ця цю це цем ці ця ць цям ця цями цях',
+  ість: 'ість ості ості ість істю ості ості остей остям ості остями остях',
+  ець: 'ець ця цю ець цем ці ці ців цям ці цями цях',
+  ень: 'ень ня ню ень нем ні ні нів ням ні нями нях',
+  тель: 'тель теля телю тель телем телі телі телів телям телі телями телях',
+  яць: 'яць яця яцю яць яцем яці яці яців яцям яці яцями яцях',
+  ок: 'ок ка ку ок ком ку ки ків кам ки ками ках',
+  ик: 'ик ика ику ик иком ику ики иків икам ики иками иках',
+  // Frequent nouns whose stem changes.
+  '^дитина':
+    'дитина дитини дитині дитину дитиною дитині діти дітей дітям дітей дітьми дітях',
+  '^людина':
+    'людина людини людині людину людиною людині люди людей людям людей людьми людях',
+  '^мати':
+    'мати матері матері матір матірʼю матері матері матерів матерям матерів матерями матерях',
+  '^друг':
+    'друг друга другу друга другом другу друзі друзів друзям друзів друзями друзях',
+  '^батько':
+    'батько батька батьку батька батьком батьку батьки батьків батькам батьків батьками батьках',
+  '^лікар':
+    'лікар лікаря лікарю лікаря лікарем лікарі лікарі лікарів лікарям лікарів лікарями лікарях',
+  '^рік': 'рік року року рік роком році роки років рокам роки роками роках',
+  '^річ': 'річ речі речі річ річчю речі речі речей речам речі речами речах',
+  '^стіл':
+    'стіл стола столу стіл столом столі столи столів столам столи столами столах',
+  '^тиждень':
+    'тиждень тижня тижню тиждень тижнем тижні тижні тижнів тижням тижні тижнями тижнях',
+  рок: 'рок року року рок роком році роки років рокам роки роками роках',
+};
+
+// A hard consonant after a vowel other than і, which would alternate.
+const HARD_STEM = /[аеиоуяю][^аеиіоуяю]*[бвдзлмнпрстф]$/;
+const HARD_STEM_ENDINGS = [
+  '',
+  'у',
+  'у',
+  '',
+  'ом',
+  'і',
+  'и',
+  'ів',
+  'ам',
+  'и',
+  'ами',
+  'ах',
+];
+
+const INDECLINABLE_NOUNS = createWordSet(
+  'євро кіно метро радіо фото відео піаніно таксі',
+);
+const MASCULINE_NOUN = /^(батько|тато|дядько|хто|ніхто|хтось|гість)$/;
+const FEMININE_NOUN =
+  /([ая]|ість|^мати|^ніч|^річ|^осінь|^сіль|^любов|^відповідь|^подорож|^зустріч)$/;
+const NEUTER_NOUN = /([оеє]|ння|ття|^імʼя|^щось)$/;
+
+function getNounGender(noun) {
+  if (MASCULINE_NOUN.test(noun)) return 'masculine';
+  if (NEUTER_NOUN.test(noun) || INDECLINABLE_NOUNS.has(noun)) return 'neuter';
+  if (FEMININE_NOUN.test(noun)) return 'feminine';
+  return /^\p{Ll}.*[иі]$/u.test(noun) ? 'plural' : 'masculine';
+}
+
+/** Returns undefined for a noun whose class or stem is not predictable. */
+function declineNoun(noun, agreement) {
+  if (INDECLINABLE_NOUNS.has(noun)) return undefined;
+  const caseName = getSurfaceCase(agreement);
+  const isPlural = agreement.number === 'plural';
+  const column = getCaseIndex(caseName) + (isPlural ? SLAVIC_CASES.length : 0);
+  const form = replaceEnding(noun, NOUN_ENDINGS, column);
+  if (form || !HARD_STEM.test(noun)) return form;
+  const isPersonGenitive =
+    agreement.isAnimate && caseName === 'genitive' && !isPlural;
+  return noun + (isPersonGenitive ? 'а' : HARD_STEM_ENDINGS[column]);
+}
+
+export const UKRAINIAN_NOUNS = createNounPhraseInflector({
+  isAdjective: word => /(ий|[^и]н[аеі]|ьк[аеі]|[ое]в[аеі]|ч[аеі])$/.test(word),
+  toMasculine: adjective => adjective.replace(/[аеі]$/, 'ий'),
+  inflectModifier: inflectUkrainianModifier,
+  getNounGender,
+  declineNoun,
+});

@@ -1,0 +1,117 @@
+import {isCoordinator, isCopula} from '../../analysis/readings.js';
+import {createWordSet} from '../tables.js';
+import {chooseRelation} from './chooseRelation.js';
+import {hasCase} from './groupPhrases.js';
+import {
+  hasLemma,
+  isAdjective,
+  isPersonalPronoun,
+  isQuestionWord,
+} from './wordClasses.js';
+
+// put, take somewhere, bring, give, send, take, leave, buy, find
+const TRANSFER_VERBS = createWordSet(
+  'panema viima tooma andma saatma võtma jätma ostma leidma',
+);
+
+function findSubject(clause) {
+  const {verb, phrases} = clause;
+  const candidates = phrases.filter(
+    phrase =>
+      hasCase(phrase, 'nominative') &&
+      !isAdjective(phrase.head) &&
+      chooseRelation(phrase, clause) !== 'adverbial',
+  );
+  if (!verb) return candidates[0];
+  if (verb.isImpersonal) return undefined;
+  const pronoun = candidates.find(({head}) => isPersonalPronoun(head));
+  // The object of "Võta raamat" (Take the book) is also nominative.
+  if (verb.person === 1 || verb.mood === 'imperative') return pronoun;
+  const [first, second] = candidates;
+  if (!isCopula(verb.main)) return pronoun ?? first;
+  // In "Mis su nimi on?" (What is your name?) the subject is "nimi".
+  return second && isQuestionWord(first.head) && !first.head.concept
+    ? second
+    : first;
+}
+
+/**
+ * In "viis lapse kooli" (took the child to school) the genitive is the object,
+ * not the owner of the school, because the verb has no other object.
+ */
+function detachGenitiveObject({contentVerb, phrases}) {
+  if (!TRANSFER_VERBS.has(contentVerb?.lemma)) return;
+  if (phrases.some(({relation}) => relation === 'object')) return;
+  const index = phrases.findIndex(
+    ({possessor, relation}) =>
+      relation !== 'subject' &&
+      possessor &&
+      !isPersonalPronoun(possessor.head) &&
+      !hasLemma(possessor.head, 'oma'),
+  );
+  if (index < 0) return;
+  const object = {...phrases[index].possessor, relation: 'object'};
+  phrases[index].possessor = null;
+  phrases.splice(index, 0, object);
+}
+
+/** "ema ja isa" (mother and father): the second phrase follows the first. */
+function linkConjuncts(phrases) {
+  phrases.forEach((phrase, index) => {
+    const [first, conjunction] = [phrases[index - 2], phrases[index - 1]];
+    if (
+      first?.relation &&
+      first.case === phrase.case &&
+      !phrase.adposition &&
+      isCoordinator(conjunction.head)
+    ) {
+      phrase.relation = first.relation;
+      phrase.firstConjunct = first;
+      first.hasConjunct = true;
+    }
+  });
+}
+
+function applyConstruction({construction, verb, phrases}, grammar) {
+  const {name, experiencer, theme} = construction;
+  const pattern = grammar.constructions[name];
+  if (experiencer) experiencer.relation = pattern.experiencer ?? 'subject';
+  if (theme) {
+    theme.relation =
+      (verb.isNegative && pattern.negatedTheme) || (pattern.theme ?? 'object');
+  }
+  if (name === 'need') {
+    const needWord = phrases.find(({head}) =>
+      hasLemma(head, 'vaja', 'tarvis'),
+    )?.head;
+    if (needWord) needWord.concept = 'omitted';
+  }
+}
+
+/** "Maja ehitati" has no subject. English says "The house was built". */
+function promoteObjectToSubject({verb, phrases, contentVerb}) {
+  const object = phrases.find(({relation}) => relation === 'object');
+  if (!object || contentVerb !== verb.main) return;
+  object.relation = 'subject';
+  Object.assign(verb, {isImpersonal: false, isPassive: true});
+}
+
+/** Sets relation on each nominal phrase of clause that has no adposition. */
+export function assignRelations(clause, grammar) {
+  if (clause.construction && 'theme' in clause.construction) {
+    applyConstruction(clause, grammar);
+  } else {
+    const subject = findSubject(clause);
+    if (subject) subject.relation = 'subject';
+  }
+  for (const phrase of clause.phrases) {
+    if (phrase.isNominal && !phrase.adposition) {
+      phrase.relation ??= chooseRelation(phrase, clause);
+    }
+  }
+  detachGenitiveObject(clause);
+  if (clause.verb?.isImpersonal && grammar.prefersPassive) {
+    promoteObjectToSubject(clause);
+  }
+  linkConjuncts(clause.phrases);
+}

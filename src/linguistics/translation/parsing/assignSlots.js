@@ -1,0 +1,99 @@
+import {isCoordinator, isVerb} from '../../analysis/readings.js';
+import {findMatchingRule} from '../tables.js';
+import {listPhraseWords} from './groupPhrases.js';
+import {
+  hasLemma,
+  isAdjective,
+  isPersonalPronoun,
+  isQuestionWord,
+  isSentenceAdverb,
+  isTimeAdverb,
+} from './wordClasses.js';
+
+const isConnective = ({head}) =>
+  ['conjunction', 'interjection'].includes(head.pos) && head.concept !== 'how';
+
+const isClauseInitial = (phrase, {phrases}) =>
+  phrases.slice(0, phrases.indexOf(phrase)).every(isConnective);
+
+const precedesVerb = ({head}, {verb, contentVerb}) =>
+  head.index < (verb?.auxiliary ?? verb?.main ?? contentVerb).index;
+
+export const isQuestionPhrase = (phrase, clause) =>
+  isClauseInitial(phrase, clause) &&
+  listPhraseWords(phrase).some(isQuestionWord);
+
+/** slot -> condition. Each language's table lists these slots in its order. */
+const SLOT_RULES = {
+  // aga (but), et (that), palun (please)
+  opener: (phrase, clause) =>
+    isConnective(phrase) &&
+    isClauseInitial(phrase, clause) &&
+    precedesVerb(phrase, clause),
+  // "kas" opens a yes-or-no question.
+  questionParticle: ({head}) => head.lemma === 'kas',
+  // kus (where), millise bussiga (by which bus)
+  questionWord: isQuestionPhrase,
+  subject: (phrase, {construction}) =>
+    phrase === construction?.experiencer ||
+    (phrase.relation === 'subject' && phrase !== construction?.theme),
+  // Ma palusin tal tulla. (I asked him to come.)
+  causee: phrase =>
+    phrase.case === 'adessive' &&
+    ['object', 'indirectObject'].includes(phrase.relation),
+  // On raske õppida. (It is hard to learn.)
+  predicate: (phrase, {construction}) =>
+    (isAdjective(phrase.head) && phrase.case === 'nominative') ||
+    (phrase === construction?.theme &&
+      ['have', 'exist'].includes(construction.name)),
+  // mind (me), mulle (to me)
+  pronoun: ({head, relation}) =>
+    isPersonalPronoun(head) && ['object', 'indirectObject'].includes(relation),
+  object: (phrase, {construction}) =>
+    phrase === construction?.theme ||
+    ['object', 'predicate'].includes(phrase.relation),
+  infinitive: ({head}) => isVerb(head) && head.nonFinite !== 'gerund',
+  // Täna ma ei tööta. (Today I do not work.)
+  topic: (phrase, clause) =>
+    Boolean(clause.verb) &&
+    precedesVerb(phrase, clause) &&
+    clause.phrases
+      .slice(0, clause.phrases.indexOf(phrase))
+      .every(({slot}) => ['opener', 'topic'].includes(slot)),
+  // alati (always)
+  adverb: ({head, modifiers}) =>
+    isSentenceAdverb(head) && modifiers.length === 0 && head.concept !== 'more',
+  // homme (tomorrow)
+  time: ({head}) => isTimeAdverb(head),
+};
+
+/** Returns the earlier phrase that phrase must stay next to, if any. */
+function findAnchor(phrase, index, phrases) {
+  const [previous, next] = [phrases[index - 1], phrases[index + 1]];
+  if (!previous || previous.slot === 'opener') return undefined;
+  const isAttached =
+    // klaas vett (a glass of water)
+    phrase.relation === 'measured' ||
+    // ema ja isa (mother and father)
+    phrase.firstConjunct ||
+    next?.firstConjunct ||
+    // süüa ja juua (to eat and drink)
+    (isCoordinator(phrase.head) && isVerb(previous.head)) ||
+    // suurem kui maja (bigger than a house)
+    hasLemma(previous.head, 'kui', 'nagu');
+  return isAttached ? previous : undefined;
+}
+
+/**
+ * Sets slot on each phrase of clause. Without a verb every phrase is in the
+ * slot "rest", which keeps the Estonian order.
+ */
+export function assignSlots(clause) {
+  clause.phrases.forEach((phrase, index, phrases) => {
+    const slot =
+      clause.contentVerb &&
+      (findAnchor(phrase, index, phrases)?.slot ??
+        findMatchingRule(SLOT_RULES, phrase, clause));
+    phrase.slot = slot ?? 'rest';
+  });
+}

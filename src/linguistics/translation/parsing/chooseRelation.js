@@ -1,0 +1,162 @@
+import {isCopula} from '../../analysis/readings.js';
+import {createWordSet, findMatchingRule, getEntry} from '../tables.js';
+import {
+  hasLemma,
+  isAdjective,
+  isAnimate,
+  isComparative,
+  isCyclicPeriod,
+  isDay,
+  isMonth,
+  isPersonalPronoun,
+  isTimeNoun,
+  isTimeUnit,
+} from './wordClasses.js';
+
+// Verbs that give a case a meaning of their own: verb -> case -> relation.
+const VERB_GOVERNMENTS = {
+  'alla kirjutama': {allative: 'object'}, // sign
+  'aru saama': {elative: 'object'}, // understand
+  'osa võtma': {elative: 'in'}, // take part
+  'teada saama': {elative: 'about'}, // find out
+  aitama: {adessive: 'object'}, // help
+  arvama: {elative: 'about'}, // think
+  jääma: {illative: 'in', allative: 'on'}, // stay
+  kirjutama: {elative: 'about'}, // write
+  kuulma: {elative: 'about'}, // hear
+  käima: {inessive: 'into', adessive: 'onto'}, // go and come back
+  laskma: {adessive: 'indirectObject'}, // let
+  lubama: {adessive: 'indirectObject'}, // allow
+  mõtlema: {elative: 'about', allative: 'about'}, // think
+  paluma: {adessive: 'object'}, // ask
+  rääkima: {elative: 'about'}, // speak
+  teadma: {elative: 'about'}, // know
+  teatama: {elative: 'about'}, // notify
+  unistama: {elative: 'about'}, // dream
+};
+
+// Vehicles and means of payment or contact.
+const MEANS = createWordSet(
+  'buss tramm troll rong auto takso laev lennuk jalgratas kaart post e-post ülekanne',
+);
+// Containers and units: glass, cup, bottle, pack, piece, kilo, gram, litre.
+const MEASURES = createWordSet('klaas tass pudel pakk tükk kilo gramm liiter');
+// become, remain, change (twice), consider, name
+const RESULT_VERBS = createWordSet(
+  'saama jääma muutuma muutma pidama nimetama',
+);
+
+const isCounted = phrase =>
+  Boolean(phrase?.quantifiers.length) || phrase?.head.kind === 'number';
+const isAnimatePhrase = ({head}) => isAnimate(head);
+const matchAny = () => true;
+
+const CORE_CASE_RULES = {
+  // klaas vett (a glass of water)
+  measured: (phrase, {previous}) =>
+    phrase.case === 'partitive' && MEASURES.has(previous?.head.lemma),
+  // iga päev (every day), kaks korda (twice), aasta tagasi (a year ago)
+  adverbial: (phrase, {next}) =>
+    (hasLemma(phrase.head, 'kord') && isCounted(phrase)) ||
+    (isTimeNoun(phrase.head) &&
+      (hasLemma(phrase.modifiers[0], 'iga', 'terve', 'kogu') ||
+        hasLemma(next?.head, 'tagasi', 'vana'))),
+  // Ta on arst. (He is a doctor.) suurem kui maja (bigger than a house)
+  predicate: (phrase, {verb, previous}) =>
+    phrase.case === 'nominative' &&
+    (!verb || isCopula(verb) || hasLemma(previous?.head, 'kui', 'nagu')),
+  // Ootasin kaks tundi. (I waited for two hours.)
+  duration: phrase => isTimeUnit(phrase.head) && isCounted(phrase),
+  object: matchAny,
+};
+
+/** case -> relation -> condition. The first relation that applies is used. */
+const RELATION_RULES = {
+  nominative: CORE_CASE_RULES,
+  genitive: CORE_CASE_RULES,
+  partitive: CORE_CASE_RULES,
+  illative: {
+    // Clothes go "into" the back, foot or head: "selga" (on the back).
+    ontoSurface: ({head}) => hasLemma(head, 'selg', 'jalg', 'pea', 'kael'),
+    into: matchAny,
+  },
+  inessive: {
+    // 600 eurot kuus (600 euros per month)
+    per: (phrase, {previous}) =>
+      isTimeUnit(phrase.head) &&
+      phrase.modifiers.length === 0 &&
+      isCounted(previous),
+    in: matchAny,
+  },
+  elative: {
+    // minust vanem (older than me)
+    than: (phrase, {next}) => Boolean(next) && isComparative(next.head),
+    // üks neist (one of them)
+    among: (phrase, {previous}) =>
+      hasLemma(previous?.head, 'üks', 'mõni', 'keegi', 'kumb', 'enamik'),
+    // esmaspäevast (from Monday)
+    since: ({head}) => isTimeNoun(head),
+    outOf: matchAny,
+  },
+  allative: {
+    // Anna mulle raamat. (Give me the book.)
+    indirectObject: ({head}, {verb}) =>
+      Boolean(verb) && !isCopula(verb) && isPersonalPronoun(head),
+    // emale (to mother)
+    recipient: isAnimatePhrase,
+    // Pane lauale. (Put it on the table.)
+    ontoSurface: (phrase, {verb}) =>
+      hasLemma(verb, 'panema', 'asetama', 'istuma', 'kukkuma', 'vajutama'),
+    onto: matchAny,
+  },
+  adessive: {
+    // 5. mail (on 5 May)
+    onDate: ({head}) => isMonth(head),
+    // reedel (on Friday)
+    onDay: ({head}) => isDay(head),
+    // talvel (in winter)
+    inCyclicPeriod: ({head}) => isCyclicPeriod(head),
+    // sel aastal (in this year)
+    inPeriod: ({head}) => isTimeUnit(head),
+    atPerson: isAnimatePhrase,
+    on: matchAny,
+  },
+  ablative: {fromPerson: isAnimatePhrase, off: matchAny},
+  translative: {
+    // kaheks päevaks (for two days)
+    forPeriod: ({head}) => isTimeUnit(head),
+    // reedeks (by Friday)
+    deadline: ({head}) => isTimeNoun(head),
+    // Ta sai arstiks. (He became a doctor.)
+    result: ({head}, {verb}) =>
+      isAdjective(head) || RESULT_VERBS.has(verb?.lemma),
+    purpose: matchAny,
+  },
+  terminative: {until: matchAny},
+  essive: {result: ({head}) => isAdjective(head), as: matchAny},
+  abessive: {without: matchAny},
+  comitative: {
+    // bussiga (by bus)
+    means: ({head, modifiers, possessor}) =>
+      MEANS.has(head.lemma) && modifiers.length === 0 && !possessor,
+    with: matchAny,
+  },
+};
+
+/**
+ * Returns what the case of phrase means in clause, as a key of each language's
+ * relations table.
+ */
+export function chooseRelation(phrase, clause) {
+  const {phrases, contentVerb: verb} = clause;
+  const index = phrases.indexOf(phrase);
+  const governedRelation = getEntry(VERB_GOVERNMENTS, verb?.lemma)?.[
+    phrase.case
+  ];
+  if (governedRelation && !isTimeNoun(phrase.head)) return governedRelation;
+  return findMatchingRule(RELATION_RULES[phrase.case], phrase, {
+    verb,
+    previous: phrases[index - 1],
+    next: phrases[index + 1],
+  });
+}

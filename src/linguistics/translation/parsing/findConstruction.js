@@ -1,0 +1,126 @@
+import {isCopula} from '../../analysis/readings.js';
+import {findMatchingRule} from '../tables.js';
+import {hasCase} from './groupPhrases.js';
+import {
+  hasLemma,
+  isAdjective,
+  isAnimate,
+  isInfinitive,
+  isQuestionWord,
+  isTimeNoun,
+} from './wordClasses.js';
+
+/** The person in "mul on" (at me is) and "mulle meeldib" (to me pleases). */
+function findExperiencer({verb, phrases}) {
+  if (verb.main.lemma === 'meeldima') {
+    return phrases.find(phrase => hasCase(phrase, 'allative'));
+  }
+  return phrases.find(
+    phrase =>
+      hasCase(phrase, 'adessive') &&
+      (isAnimate(phrase.head) || phrase.head.pos === 'pronoun'),
+  );
+}
+
+/** The thing that is owned, needed or liked, or that exists. */
+function findTheme({phrases}) {
+  const candidates = phrases.filter(phrase =>
+    hasCase(phrase, 'nominative', 'partitive'),
+  );
+  return candidates.find(({head}) => !isAdjective(head)) ?? candidates[0];
+}
+
+const isLocation = phrase =>
+  hasLemma(phrase.head, 'siin', 'seal') ||
+  (!isTimeNoun(phrase.head) &&
+    (Boolean(phrase.adposition) || hasCase(phrase, 'inessive', 'adessive')));
+
+/** A location comes first, or the theme is partitive: "pole piima". */
+function isExistential({verb, theme, phrases}) {
+  if (!isCopula(verb) || !theme || isQuestionWord(theme.head)) return false;
+  if (phrases.some(({head}) => isAdjective(head))) return false;
+  return (
+    theme.case === 'partitive' ||
+    (theme.head.pos === 'noun' &&
+      phrases.slice(0, phrases.indexOf(theme)).some(isLocation))
+  );
+}
+
+const isModal = ({verb, infinitive}, ...lemmas) =>
+  Boolean(infinitive) && hasLemma(verb, ...lemmas);
+
+/** Clause patterns in which the person is not the Estonian subject. */
+const EXPERIENCER_RULES = {
+  // Mul on abi vaja. (I need help.)
+  need: ({verb, phrases}) =>
+    verb.lemma === 'vaja olema' ||
+    (isCopula(verb) &&
+      phrases.some(({head}) => hasLemma(head, 'vaja', 'tarvis'))),
+  // Mul on külm. (I am cold.)
+  feel: ({verb, experiencer, theme}) =>
+    isCopula(verb) && experiencer && theme && isAdjective(theme.head),
+  // Mul on auto. (I have a car.)
+  have: ({verb, experiencer}) =>
+    hasLemma(verb, 'olema', 'olemas olema') && experiencer,
+  // Mulle meeldib kohv. (I like coffee.)
+  like: ({verb, experiencer}) => verb.lemma === 'meeldima' && experiencer,
+  // Teil tuleb maksta. (You must pay.) Peab maksma. (One must pay.)
+  necessary: context =>
+    (isModal(context, 'tulema') &&
+      context.infinitive.nonFinite === 'infinitive') ||
+    (isModal(context, 'pidama') && context.isGeneric),
+  // Toas on laud. (There is a table in the room.)
+  exist: isExistential,
+};
+
+/** Verbs that are modal before an infinitive. Alone, "saama" is "to get". */
+const MODAL_RULES = {
+  // Siin tohib parkida. (One may park here.)
+  permitted: context =>
+    context.isGeneric && isModal(context, 'tohtima', 'võima'),
+  // Siin saab maksta. (One can pay here.)
+  possible: context => context.isGeneric && isModal(context, 'saama'),
+  // Ma pean minema. (I must go.)
+  must: context => isModal(context, 'pidama'),
+  // Ma saan tulla. (I can come.)
+  can: context =>
+    context.verb.lemma === 'võima' || isModal(context, 'saama', 'suutma'),
+  // Kas ma tohin küsida? (May I ask?)
+  may: ({verb}) => verb.lemma === 'tohtima',
+  // Ma oskan ujuda. (I can swim.)
+  knowHow: context => isModal(context, 'oskama'),
+};
+
+/** A third-person verb with no subject in its sentence applies to anyone. */
+const isGeneric = ({verb, phrases, previous}) =>
+  [3, null].includes(verb.person) &&
+  !previous?.subject &&
+  !phrases.some(phrase => hasCase(phrase, 'nominative'));
+
+/**
+ * Returns {name, isModal, experiencer, theme} if clause has a pattern that
+ * cannot be translated word by word, else null. name is a key of each
+ * language's constructions table.
+ */
+export function findConstruction(clause) {
+  if (!clause.verb) return null;
+  const context = {
+    verb: clause.verb.main,
+    phrases: clause.phrases,
+    infinitive: clause.words.find(isInfinitive),
+    experiencer: findExperiencer(clause),
+    theme: findTheme(clause),
+    isGeneric: isGeneric(clause),
+  };
+  const name = findMatchingRule(EXPERIENCER_RULES, context);
+  if (name) {
+    return {
+      name,
+      isModal: name === 'necessary',
+      experiencer: context.experiencer,
+      theme: context.theme,
+    };
+  }
+  const modalName = findMatchingRule(MODAL_RULES, context);
+  return modalName ? {name: modalName, isModal: true} : null;
+}

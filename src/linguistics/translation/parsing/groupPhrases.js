@@ -1,0 +1,182 @@
+import {isModifier, isNoun} from '../../analysis/readings.js';
+import {
+  hasLemma,
+  isAdjective,
+  isDegreeAdverb,
+  isName,
+  isNumeral,
+  isPersonalPronoun,
+  isQuantifier,
+} from './wordClasses.js';
+
+// Before these cases a modifier stays in the genitive: "suure koeraga".
+const GENITIVE_AGREEMENT_CASES = [
+  'terminative',
+  'essive',
+  'abessive',
+  'comitative',
+];
+const NOMINAL_POS = [
+  'noun',
+  'properNoun',
+  'pronoun',
+  'adjective',
+  'numeral',
+  'ordinal',
+];
+
+const getCase = word =>
+  word.case === 'shortIllative' ? 'illative' : word.case;
+
+const isNominal = word =>
+  word.wordClass === 'nominal' || NOMINAL_POS.includes(word.pos);
+
+/** A noun, or a word outside the dictionary that has a case ending. */
+const takesModifiers = word => isNoun(word) || (!word.pos && isNominal(word));
+
+/** "suures majas" (in a big house): the modifier repeats the case of head. */
+function agreesWith(word, head) {
+  return (
+    getCase(word) === getCase(head) ||
+    (word.case === 'genitive' && GENITIVE_AGREEMENT_CASES.includes(head.case))
+  );
+}
+
+/** "eesti keel", "5. mai", "suletud uks" (closed door): no case ending. */
+const isIndeclinableModifier = word =>
+  !word.case &&
+  (isAdjective(word) ||
+    word.pos === 'ordinal' ||
+    word.nonFinite === 'participle');
+
+function modifiesHead(word, head) {
+  if (!takesModifiers(head)) return false;
+  // In "Mari Tammele" only the last name is declined.
+  if (isName(word))
+    return isName(head) && [null, 'nominative'].includes(word.case);
+  if (word.concept === 'own' || isIndeclinableModifier(word)) return true;
+  return isModifier(word) && !isNumeral(word) && agreesWith(word, head);
+}
+
+/** "väga suur" (very big), "kui vana" (how old). */
+const gradesNextWord = (word, next) =>
+  (isDegreeAdverb(word) || word.concept === 'how') &&
+  (isAdjective(next) || next.pos === 'adverb');
+
+/** "venna auto" (the brother's car), "minu oma" (my own). */
+const possessesHead = (word, head) =>
+  (takesModifiers(head) || head.concept === 'own') &&
+  (word.lemma === 'oma' ||
+    (word.case === 'genitive' && !isAdjective(word) && !isNumeral(word)));
+
+/** "kaks last" (two children) and "kahele lapsele" (to two children). */
+const countsHead = (word, head) =>
+  isQuantifier(word) &&
+  takesModifiers(head) &&
+  !word.textAfter &&
+  (head.case === 'partitive' ||
+    agreesWith(word, head) ||
+    (word.kind === 'number' && head.case !== 'nominative'));
+
+function createPhrase(head) {
+  return {
+    head,
+    isNominal: isNominal(head),
+    case: isNominal(head) ? (getCase(head) ?? 'nominative') : null,
+    modifiers: [],
+    quantifiers: [],
+    possessor: null,
+    adposition: null,
+  };
+}
+
+function addQuantifier(phrase, word) {
+  phrase.quantifiers.unshift(word);
+  // The partitive after a numeral does not make the phrase an object.
+  if (phrase.head.case === 'partitive') phrase.case = word.case ?? 'nominative';
+}
+
+/** Removes a head and the words that depend on it from the end of words. */
+function takePhrase(words) {
+  const phrase = createPhrase(words.pop());
+  const {head, modifiers} = phrase;
+  while (words.length > 0 && !isPersonalPronoun(head)) {
+    const word = words.at(-1);
+    if (countsHead(word, head)) {
+      addQuantifier(phrase, words.pop());
+    } else if (
+      gradesNextWord(word, modifiers[0] ?? head) ||
+      modifiesHead(word, head)
+    ) {
+      modifiers.unshift(words.pop());
+    } else if (!phrase.possessor && possessesHead(word, head)) {
+      phrase.possessor = takePhrase(words);
+    } else {
+      break;
+    }
+  }
+  return phrase;
+}
+
+const isAdposition = word => word?.pos === 'adposition';
+
+/** As takePhrase, with the adposition: "laua all", "enne tööd", "kell 9". */
+function takeAdpositionalPhrase(words) {
+  const [previous, last] = [words.at(-2), words.at(-1)];
+  if (
+    isAdposition(last) &&
+    last.position !== 'preposition' &&
+    previous &&
+    isNominal(previous)
+  ) {
+    const adposition = words.pop();
+    return {...takePhrase(words), adposition};
+  }
+  const phrase = takePhrase(words);
+  const word = words.at(-1);
+  const isPreposition =
+    isAdposition(word) &&
+    (word.position
+      ? word.position === 'preposition'
+      : words.at(-2)?.case !== 'genitive');
+  if (phrase.isNominal && isPreposition) {
+    phrase.adposition = words.pop();
+  } else if (isNumeral(phrase.head) && hasLemma(word, 'kell')) {
+    phrase.adposition = Object.assign(words.pop(), {concept: 'atClockTime'});
+  }
+  return phrase;
+}
+
+/**
+ * Groups adjacent words into phrases: {head, isNominal, case, modifiers,
+ * quantifiers, possessor, adposition}. An Estonian phrase ends with its head,
+ * so words are read from the right.
+ */
+export function groupPhrases(words) {
+  const remainingWords = [...words];
+  const phrases = [];
+  while (remainingWords.length > 0) {
+    phrases.unshift(takeAdpositionalPhrase(remainingWords));
+  }
+  return phrases;
+}
+
+/** True if phrase is in one of cases and no adposition governs it. */
+export const hasCase = (phrase, ...cases) =>
+  !phrase.adposition && cases.includes(phrase.case);
+
+export const isPlural = ({head, quantifiers}) =>
+  head.number === 'plural' ||
+  quantifiers.some(
+    word =>
+      (isNumeral(word) || hasLemma(word, 'mitu', 'paar')) &&
+      !hasLemma(word, 'üks', '1', 'pool'),
+  );
+
+/** Returns the words of phrase, in no particular order. */
+export const listPhraseWords = phrase => [
+  phrase.head,
+  ...phrase.modifiers,
+  ...phrase.quantifiers,
+  ...(phrase.possessor ? listPhraseWords(phrase.possessor) : []),
+];

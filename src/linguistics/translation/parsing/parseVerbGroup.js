@@ -1,0 +1,52 @@
+import {
+  isCopula,
+  isPastParticiple,
+  isPredicate,
+  isVerb,
+} from '../../analysis/readings.js';
+import {createWordSet} from '../tables.js';
+
+// With these verbs "on" + -nud names a state: "on väsinud" is "is tired".
+const STATE_VERBS = createWordSet('väsima pettuma üllatuma solvuma ehmuma');
+
+/** "ei" negates a statement, and the verb "ära" a command. */
+const isNegator = word =>
+  word.lemma === 'ei' || (word.lemma === 'ära' && isVerb(word));
+
+function findFiniteVerb(words, negator) {
+  const verbs = words.filter(word => isVerb(word) && word !== negator);
+  return verbs.find(isPredicate) ?? (negator && verbs.find(isPastParticiple));
+}
+
+/**
+ * Returns the predicate of a clause, or null if it has no finite verb. In "ei
+ * ole näinud" (has not seen), negator is "ei", auxiliary is "ole" and main is
+ * "näinud".
+ */
+export function parseVerbGroup(words) {
+  const negator = words.findLast(isNegator);
+  const finite = findFiniteVerb(words, negator);
+  if (!finite) return null;
+
+  const participle = isCopula(finite)
+    ? words.find(word => word !== finite && isPastParticiple(word))
+    : undefined;
+  const isPassive = participle?.voice === 'impersonal';
+  const mood = negator?.lemma === 'ära' ? 'imperative' : finite.mood;
+  // "teinuks" is the short form of "oleks teinud" (would have done).
+  const isPastConditional = mood === 'conditional' && finite.tense === 'past';
+  return {
+    negator,
+    auxiliary: participle && finite,
+    main: participle ?? finite,
+    mood: mood ?? 'indicative',
+    tense: finite.tense ?? 'present',
+    person: finite.person ?? negator?.person ?? null,
+    number: finite.number ?? negator?.number ?? null,
+    isNegative: Boolean(negator) || finite.isNegative,
+    isPerfect: (Boolean(participle) && !isPassive) || isPastConditional,
+    isState: STATE_VERBS.has(participle?.lemma),
+    isPassive,
+    isImpersonal: finite.voice === 'impersonal',
+  };
+}

@@ -1,0 +1,31 @@
+import {getGrammar} from './languages/getGrammar.js';
+import {createWords} from './parsing/createWords.js';
+import {parseClauses} from './parsing/parseClauses.js';
+import {renderClause} from './rendering/renderClause.js';
+import {chooseEquivalent} from './senses/chooseEquivalent.js';
+
+/**
+ * An expression replaces its words if it has a translation in lang. A phrasal
+ * verb also does in English, since its words rarely add up to its meaning.
+ */
+function replacesItsWords(expression, lang) {
+  const equivalent = chooseEquivalent(expression, lang);
+  return (
+    Boolean(equivalent) &&
+    (equivalent.lang === lang || expression.kind === 'phrasalVerb')
+  );
+}
+
+/** Returns {segments, words} for each clause and {punctuation} for each mark. */
+export function renderSentence({tokens, expressions}, lang) {
+  const grammar = getGrammar(lang);
+  const words = createWords(
+    tokens,
+    expressions.filter(expression => replacesItsWords(expression, lang)),
+  );
+  return parseClauses(words, grammar).map(item =>
+    item.punctuation
+      ? item
+      : {segments: renderClause(item, grammar), words: item.words},
+  );
+}

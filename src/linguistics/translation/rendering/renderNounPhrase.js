@@ -1,0 +1,171 @@
+import {isVerb} from '../../analysis/readings.js';
+import {isPlural} from '../parsing/groupPhrases.js';
+import {
+  hasLemma,
+  isAnimate,
+  isName,
+  isPersonalPronoun,
+} from '../parsing/wordClasses.js';
+import {getEntry} from '../tables.js';
+import {renderNonFiniteVerb} from './renderVerb.js';
+import {renderWord} from './renderWord.js';
+import {createSegment, joinWords} from './segments.js';
+
+// These postpositions name a destination: "laua alla" (to under the table).
+const DIRECTIONAL_POSTPOSITIONS = [
+  'alla',
+  'ette',
+  'kohale',
+  'kätte',
+  'kõrvale',
+  'peale',
+  'sisse',
+  'taha',
+  'vahele',
+  'äärde',
+  'eest',
+];
+
+/** Returns the features that words agreeing with phrase take. */
+export function getAgreement(phrase, grammar) {
+  const noun = phrase.head.antecedent ?? phrase.head;
+  const isAnimateHead = isName(noun)
+    ? !['illative', 'inessive', 'elative'].includes(phrase.case)
+    : isAnimate(noun);
+  return {
+    case: 'nominative',
+    number:
+      isPlural(phrase) || noun.number === 'plural' ? 'plural' : 'singular',
+    gender: grammar.getGender(noun.equivalent?.text ?? ''),
+    isAnimate: isAnimateHead,
+  };
+}
+
+/** Returns [preposition, case] in the target language. */
+function getMarking({adposition, relation}, {grammar, verbRelations}) {
+  if (!adposition)
+    return verbRelations?.[relation] ?? grammar.relations[relation];
+  const text = renderWord(adposition, grammar);
+  return [
+    text,
+    grammar.getPrepositionCase(
+      text,
+      DIRECTIONAL_POSTPOSITIONS.includes(adposition.lemma),
+    ),
+  ];
+}
+
+function renderPronoun({head}, agreement, {grammar, subjectPronoun}) {
+  if (head.lemma === 'ise' && grammar.reflexives)
+    return grammar.reflexives[subjectPronoun];
+  const forms = getEntry(grammar.pronouns, head.concept ?? head.lemma)?.split(
+    ' ',
+  );
+  return forms?.at(grammar.pronounCases.indexOf(agreement.case));
+}
+
+function renderModifier(word, agreement, grammar) {
+  const text = isVerb(word)
+    ? renderNonFiniteVerb(word, grammar)
+    : getEntry(grammar.determiners, word.lemma);
+  return text
+    ? grammar.inflectModifier(text, agreement)
+    : renderWord(word, grammar, agreement);
+}
+
+/** "minu" is "my". "oma" (own) refers to the subject of the clause. */
+function findPossessive({head}, {grammar, subjectPronoun}) {
+  if (hasLemma(head, 'oma', 'ise')) {
+    return grammar.possessives.oma ?? grammar.possessives[subjectPronoun];
+  }
+  return getEntry(grammar.possessives, head.lemma);
+}
+
+/** Returns the segments of the possessor, as those before and after the head. */
+function renderPossessor({possessor}, agreement, context) {
+  if (!possessor) return {};
+  const {grammar} = context;
+  const possessive = findPossessive(possessor, context);
+  if (possessive) {
+    return {
+      determiner: [
+        createSegment(
+          grammar.inflectModifier(possessive, agreement),
+          possessor.head,
+        ),
+      ],
+    };
+  }
+  const style = grammar.getPossessorStyle(possessor);
+  const relation = style === 'complement' ? 'of' : 'adverbial';
+  const segments = renderNounPhrase(
+    {...possessor, relation, possessorStyle: style},
+    context,
+  );
+  return {[style]: segments};
+}
+
+function renderHead(phrase, agreement, preposition, context) {
+  const {grammar} = context;
+  const text =
+    renderPronoun(phrase, agreement, context) ??
+    renderWord(phrase.head, grammar, agreement);
+  if (phrase.possessorStyle === 'determiner')
+    return grammar.markPossessor(text);
+  return preposition && isPersonalPronoun(phrase.head)
+    ? grammar.adaptPronounToPreposition(text)
+    : text;
+}
+
+/**
+ * Returns the segments of a nominal phrase. The chip of the head also shows
+ * what its case ending means: "poodi" is "to the shop".
+ */
+export function renderNounPhrase(phrase, context) {
+  const {grammar, clause} = context;
+  const {head, modifiers, quantifiers, adposition} = phrase;
+  const [preposition, targetCase = 'prepositional'] = getMarking(
+    phrase,
+    context,
+  );
+  const agreement = {
+    ...(phrase.agreement ?? getAgreement(phrase, grammar)),
+    case: targetCase,
+  };
+  const headAgreement =
+    quantifiers.length > 0
+      ? grammar.applyQuantifier(agreement, quantifiers.at(-1).lemma)
+      : agreement;
+
+  const article = grammar.chooseArticle(phrase, clause);
+  const headText = renderHead(phrase, headAgreement, preposition, context);
+  const headGloss =
+    preposition && !adposition
+      ? joinWords(preposition, article, headText)
+      : headText;
+  const {
+    determiner = [],
+    attribute = [],
+    complement = [],
+  } = renderPossessor(phrase, headAgreement, context);
+  const renderModifiers = (words, features) =>
+    words.map(word =>
+      createSegment(renderModifier(word, features, grammar), word),
+    );
+  const postposedModifiers = grammar.listPostposedModifiers(modifiers);
+
+  return [
+    createSegment(preposition, adposition),
+    createSegment(article),
+    ...determiner,
+    ...renderModifiers(quantifiers, {...agreement, number: 'singular'}),
+    ...renderModifiers(
+      modifiers.filter(word => !postposedModifiers.includes(word)),
+      headAgreement,
+    ),
+    ...attribute,
+    createSegment(headText, head, headGloss),
+    ...renderModifiers(postposedModifiers, headAgreement),
+    ...complement,
+  ];
+}

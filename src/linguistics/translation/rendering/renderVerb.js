@@ -1,0 +1,87 @@
+import {getGrammar} from '../languages/getGrammar.js';
+import {markFallback} from './renderWord.js';
+import {createSegment, joinWords} from './segments.js';
+
+/** Returns the kind of English or other form that a non-finite word takes. */
+function getNonFiniteKind({nonFinite, case: supineCase, tense, voice}) {
+  if (nonFinite === 'participle') {
+    return tense === 'present' && voice === 'personal'
+      ? 'presentParticiple'
+      : 'pastParticiple';
+  }
+  // lugedes (while reading), lugemata (without reading), lugemas (reading)
+  if (nonFinite === 'gerund') return 'gerund';
+  if (supineCase === 'abessive') return 'negativeGerund';
+  return ['inessive', 'elative'].includes(supineCase)
+    ? 'progressive'
+    : 'infinitive';
+}
+
+/** Returns the translation of an infinitive, gerund or participle. */
+export function renderNonFiniteVerb(
+  word,
+  grammar,
+  {followsModal = false, isBounded = false} = {},
+) {
+  const {equivalent} = word;
+  if (!equivalent) return word.surface;
+  const form = {kind: getNonFiniteKind(word), followsModal, isBounded};
+  return markFallback(
+    getGrammar(equivalent.lang).inflectNonFinite(equivalent, form),
+    equivalent,
+    grammar,
+  );
+}
+
+/** Returns {negationPrefix, finite, negation, main}; any may be absent. */
+function conjugate({equivalent, surface}, form, grammar) {
+  if (equivalent?.lang === grammar.lang)
+    return grammar.conjugate(equivalent, form);
+  const negation = form.isNegative ? grammar.negation : {};
+  if (!equivalent) return {...negation, main: surface};
+  const {finite, main} = getGrammar(equivalent.lang).conjugate(equivalent, {
+    ...form,
+    isNegative: false,
+    isInverted: false,
+  });
+  return {
+    ...negation,
+    finite: markFallback(joinWords(finite, main), equivalent, grammar),
+  };
+}
+
+/** The chip of "ei" shows the negation, so the chip of its verb does not. */
+function listVerbGlosses({negator, auxiliary, main}, form, grammar) {
+  const parts = conjugate(
+    main,
+    {...form, isInverted: false, isNegative: form.isNegative && !negator},
+    grammar,
+  );
+  const auxiliaryText = joinWords(
+    parts.negationPrefix,
+    parts.finite,
+    parts.negation,
+  );
+  if (auxiliary && parts.main) {
+    return [
+      createSegment('', auxiliary, auxiliaryText),
+      createSegment('', main, parts.main),
+    ];
+  }
+  return [createSegment('', main, joinWords(auxiliaryText, parts.main))];
+}
+
+/** Returns the segments of a verb group by slot name. */
+export function renderVerbGroup(verb, form, grammar) {
+  const {negationPrefix, finite, negation, main} = conjugate(
+    verb.main,
+    form,
+    grammar,
+  );
+  return {
+    negationPrefix: [createSegment(negationPrefix)],
+    finite: [createSegment(finite)],
+    negation: [createSegment(negation)],
+    main: [createSegment(main), ...listVerbGlosses(verb, form, grammar)],
+  };
+}

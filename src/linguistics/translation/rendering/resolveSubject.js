@@ -1,0 +1,71 @@
+import {isPersonalPronoun} from '../parsing/wordClasses.js';
+import {getPerson, getPersonalPronoun} from '../persons.js';
+import {getAgreement} from './renderNounPhrase.js';
+
+function describePhrase(phrase, grammar) {
+  const {gender, number} = getAgreement(phrase, grammar);
+  return {
+    person: getPerson(phrase.head.lemma),
+    number: phrase.hasConjunct ? 'plural' : number,
+    gender: isPersonalPronoun(phrase.head) ? 'masculine' : gender,
+  };
+}
+
+const getPronounText = (features, grammar) =>
+  grammar.pronouns[getPersonalPronoun(features)].split(' ')[0];
+
+/** "Mees, kes tuli, on arst": a subject still without a verb comes first. */
+function findEarlierSubject(clause) {
+  const clauses = [];
+  for (let other = clause.previous; other; other = other.previous) {
+    if (other.subject) clauses.push(other);
+  }
+  return (clauses.find(({verb}) => !verb) ?? clauses[0])?.subject;
+}
+
+const IMPERSONAL_FEATURES = {person: 3, number: 'singular', gender: 'neuter'};
+
+/** Estonian omits a subject that the verb ending or an earlier clause shows. */
+function inferSubject(clause, grammar) {
+  const {verb, type} = clause;
+  if (verb.isImpersonal)
+    return {...IMPERSONAL_FEATURES, ...grammar.impersonalSubject};
+
+  const verbFeatures = {
+    person: verb.person ?? 2,
+    number: verb.number ?? 'singular',
+    gender: 'masculine',
+  };
+  if (verb.mood === 'imperative') return verbFeatures;
+
+  // "Ta tuli ja läks" (he came and went), "Ta ütles, et tuleb" (that he comes)
+  const earlierSubject = findEarlierSubject(clause);
+  const earlier = earlierSubject && describePhrase(earlierSubject, grammar);
+  if (earlier && [null, earlier.person].includes(verb.person)) {
+    return {
+      ...earlier,
+      text: type === 'statement' ? '' : getPronounText(earlier, grammar),
+    };
+  }
+  // "Sajab" (it rains), "Tulen" (I come)
+  if (!verb.person || (verb.person === 3 && verb.number === 'singular')) {
+    return {...IMPERSONAL_FEATURES, text: grammar.words.dummySubject};
+  }
+  return {...verbFeatures, text: getPronounText(verbFeatures, grammar)};
+}
+
+/**
+ * Returns {person, number, gender, text} of the subject of clause. text is a
+ * subject that the target language needs and the Estonian clause lacks.
+ */
+export function resolveSubject(clause, grammar) {
+  const {subject, construction, verb} = clause;
+  const text =
+    construction && !construction.experiencer
+      ? grammar.constructions[construction.name].subject
+      : undefined;
+  if (subject) return {...describePhrase(subject, grammar), text};
+  if (!verb || construction?.experiencer || text !== undefined)
+    return {...IMPERSONAL_FEATURES, text};
+  return inferSubject(clause, grammar);
+}
