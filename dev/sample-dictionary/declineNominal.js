@@ -1,18 +1,6 @@
+import {CASE_ENDINGS_BY_CODE} from '../../src/linguistics/morphCodes.js';
 import {addEnding, endsInVowel, markEnding} from './formTable.js';
 
-const CASE_ENDINGS = {
-  Ill: 'sse',
-  In: 's',
-  El: 'st',
-  All: 'le',
-  Ad: 'l',
-  Abl: 'lt',
-  Tr: 'ks',
-  Ter: 'ni',
-  Es: 'na',
-  Ab: 'ta',
-  Kom: 'ga',
-};
 const CASES_WITHOUT_SHORT_PLURAL = ['Ter', 'Es', 'Ab', 'Kom'];
 
 /**
@@ -37,7 +25,7 @@ function deriveShortPluralStems([genitive], partitivePlurals) {
 
 function buildCaseForms(numberCode, buildVariants) {
   return Object.fromEntries(
-    Object.entries(CASE_ENDINGS).map(([caseCode, ending]) => [
+    Object.entries(CASE_ENDINGS_BY_CODE).map(([caseCode, ending]) => [
       numberCode + caseCode,
       buildVariants(ending, caseCode),
     ]),
