@@ -17,6 +17,8 @@ export const useHistoryStore = createStoreHook('history');
 export const useFavoritesStore = createStoreHook('favorites');
 export const useViewsStore = createStoreHook('views');
 export const useActivityStore = createStoreHook('activity');
+export const useFormsTrainerStore = createStoreHook('formsTrainer');
+export const useSupporterStore = createStoreHook('supporter');
 
 export const useTranslationLang = () =>
   useSettingsStore(state => state.translationLang);

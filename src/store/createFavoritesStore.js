@@ -1,3 +1,5 @@
+import {createUpdateWordAction} from './createUpdateWordAction.js';
+
 export const selectIsFavorite = (state, wordId) =>
   state.words.some(word => word.wordId === wordId);
 
@@ -24,6 +26,8 @@ export function createFavoritesStore({createPersistedStore, clock}) {
           const favorite = {wordId, lemma, cefr, glosses, addedAt};
           set({words: [...getOtherWords(wordId), favorite]});
         },
+
+        updateWord: createUpdateWordAction(set, get),
 
         removeFavorite: wordId => set({words: getOtherWords(wordId)}),
       };

@@ -1,3 +1,5 @@
+import {createUpdateWordAction} from './createUpdateWordAction.js';
+
 /** Returns the store of view counts, unique by wordId and unordered. */
 export function createViewsStore({createPersistedStore, clock}) {
   return createPersistedStore({
@@ -6,12 +8,15 @@ export function createViewsStore({createPersistedStore, clock}) {
     isSharded: true,
     initialState: {words: []},
     createActions: (set, get) => ({
-      recordView({wordId, lemma, glosses}) {
+      updateWord: createUpdateWordAction(set, get),
+
+      recordView({wordId, lemma, cefr, glosses}) {
         const {words} = get();
         const previousView = words.find(word => word.wordId === wordId);
         const view = {
           wordId,
           lemma,
+          cefr,
           glosses,
           count: (previousView?.count ?? 0) + 1,
           lastAt: new Date(clock.now()).toISOString(),

@@ -1,0 +1,12 @@
+export {default as common} from './common.json';
+export {default as favorites} from './favorites.json';
+export {default as formsTrainer} from './formsTrainer.json';
+export {default as grammar} from './grammar.json';
+export {default as learn} from './learn.json';
+export {default as placement} from './placement.json';
+export {default as search} from './search.json';
+export {default as sentence} from './sentence.json';
+export {default as settings} from './settings.json';
+export {default as stats} from './stats.json';
+export {default as support} from './support.json';
+export {default as wordDetail} from './wordDetail.json';

@@ -1,0 +1,3 @@
+export * from './metrics.js';
+export * from './typography.js';
+export {useColors} from './useColors.js';
