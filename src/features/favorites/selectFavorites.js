@@ -1,0 +1,9 @@
+import {sortByEstonianAlphabet} from '../../linguistics/estonianAlphabet.js';
+
+/** Returns the favorites of level (null for all), in order: 'alphabet' or 'date'. */
+export function selectFavorites(favorites, {level, order}) {
+  const matches = favorites.filter(({cefr}) => !level || cefr === level);
+  return order === 'alphabet'
+    ? sortByEstonianAlphabet(matches)
+    : matches.sort((a, b) => Date.parse(b.addedAt) - Date.parse(a.addedAt));
+}

@@ -1,0 +1,72 @@
+import {setStringAsync} from 'expo-clipboard';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  AppText,
+  Card,
+  IconButton,
+  LoadingView,
+  showToast,
+  Skeleton,
+} from '../../components/index.js';
+
+const TranslationCard = ({result, isLoading}) => {
+  const {t} = useTranslation('sentence');
+  const {translation, lang, errorKind} = result;
+  const hasDictionaryFailed = Boolean(errorKind) && errorKind !== 'offline';
+
+  const copyTranslation = async () => {
+    await setStringAsync(translation);
+    showToast(t('copied'));
+  };
+
+  return (
+    <Card color="primaryContainer" style={styles.card}>
+      <View style={styles.header}>
+        <AppText variant="secondaryStrong" color="primary" style={styles.label}>
+          {t('literalTranslation')}
+        </AppText>
+        {Boolean(translation) && (
+          <IconButton
+            icon="content-copy"
+            size={20}
+            color="primary"
+            label={t('copy')}
+            onPress={copyTranslation}
+          />
+        )}
+      </View>
+      {Boolean(translation) && (
+        <AppText selectable variant="heading" accessibilityLanguage={lang}>
+          {translation}
+        </AppText>
+      )}
+      {!translation && isLoading && (
+        <LoadingView style={styles.skeletons}>
+          <Skeleton height={18} />
+          <Skeleton height={18} width="60%" />
+        </LoadingView>
+      )}
+      {!translation && !isLoading && (
+        <AppText color="secondaryText">
+          {t(hasDictionaryFailed ? 'unavailable' : 'unavailableOffline')}
+        </AppText>
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {paddingTop: 2},
+  header: {
+    minHeight: 44,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -12,
+    marginBottom: -4,
+  },
+  label: {flex: 1},
+  skeletons: {gap: 10, paddingVertical: 5},
+});
+
+export default TranslationCard;

@@ -1,0 +1,1 @@
+export {default as SentenceScreen} from './SentenceScreen.js';

@@ -1,0 +1,28 @@
+// Spelled out because Intl.Collator depends on the locale data of the phone.
+const ALPHABET = ' -abcdefghijklmnopqrsšzžtuvwõäöüxy';
+// Ranks start above the code units of digits and punctuation, which sort first.
+const FIRST_RANK_CODE_UNIT = 0x100;
+
+const RANKS_BY_LETTER = new Map(
+  [...ALPHABET].map((letter, index) => [
+    letter,
+    String.fromCharCode(FIRST_RANK_CODE_UNIT + index),
+  ]),
+);
+
+// A foreign accented letter (é) ranks as its base letter.
+const getRank = letter =>
+  RANKS_BY_LETTER.get(letter) ??
+  RANKS_BY_LETTER.get(letter.normalize('NFD')[0]) ??
+  letter;
+
+/** Returns a copy of words ({lemma}) in the order of the Estonian alphabet. */
+export function sortByEstonianAlphabet(words) {
+  return words
+    .map(word => ({
+      word,
+      key: Array.from(word.lemma.toLowerCase(), getRank).join(''),
+    }))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .map(({word}) => word);
+}
