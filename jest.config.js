@@ -20,6 +20,7 @@ const PLATFORM_TEST_DIRECTORIES = [
   'src/features',
   'src/i18n',
   'src/navigation',
+  'src/services/media',
   'src/theme',
   'test/acceptance',
   'test/app',
