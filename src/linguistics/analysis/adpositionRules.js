@@ -1,4 +1,19 @@
-import {canBe, isGenitive, isLikely, isNominal, mustBe} from './readings.js';
+import {
+  canBe,
+  createLemmaTest,
+  isGenitive,
+  isNominal,
+  isNominative,
+  isPartitive,
+  mustBe,
+} from './readings.js';
+
+const isTimeUnit = createLemmaTest(
+  'sekund minut hetk tund päev nädal kuu aasta sajand aeg',
+);
+
+const isDuration = reading =>
+  isTimeUnit(reading) && (isNominative(reading) || isPartitive(reading));
 
 const isPreposition = reading => reading.position === 'preposition';
 const isPostposition = reading => reading.position === 'postposition';
@@ -11,29 +26,33 @@ function listPhraseWords(word) {
     : [word];
 }
 
+// A number in digits shows no case.
+const isGovernedBy = adposition => reading =>
+  reading.source === 'number' ||
+  (isNominal(reading) && reading.case === adposition.governedCase);
+
 /** "üle tee" (across the road): a preposition precedes the case it governs. */
 export function selectPreposition(reading, {next}) {
   return (
     isPreposition(reading) &&
-    listPhraseWords(next).some(word =>
-      canBe(
-        word,
-        other => isNominal(other) && other.case === reading.governedCase,
-      ),
-    )
+    listPhraseWords(next).some(word => canBe(word, isGovernedBy(reading)))
   );
 }
 
-/** "laua alla" (under the table): a postposition follows a genitive. */
+/** "laua alla" (under the table): a postposition follows the case it governs. */
 export function selectPostposition(reading, {previous}) {
-  return isPostposition(reading) && canBe(previous, isGenitive);
+  if (!isPostposition(reading)) return false;
+  // "tagasi" (back) means "ago" only after a duration: "kaks päeva tagasi".
+  const isComplement =
+    reading.lemma === 'tagasi' ? isDuration : isGovernedBy(reading);
+  return canBe(previous, isComplement);
 }
 
 /** "maja ees" (in front of the house): the adposition decides the case. */
 export function selectGovernedCase(reading, {previous, next}) {
-  if (mustBe(next, isPostposition)) return isGenitive(reading);
-  return isLikely(
-    previous,
-    other => isPreposition(other) && other.governedCase === reading.case,
+  const isGoverning = adposition => adposition.governedCase === reading.case;
+  return (
+    (mustBe(next, isPostposition) && mustBe(next, isGoverning)) ||
+    (mustBe(previous, isPreposition) && mustBe(previous, isGoverning))
   );
 }

@@ -1,3 +1,4 @@
+import {VERB_PARTICLES} from '../function-words/adverbs.js';
 import {
   canBe,
   getWordsBefore,
@@ -9,87 +10,113 @@ import {
   isModifier,
   isNominal,
   isNominative,
+  isNoun,
   isPartitive,
   isPredicate,
-  isVerb,
   mustBe,
 } from './readings.js';
+import {isMotionVerb, isTransferVerb, isTransitive} from './verbClasses.js';
 
-// Verbs whose subject moves to a place, and verbs that move their object.
-const MOTION_VERBS = new Set(
-  'minema tulema sõitma jõudma jääma kolima astuma jooksma lendama sattuma kukkuma saabuma kuuluma'.split(
-    ' ',
-  ),
-);
-const TRANSFER_VERBS = new Set(
-  'panema viima tooma saatma viskama jätma'.split(' '),
-);
+const isAttribute = word =>
+  isLikely(word, isModifier) && isLikely(word.next, isNominal);
 
-const hasSubject = word =>
-  word.clause.some(
-    other =>
-      other !== word &&
-      mustBe(other, isNominative) &&
-      !(isLikely(other, isModifier) && isLikely(other.next, isNominal)) &&
-      !isLikely(other, ({pos}) => pos === 'adjective'),
-  );
+const isNounSubject = reading =>
+  isNominative(reading) && reading.pos !== 'adjective';
 
-const takesNounSubject = verb =>
-  isPredicate(verb) &&
-  verb.voice === 'personal' &&
-  !isImperative(verb) &&
-  (verb.person ?? 3) === 3;
+const followsPredicate = word =>
+  getWordsBefore(word).some(other => isLikely(other, isPredicate));
 
-/** "läks poodi" (went to the shop): a verb of motion takes a destination. */
-export function selectDestination(reading, word) {
-  if (reading.case !== 'shortIllative') return false;
-  return hasInClause(
-    word,
-    ({lemma}) => MOTION_VERBS.has(lemma) || TRANSFER_VERBS.has(lemma),
+// The subject is a nominative, or the personal ending of "loen" (I read). A
+// nominative noun after the verb may be an object, so it yields to one before it.
+function hasOtherSubject(word) {
+  const isSubject = other =>
+    mustBe(other, isNounSubject) &&
+    !isAttribute(other) &&
+    (!isLikely(other, isNoun) ||
+      !followsPredicate(other) ||
+      followsPredicate(word));
+  return (
+    hasInClause(word, ({person}) => person === 1 || person === 2) ||
+    word.clause.some(other => other !== word && isSubject(other))
   );
 }
 
-/** "Mul pole raha" (I have no money): what does not exist is partitive. */
-export function selectPartitiveAfterNegation(reading, word) {
+const isActivePredicate = reading =>
+  isPredicate(reading) &&
+  reading.voice === 'personal' &&
+  !isImperative(reading);
+
+/** "läks poodi" (went to the shop): a verb of motion takes a destination. */
+export function selectDestination(reading, word) {
+  return (
+    reading.case === 'shortIllative' &&
+    reading.lemma !== 'aeg' &&
+    hasInClause(word, verb => isMotionVerb(verb) || isTransferVerb(verb))
+  );
+}
+
+/** "Mul pole raha", "Mul on raha vaja": what is absent or needed is partitive. */
+export function selectPartitiveOfAbsence(reading, word) {
   return (
     isPartitive(reading) &&
-    reading.pos !== 'adjective' &&
-    getWordsBefore(word).some(other =>
-      isLikely(
-        other,
-        verb => verb.isNegative && !(isCopula(verb) && hasSubject(word)),
-      ),
+    isNoun(reading) &&
+    !hasOtherSubject(word) &&
+    !hasInClause(
+      word,
+      other => other.pos === 'adjective' && isNominative(other),
+    ) &&
+    hasInClause(
+      word,
+      other =>
+        (isCopula(other) && other.isNegative) ||
+        ['vaja', 'tarvis'].includes(other.lemma),
     )
   );
 }
 
-/** "Ema loeb" (mother reads): a third-person verb needs a nominative. */
+/** "Ema loeb" (mother reads): a verb needs a subject in the nominative. */
 export function selectSubject(reading, word) {
   return (
     isNominative(reading) &&
-    isLikely(word, isNominal) &&
-    !hasSubject(word) &&
+    !hasOtherSubject(word) &&
     word.clause.some(other =>
       canBe(
         other,
         verb =>
-          takesNounSubject(verb) &&
+          isActivePredicate(verb) &&
           (verb.number ?? reading.number) === reading.number,
       ),
     )
   );
 }
 
-/** "Ma söön kala" (I eat fish): beside the subject, a noun is the object. */
-export function selectPartitiveObject(reading, word) {
+/** "Sõin kala ära" (I ate the fish up): a finished action has a genitive object. */
+export function selectTotalObject(reading, word) {
+  const isResult = other =>
+    other.case === 'translative' ||
+    (other.pos === 'adverb' && Object.hasOwn(VERB_PARTICLES, other.lemma));
   return (
-    isPartitive(reading) &&
-    isLikely(word, isNominal) &&
-    hasInClause(word, verb => isVerb(verb) && !isCopula(verb))
+    isGenitive(reading) &&
+    isNoun(reading) &&
+    followsPredicate(word) &&
+    hasInClause(word, isTransitive) &&
+    hasInClause(word, verb => isActivePredicate(verb) && !verb.isNegative) &&
+    (hasInClause(word, isResult) || !canBe(word, isPartitive))
   );
 }
 
-/** "Siin on vett ja õli": a genitive with no noun after it has no role. */
-export function rejectGenitiveWithoutHead(reading) {
+/** "Ma söön kala" (I am eating fish): any other object is partitive. */
+export function selectPartitiveObject(reading, word) {
+  return (
+    isPartitive(reading) &&
+    hasInClause(
+      word,
+      verb => isTransitive(verb) && verb.formCode !== 'PtsPtIps',
+    )
+  );
+}
+
+/** "Head päeva!" (have a good day): a genitive needs a noun or verb to govern it. */
+export function rejectUngovernedGenitive(reading) {
   return !isGenitive(reading);
 }

@@ -1,58 +1,63 @@
 import {CASE_ENDINGS_BY_CODE, INDECLINABLE_CODE} from '../morphCodes.js';
 
-const INDECLINABLE_POS = [
-  'adverb',
-  'adposition',
-  'conjunction',
-  'interjection',
-];
+export const isIndeclinablePos = pos =>
+  ['adverb', 'adposition', 'conjunction', 'interjection'].includes(pos);
 
 // Endings that identify a form of any verb, whatever its stem.
-const VERB_CODES_BY_ENDING = {
-  b: ['IndPrSg3'],
-  vad: ['IndPrPl3'],
-  akse: ['IndPrIps'],
-  nud: ['PtsPtPs', 'PtsPtPsNeg'],
-};
+const VERB_CODES_BY_ENDING = [
+  ['b', 'IndPrSg3'],
+  ['akse', 'IndPrIps'],
+  ['nud', 'PtsPtPs', 'PtsPtPsNeg'],
+];
 
 // Endings that identify a form when they follow the unchanged stem of the
 // lemma: "ela" + "sin" from "elama".
-const VERB_CODES_BY_STEM_ENDING = {
-  ma: ['Sup'],
-  mas: ['SupIn'],
-  mast: ['SupEl'],
-  mata: ['SupAb'],
-  n: ['IndPrSg1'],
-  me: ['IndPrPl1'],
-  te: ['IndPrPl2'],
-  sin: ['IndIpfSg1'],
-  s: ['IndIpfSg3'],
-  is: ['IndIpfSg3'],
-  sime: ['IndIpfPl1'],
-  site: ['IndIpfPl2'],
-  sid: ['IndIpfPl3', 'IndIpfSg2'],
-  ks: ['KndPrPs'],
-};
+const VERB_CODES_BY_STEM_ENDING = [
+  ['ma', 'Sup'],
+  ['mas', 'SupIn'],
+  ['mast', 'SupEl'],
+  ['mata', 'SupAb'],
+  ['n', 'IndPrSg1'],
+  ['d', 'IndPrSg2'],
+  ['me', 'IndPrPl1'],
+  ['te', 'IndPrPl2'],
+  ['vad', 'IndPrPl3'],
+  ['sin', 'IndIpfSg1'],
+  ['s', 'IndIpfSg3'],
+  ['is', 'IndIpfSg3'],
+  ['sime', 'IndIpfPl1'],
+  ['site', 'IndIpfPl2'],
+  ['sid', 'IndIpfPl3', 'IndIpfSg2'],
+  ['ks', 'KndPrPs'],
+];
+
+const SINGULAR_CODES_BY_ENDING = Object.entries(CASE_ENDINGS_BY_CODE).map(
+  ([caseCode, ending]) => [ending, `Sg${caseCode}`],
+);
+
+const findCodes = (table, isMatch) =>
+  table.find(([ending]) => isMatch(ending))?.slice(1) ?? null;
 
 function inferVerbCodes(form, lemma) {
-  const stem = lemma.slice(0, -'ma'.length);
-  const match =
-    Object.entries(VERB_CODES_BY_STEM_ENDING).find(
-      ([ending]) => form === stem + ending,
-    ) ??
-    Object.entries(VERB_CODES_BY_ENDING).find(
-      // "kasvad" (you grow) is the stem "kasva" + d, not a form in -vad.
-      ([ending]) => form.endsWith(ending) && form !== `${stem}d`,
-    );
-  return match?.[1] ?? null;
+  const stem = lemma.replace(/ma$/, '');
+  return (
+    findCodes(VERB_CODES_BY_STEM_ENDING, ending => form === stem + ending) ??
+    findCodes(VERB_CODES_BY_ENDING, ending => form.endsWith(ending))
+  );
 }
 
-// "majas" is "maja" + s.
 function inferNominalCodes(form, lemma) {
-  const match = Object.entries(CASE_ENDINGS_BY_CODE).find(
-    ([, ending]) => form === lemma + ending,
+  // A genitive ends in a vowel, so "kool" can only be the nominative. A final
+  // -d, -s or -t could also be an ending.
+  if (form === lemma && /([^aeiouõäöüdst]|[lm]ine)$/.test(lemma))
+    return ['SgN'];
+  // "maja" + s, "inimese" + le.
+  const genitive = lemma.replace(/ne$/, 'se');
+  if (!/[aeiouõäöü]$/.test(genitive)) return null;
+  return findCodes(
+    SINGULAR_CODES_BY_ENDING,
+    ending => form === genitive + ending,
   );
-  return match && /[aeiouõäöü]$/.test(lemma) ? [`Sg${match[0]}`] : null;
 }
 
 /**
@@ -62,7 +67,7 @@ function inferNominalCodes(form, lemma) {
  */
 export function inferFormCodes(form, {lemma, pos}) {
   if (!pos) return null;
-  if (INDECLINABLE_POS.includes(pos)) {
+  if (isIndeclinablePos(pos)) {
     return form === lemma ? [INDECLINABLE_CODE] : null;
   }
   return pos === 'verb'

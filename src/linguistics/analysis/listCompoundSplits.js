@@ -1,46 +1,47 @@
-const MIN_PART_LENGTH = 3;
-const STEM_PREFIX_LENGTH = 4;
+import {sortByKeys} from '../search/sortByKeys.js';
 
+const MIN_PART_LENGTH = 3;
+
+const EXPLICIT_SPLIT = /^(?:(.+)-|([^\p{L}]+))(\p{L}.*)$/u;
 // An Estonian word starts with at most one consonant, or a cluster from loans.
 const WORD_START = /^([^aeiouõäöü]?|[bfgkp][lr]|[dt]r|s[kpt]r?|kv)[aeiouõäöü]/;
+// A suffix with a case ending can be spelled like a word: the "mise" + "ga" of
+// "lugemisega", or "laste", which is also "of children".
+const SUFFIX = '([dlmnt][aeu]|s[et]|ja|va|ka|mis[et]?|l[ai]s[et]e?)';
+const CASE_ENDING = '([dt]e|i)?(sse|st?|l[et]?|ks|ni|[ntg]a|[dt])?';
+const INFLECTED_SUFFIX = new RegExp(`^${SUFFIX}${CASE_ENDING}$`);
 
-const stemPrefixesByLevelWords = new WeakMap();
-
-// Inflection rarely changes the first letters of a word.
-function getStemPrefixes(levelWords) {
-  if (!stemPrefixesByLevelWords.has(levelWords)) {
-    const prefixes = levelWords.map(({lemma}) =>
-      lemma.slice(0, STEM_PREFIX_LENGTH),
-    );
-    stemPrefixesByLevelWords.set(levelWords, new Set(prefixes));
+// Inflection keeps most of a lemma, but replaces -ne: "inimene", "inimese".
+function measureCommonStem(text, levels) {
+  const isLemma = lemma => levels?.findByLemma(lemma).length > 0;
+  for (let length = text.length; length >= MIN_PART_LENGTH; length -= 1) {
+    const stem = text.slice(0, length);
+    if (isLemma(stem) || isLemma(`${stem}ne`)) return length;
   }
-  return stemPrefixesByLevelWords.get(levelWords);
+  return 0;
 }
 
 /**
- * Returns the ways to cut form into [{modifier, head}], most likely first:
- * heads that start like one of levelWords, then longer heads. Only the head of
- * a compound inflects. A hyphen, if any, is the only cut and stays in modifier.
+ * Returns the ways to cut form into [{modifier, head}], most likely first: the
+ * more letters belong to words of the level index, the likelier. levels may be
+ * null. A hyphen or a number gives the only cut, marked isExplicit.
  */
-export function listCompoundSplits(form, levelWords) {
-  const splitAt = index => ({
+export function listCompoundSplits(form, levels) {
+  const explicitMatch = EXPLICIT_SPLIT.exec(form);
+  if (explicitMatch) {
+    const [, word, number, head] = explicitMatch;
+    return [{modifier: word ?? number, head, isExplicit: true}];
+  }
+  const splits = Array.from(form, (_, index) => ({
     modifier: form.slice(0, index),
     head: form.slice(index),
-  });
-  const explicitModifier = /^.*[-\d](?=\p{L})/u.exec(form);
-  if (explicitModifier) return [splitAt(explicitModifier[0].length)];
-
-  const splits = Array.from(form, (_, index) => splitAt(index)).filter(
+  })).filter(
     ({modifier, head}) =>
-      modifier.length >= MIN_PART_LENGTH &&
-      head.length >= MIN_PART_LENGTH &&
-      WORD_START.test(head),
+      Math.min(modifier.length, head.length) >= MIN_PART_LENGTH &&
+      WORD_START.test(head) &&
+      !INFLECTED_SUFFIX.test(head),
   );
-  const prefixes = getStemPrefixes(levelWords);
-  const hasCommonHead = ({head}) =>
-    prefixes.has(head.slice(0, STEM_PREFIX_LENGTH));
-  return [
-    ...splits.filter(hasCommonHead),
-    ...splits.filter(split => !hasCommonHead(split)),
-  ];
+  return sortByKeys(splits, ({modifier, head}) => [
+    -measureCommonStem(modifier, levels) - measureCommonStem(head, levels),
+  ]);
 }

@@ -12,6 +12,8 @@ const SUFFIXES = [
   // lugema (read) -> lugev (reading), loetav (being read)
   ['v va vat', 'vad vate vaid', 'adjective', 'PtsPrPs', 'v'],
   ['v va vat', 'vad vate vaid', 'adjective', 'PtsPrIps', 'v'],
+  // nakatunud (infected) -> nakatunu (an infected person)
+  ['nu nu nut', 'nud nute nuid', 'noun', 'PtsPtPs', 'nud'],
   // kass (cat) -> kassike (little cat)
   ['ke kese kest', 'kesed keste kesi', 'noun', 'SgG', ''],
   // sõber (friend) -> sõbralik (friendly)

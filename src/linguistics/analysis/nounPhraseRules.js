@@ -1,5 +1,9 @@
 import {
   canBe,
+  createLemmaTest,
+  getPerson,
+  hasInClause,
+  isAgreeing,
   isCoordinator,
   isGenitive,
   isLikely,
@@ -11,32 +15,20 @@ import {
   mustBe,
 } from './readings.js';
 
-// Before a noun in one of these cases, a modifier is in the genitive.
-const NON_AGREEING_CASES = ['terminative', 'essive', 'abessive', 'comitative'];
-
-const QUANTIFIERS = new Set(
-  'palju vähe rohkem vähem natuke veidi pisut piisavalt mitu paar pool'.split(
-    ' ',
-  ),
+const isQuantityWord = createLemmaTest(
+  'palju vähe rohkem vähem natuke veidi pisut piisavalt mitu paar pool',
+  'osa hulk tükk klaas tass pudel pakk kott kilo gramm liiter',
 );
+const isPossessivePronoun = createLemmaTest('oma tema meie teie');
 
 const isQuantifier = reading =>
-  (QUANTIFIERS.has(reading.lemma) ||
+  (isQuantityWord(reading) ||
     (reading.pos === 'numeral' && !['üks', '1'].includes(reading.lemma))) &&
   (!isNominal(reading) || isNominative(reading));
 
-function isAgreeing(modifier, head) {
-  if (!isModifier(modifier) || !isNominal(head)) return false;
-  if (modifier.number !== head.number) return false;
-  if (NON_AGREEING_CASES.includes(head.case)) return isGenitive(modifier);
-  const isIllative = reading => /illative/i.test(reading.case);
-  return modifier.case === head.case || [modifier, head].every(isIllative);
-}
-
-/** "viis last" (five children): a numeral precedes a singular partitive. */
-export function selectNumeralBeforePartitive(reading, {next}) {
-  const isBeforePartitive = canBe(next, ({formCode}) => formCode === 'SgP');
-  return isBeforePartitive && isQuantifier(reading);
+/** "kuus last" (six children): before a partitive, "kuus" is not "in a month". */
+export function selectQuantifierBeforePartitive(reading, {next}) {
+  return isQuantifier(reading) && canBe(next, isPartitive);
 }
 
 /** "600 eurot kuus" is "a month": "kuus" (six) would have nothing to count. */
@@ -59,18 +51,51 @@ export function selectAgreementWithModifier(reading, {previous}) {
 }
 
 /** "vana mehe" (of an old man): "vana" is genitive, as "mehe" is. */
-export function selectAgreementWithHead(reading, {next}) {
+export function selectAgreementWithHead(reading, word) {
+  const isAdverb = isLikely(word, ({pos}) => pos === 'adverb');
   return (
-    isLikely(next, isNominal) && canBe(next, head => isAgreeing(reading, head))
+    isLikely(word.next, isAdverb ? isNoun : isNominal) &&
+    canBe(word.next, head => isAgreeing(reading, head))
   );
 }
 
+// Postpositions outside the built-in table are case forms of nouns, and most
+// unknown words are nouns.
+const canBeHead = reading =>
+  isNoun(reading) ||
+  reading.source === 'ending' ||
+  (reading.pos === 'adposition' && reading.source === 'dictionary');
+
 /** "maja uks" (the door of the house): a noun before a noun is genitive. */
 export function selectGenitiveAttribute(reading, {next}) {
+  const isBeforeNoun =
+    isLikely(next, canBeHead) ||
+    (isLikely(next, ({pos}) => pos === 'adjective') &&
+      isLikely(next.next, isNoun));
+  return isGenitive(reading) && isNoun(reading) && isBeforeNoun;
+}
+
+/** "Meie kodu on siin" (our home is here): "meie" is "our", not "we". */
+export function selectPossessivePronoun(reading, word) {
+  const hasOwnVerb = hasInClause(
+    word,
+    verb =>
+      verb.person === getPerson(reading) && verb.number === reading.number,
+  );
   return (
     isGenitive(reading) &&
-    (isNoun(reading) || reading.lemma === 'oma') &&
-    isLikely(next, isNoun)
+    isPossessivePronoun(reading) &&
+    isLikely(word.next, other => isNoun(other) || other.pos === 'adjective') &&
+    (['oma', 'tema'].includes(word.form) || !hasOwnVerb)
+  );
+}
+
+/** "terve konvoi" needs no guess if its modifier has only one reading. */
+export function selectAgreementWithCertainModifier(reading, word) {
+  return (
+    word.previous?.readings.length === 1 &&
+    word.previous.readings[0].pos !== 'pronoun' &&
+    selectAgreementWithModifier(reading, word)
   );
 }
 

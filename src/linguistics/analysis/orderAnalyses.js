@@ -1,36 +1,44 @@
 import {getLevelRank} from '../levels.js';
+import {sortByKeys} from '../search/sortByKeys.js';
 
-// Forms that are so rare that another word is the better reading even if it
-// is less common: "autoni" (up to the car), "lugenuks" (would have read).
-const RARE_FORM_CODE = /^(Kvt|KndPt|SupTr|SupIps)|^(Sg|Pl)(Ter|Es|Ab)$/;
+const RARE_VERB_CODE = /^(Kvt|KndPt|KndPrIps|IndPrIps_|SupTr|SupIps|PtsPr)/;
+const RARE_CASE_CODE = /^(Sg|Pl)(Ter|Es|Ab)$/;
+const PLURAL_LOCAL_CASE_CODE = /^Pl(Ill|In|El|All|Ad|Abl|Tr)$/;
+const LONG_PLURAL_ENDING = /[dt]e(sse|s|st|le|l|lt|ks)$/;
 
-// One spelling often has several of these codes; any other code precedes them.
-const AMBIGUOUS_CODE_ORDER = [
-  'SgN',
-  'SgG',
-  'SgP',
-  'PlN',
-  'PlG',
-  'PlP',
-  'SgAdt',
-  'IndIpfSg2',
-  'KndPrSg2',
-];
-
-const SORT_KEYS = [
-  analysis => Number(analysis.formCode === null),
-  analysis => Number(RARE_FORM_CODE.test(analysis.formCode)),
-  analysis => getLevelRank(analysis.cefr),
-  analysis => Number(Boolean(analysis.clitic)),
-  analysis => AMBIGUOUS_CODE_ORDER.indexOf(analysis.formCode),
-];
-
-function compareAnalyses(first, second) {
-  const getKey = SORT_KEYS.find(key => key(first) !== key(second));
-  return getKey ? getKey(first) - getKey(second) : 0;
+/**
+ * True for a form so rare that even a less common word is the better reading.
+ * "mais" is "in May", not the literary short plural of "maa" (in lands), and
+ * "huvitav" is the adjective "interesting", not a participle.
+ */
+function isRareForm({formCode}, form) {
+  return (
+    RARE_VERB_CODE.test(formCode) ||
+    RARE_CASE_CODE.test(formCode) ||
+    (PLURAL_LOCAL_CASE_CODE.test(formCode) && !LONG_PLURAL_ENDING.test(form))
+  );
 }
 
-/** Returns the analyses of one form, most likely first, ignoring context. */
-export function orderAnalyses(analyses) {
-  return [...analyses].sort(compareAnalyses);
+// Between equally common words, the earlier kind of form is the more frequent.
+const FORM_CODE_ORDER = [
+  /^(Ind|Knd)(?!.*Sg2)/,
+  /^ID$/,
+  /^(Inf|Sup|Ger|Pts)/,
+  /^SgN$/,
+  /^SgG$/,
+  /^Sg(?!P$|Adt$)/,
+  /^SgP$/,
+  /^(Pl|Ind|Knd)/,
+  /./,
+];
+
+/** Returns the analyses of form, most likely first, ignoring context. */
+export function orderAnalyses(analyses, form) {
+  return sortByKeys(analyses, analysis => [
+    analysis.formCode === null,
+    isRareForm(analysis, form),
+    analysis.source === 'functionWord' ? 0 : getLevelRank(analysis.cefr),
+    Boolean(analysis.clitic),
+    FORM_CODE_ORDER.findIndex(code => code.test(analysis.formCode)),
+  ]);
 }

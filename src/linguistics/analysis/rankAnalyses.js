@@ -4,6 +4,7 @@ import * as clauseRoleRules from './clauseRoleRules.js';
 import * as nounPhraseRules from './nounPhraseRules.js';
 import {splitClauses} from './splitClauses.js';
 import * as verbRules from './verbRules.js';
+import * as wordRules from './wordRules.js';
 
 // These rules find the verbs, on which the clause boundaries depend.
 const SEGMENT_RULES = [
@@ -12,6 +13,8 @@ const SEGMENT_RULES = [
   verbRules.selectProhibitive,
   verbRules.selectImperativeAfterProhibitive,
   verbRules.rejectLateImperative,
+  verbRules.rejectSecondPersonWithoutPronoun,
+  verbRules.rejectVerbAfterAdjective,
 ];
 
 // More reliable rules come first.
@@ -21,22 +24,30 @@ const CLAUSE_RULES = [
   verbRules.rejectSecondFiniteVerb,
   verbRules.selectParticipleInCompoundTense,
   verbRules.selectModalHomonym,
+  wordRules.selectLexicalizedAdverb,
+  wordRules.rejectDanglingConjunction,
+  wordRules.selectDemonstrativeForThings,
   adpositionRules.selectPreposition,
   adpositionRules.selectPostposition,
   adpositionRules.selectGovernedCase,
-  nounPhraseRules.selectNumeralBeforePartitive,
+  nounPhraseRules.selectQuantifierBeforePartitive,
   nounPhraseRules.rejectNumeralAfterAmount,
   nounPhraseRules.selectPartitiveAfterQuantifier,
+  nounPhraseRules.selectAgreementWithCertainModifier,
   nounPhraseRules.selectAgreementWithHead,
+  wordRules.selectBestWord,
+  nounPhraseRules.selectPossessivePronoun,
   nounPhraseRules.selectGenitiveAttribute,
   nounPhraseRules.selectAgreementWithModifier,
   nounPhraseRules.selectCaseOfConjunct,
+
   clauseRoleRules.selectDestination,
-  clauseRoleRules.selectPartitiveAfterNegation,
+  clauseRoleRules.selectPartitiveOfAbsence,
   clauseRoleRules.selectSubject,
+  clauseRoleRules.selectTotalObject,
   clauseRoleRules.selectPartitiveObject,
   nounPhraseRules.selectAgreementWithHead,
-  clauseRoleRules.rejectGenitiveWithoutHead,
+  clauseRoleRules.rejectUngovernedGenitive,
   verbRules.selectPersonOfSubject,
 ];
 
@@ -58,6 +69,17 @@ function applyRules(rules, words) {
   }
 }
 
+// An alternative whose form was not looked up is never selected.
+function listReadings(analyses) {
+  return analyses
+    .filter(({formCode}, index) => formCode || index === 0)
+    .map(analysis => ({
+      ...analysis,
+      ...parseMorphCode(analysis.formCode),
+      analysis,
+    }));
+}
+
 /**
  * Ranks the analyses of one segment by context. segment is [{surface,
  * analyses}] with the analyses in their order without context. Returns the
@@ -67,11 +89,7 @@ export function rankAnalyses(segment) {
   const words = segment.map(item => ({
     item,
     form: item.surface.toLowerCase(),
-    readings: item.analyses.map(analysis => ({
-      ...analysis,
-      ...parseMorphCode(analysis.formCode),
-      analysis,
-    })),
+    readings: listReadings(item.analyses),
   }));
   applyRules(SEGMENT_RULES, words);
   return splitClauses(words).map(clause => {

@@ -4,12 +4,17 @@
  * clause}, where readings are those that no rule has excluded, best first.
  */
 
-const DETERMINERS = new Set(
-  'see need too kõik iga mingi mõni muu sama selline milline teine ükski kumbki'.split(
-    ' ',
-  ),
+/** Returns a test for the lemmas in lines, which are separated by spaces. */
+export function createLemmaTest(...lines) {
+  const lemmas = new Set(lines.flatMap(line => line.split(' ')));
+  return reading => lemmas.has(reading.lemma);
+}
+
+const isDeterminer = createLemmaTest(
+  'see need too kõik iga mingi mõni muu sama teine ükski kumbki mitu terve',
+  'selline milline niisugune missugune igasugune samasugune mõlemad',
 );
-const COORDINATORS = new Set(['ja', 'ning', 'või', 'ega']);
+const isCoordinatorLemma = createLemmaTest('ja ning või ega');
 
 /** True if word exists and has a reading that satisfies predicate. */
 export const canBe = (word, predicate) =>
@@ -45,7 +50,7 @@ export const isNoun = reading =>
 export const isModifier = reading =>
   isNominal(reading) &&
   (['adjective', 'ordinal', 'numeral'].includes(reading.pos) ||
-    DETERMINERS.has(reading.lemma));
+    isDeterminer(reading));
 
 export const isVerb = reading => reading.pos === 'verb';
 export const isFiniteVerb = reading => reading.mood !== null;
@@ -60,4 +65,28 @@ export const isPredicate = reading =>
   isFiniteVerb(reading) || reading.isNegative;
 
 export const isCoordinator = reading =>
-  reading.pos === 'conjunction' && COORDINATORS.has(reading.lemma);
+  reading.pos === 'conjunction' && isCoordinatorLemma(reading);
+
+// Before a noun in one of these cases, a modifier is in the genitive.
+const NON_AGREEING_CASES = ['terminative', 'essive', 'abessive', 'comitative'];
+
+const isIllative = reading =>
+  ['illative', 'shortIllative'].includes(reading.case);
+
+/** True if modifier has the number and case that head requires. */
+export function isAgreeing(modifier, head) {
+  if (!isModifier(modifier) || !isNominal(head)) return false;
+  if (modifier.number !== head.number) return false;
+  if (NON_AGREEING_CASES.includes(head.case)) return isGenitive(modifier);
+  return modifier.case === head.case || [modifier, head].every(isIllative);
+}
+
+const PERSONS_BY_PRONOUN = new Map([
+  ['mina', 1],
+  ['meie', 1],
+  ['sina', 2],
+  ['teie', 2],
+]);
+
+/** Returns the person of the verb that has reading as its subject. */
+export const getPerson = reading => PERSONS_BY_PRONOUN.get(reading.lemma) ?? 3;

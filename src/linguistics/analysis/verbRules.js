@@ -1,8 +1,11 @@
+import {getLevelRank} from '../levels.js';
 import {
   canBe,
+  getPerson,
   getWordsAfter,
   getWordsBefore,
   hasInClause,
+  isAgreeing,
   isCopula,
   isFiniteVerb,
   isImperative,
@@ -13,8 +16,6 @@ import {
   isVerb,
   mustBe,
 } from './readings.js';
-
-const PERSONS_BY_PRONOUN = {mina: 1, meie: 1, sina: 2, teie: 2};
 
 // Ekilex lists the sense "must" of these verbs as a separate homonym.
 const MODAL_HOMONYMS = [
@@ -28,6 +29,26 @@ const isConnegative = reading =>
 
 const isProhibitive = reading => reading.lemma === 'ära' && isVerb(reading);
 
+// "palun" (I ask) usually means "please" and accompanies another verb.
+const hasOtherPredicate = word =>
+  word.clause.some(
+    other =>
+      other !== word && other.form !== 'palun' && mustBe(other, isPredicate),
+  );
+
+const isAsCommon = (reading, other) =>
+  getLevelRank(reading.cefr) <= getLevelRank(other.cefr);
+
+const hasMatchingSubject = (verb, word) =>
+  hasInClause(
+    word,
+    subject =>
+      isNominative(subject) &&
+      subject.pos !== 'adjective' &&
+      subject.number === verb.number &&
+      getPerson(subject) === verb.person,
+  );
+
 /** "ei tee" is "does not do": after "ei", "tee" is not "road". */
 export function selectVerbAfterNegation(reading, {previous}) {
   return (
@@ -38,19 +59,16 @@ export function selectVerbAfterNegation(reading, {previous}) {
 
 /** "pikk tee" (long road): without "ei", "tee" is not a negated verb. */
 export function rejectConnegativeWithoutNegation(reading, {previous}) {
-  return !isConnegative(reading) || previous?.form === 'ei';
+  return !isConnegative(reading) || ['ei', 'ega'].includes(previous?.form);
 }
 
 /** "Ära mine" is "do not go", whereas "mine ära" is "go away". */
 export function selectProhibitive(reading, word) {
-  return (
-    isProhibitive(reading) &&
-    !isLikely(word.previous, isVerb) &&
-    getWordsAfter(word).some(other =>
-      canBe(other, ({formCode}) => formCode === reading.formCode),
-    ) &&
-    !getWordsBefore(word).some(other => mustBe(other, isPredicate))
-  );
+  const isCommand =
+    word.form === 'ära' &&
+    !getWordsBefore(word).some(other => mustBe(other, isPredicate)) &&
+    getWordsAfter(word).some(other => canBe(other, isImperative));
+  return isProhibitive(reading) === isCommand;
 }
 
 /** "Ära seda tee" (do not do that): "ära" needs an imperative. */
@@ -69,21 +87,55 @@ export function rejectLateImperative(reading, {previous}) {
   );
 }
 
-/** "Laual on sai" (bread is on the table): "sai" is not a second verb, "got". */
-export function rejectSecondFiniteVerb(reading, word) {
+/** "Ostsin leiba ja teed" (I bought bread and tea): "teed" is not "you do". */
+export function rejectSecondPersonWithoutPronoun(reading, word) {
   return (
-    !isFiniteVerb(reading) ||
-    !word.clause.some(other => other !== word && mustBe(other, isPredicate))
+    reading.formCode !== 'IndPrSg2' ||
+    hasInClause(word, other => other.lemma === 'sina' || other.person === 2) ||
+    !hasInClause(word, isPredicate)
   );
 }
 
-/** "Ema viis lapse kooli": the clause needs a verb, so "viis" is "took". */
+/** "Laual on sai" (bread is on the table): "sai" is not a second verb, "got". */
+export function rejectSecondFiniteVerb(reading, word) {
+  const isCommonAlternative = other =>
+    !isFiniteVerb(other) &&
+    other.case !== 'translative' &&
+    (other.cefr || !reading.cefr);
+  return !(
+    isFiniteVerb(reading) &&
+    hasOtherPredicate(word) &&
+    canBe(word, isCommonAlternative)
+  );
+}
+
+/**
+ * "Tee uks lahti" (open the door): a clause needs a verb, so "tee" is "do".
+ * A verb less common than the other reading also needs a matching subject.
+ */
 export function selectOnlyFiniteVerb(reading, word) {
+  const [best] = word.readings;
+  const isPlausible =
+    isAsCommon(reading, best) ||
+    (reading.cefr !== null && hasMatchingSubject(reading, word));
   return (
     isFiniteVerb(reading) &&
+    isPlausible &&
+    best.wordClass !== 'indeclinable' &&
     word.clause.length > 1 &&
-    !word.clause.some(other => other !== word && mustBe(other, isPredicate))
+    !hasOtherPredicate(word)
   );
+}
+
+/** "põnevad reisid" (exciting trips): after its adjective, not "you travel". */
+export function rejectVerbAfterAdjective(reading, word) {
+  const isModified = canBe(word, head =>
+    mustBe(
+      word.previous,
+      other => other.pos === 'adjective' && isAgreeing(other, head),
+    ),
+  );
+  return !(isFiniteVerb(reading) && isModified);
 }
 
 /** "on saanud" (has got): with "olema", a participle forms a compound tense. */
@@ -93,17 +145,7 @@ export function selectParticipleInCompoundTense(reading, word) {
 
 /** "sa tulid" is "you came", whereas "nad tulid" is "they came". */
 export function selectPersonOfSubject(reading, word) {
-  return (
-    reading.person !== null &&
-    mustBe(word, isVerb) &&
-    hasInClause(
-      word,
-      subject =>
-        isNominative(subject) &&
-        subject.number === reading.number &&
-        (PERSONS_BY_PRONOUN[subject.lemma] ?? 3) === reading.person,
-    )
-  );
+  return mustBe(word, isVerb) && hasMatchingSubject(reading, word);
 }
 
 /** "peab maksma" is "must pay", whereas "peab sünnipäeva" is "holds a party". */

@@ -1,13 +1,92 @@
+import {
+  getBestAnalysis,
+  getFeatures,
+  getPlainForm,
+  isAuxiliary,
+  listVerbLemmas,
+} from './clauseWords.js';
+
 const NEXT_WORD_PREFIX_LENGTH = 2;
+const MIN_STEM_LENGTH = 3;
+// Greetings and sayings are short: "Pole tänu väärt" (you are welcome).
+const MAX_FORMULA_WORD_COUNT = 3;
 
-const isVerb = word => word.analyses[0]?.pos === 'verb';
+// Words that are never one of the fixed words of an expression.
+const FREE_LEMMAS = new Set(
+  'mina sina tema meie teie nemad see need kes mis ei ja aga et kas ka väga'.split(
+    ' ',
+  ),
+);
+const PHRASE_START_POS = ['noun', 'adjective', 'pronoun', 'interjection'];
 
-/** Returns the search patterns that list the expressions possible in clause. */
+function canBeFixedWord(word) {
+  const {source, lemma} = getBestAnalysis(word);
+  return (
+    ['dictionary', 'functionWord'].includes(source) && !FREE_LEMMAS.has(lemma)
+  );
+}
+
+/** "* võtma" lists "jalgu selga võtma"; "magama nagu *" lists similes. */
+function listVerbPatterns(word, clause) {
+  const hasPartner = clause.some(
+    other => other !== word && canBeFixedWord(other),
+  );
+  const isTenseAuxiliary =
+    getBestAnalysis(word).lemma === 'olema' && isAuxiliary(word, clause);
+  if (!canBeFixedWord(word) || !hasPartner || isTenseAuxiliary) return [];
+  const hasSimile = clause
+    .slice(1)
+    .some(other => getPlainForm(other) === 'nagu');
+  return listVerbLemmas(word).flatMap(lemma =>
+    hasSimile ? [`* ${lemma}`, `${lemma} nagu *`] : `* ${lemma}`,
+  );
+}
+
+function canStartPhrase(word, next) {
+  const first = getBestAnalysis(word);
+  const second = getBestAnalysis(next);
+  if (first.lemma === 'nagu' || first.position === 'preposition') {
+    return second.pos === 'noun';
+  }
+  if (!PHRASE_START_POS.includes(first.pos) || first.lemma === 'oma')
+    return false;
+  return second.pos === 'noun' || second.position === 'postposition';
+}
+
+/** "hea me*" lists "hea meelega" (gladly); "must* sõ*" lists "must sõstar". */
+function createPhrasePattern(word, next) {
+  const form = getPlainForm(word);
+  const {lemma, pos} = getBestAnalysis(word);
+  const stem = lemma.replace(/ne$/, '');
+  const isInflectedAdjective =
+    pos === 'adjective' &&
+    getFeatures(word).wordClass === 'nominal' &&
+    form !== lemma &&
+    form.startsWith(stem) &&
+    stem.length >= MIN_STEM_LENGTH;
+  const nextPrefix = getPlainForm(next).slice(0, NEXT_WORD_PREFIX_LENGTH);
+  return `${isInflectedAdjective ? `${stem}*` : form} ${nextPrefix}*`;
+}
+
+function listPhrasePatterns(word, index, clause) {
+  const next = clause[index + 1];
+  if (!canBeFixedWord(word) || !canBeFixedWord(next)) return [];
+  const isFormulaStart = index === 0 && clause.length <= MAX_FORMULA_WORD_COUNT;
+  return isFormulaStart || canStartPhrase(word, next)
+    ? [createPhrasePattern(word, next)]
+    : [];
+}
+
+/**
+ * Returns the search patterns that list the expressions possible in clause.
+ * Only words that the dictionary has recognised are used, so a pattern cannot
+ * contain a wildcard that the user typed.
+ */
 export function listExpressionPatterns(clause) {
-  if (clause.length < NEXT_WORD_PREFIX_LENGTH) return [];
   return [
-    ...new Set(
-      clause.filter(isVerb).map(word => `* ${word.analyses[0].lemma}`),
-    ),
+    ...new Set([
+      ...clause.flatMap(word => listVerbPatterns(word, clause)),
+      ...clause.flatMap(listPhrasePatterns),
+    ]),
   ];
 }

@@ -6,6 +6,7 @@ export const QUESTION_ADVERBS = {
   kust: "from where | откуда | звідки | d'où | woher",
   miks: 'why | почему | чому | pourquoi | warum',
   millal: 'when | когда | коли | quand | wann',
+  milleks: 'what for | зачем | навіщо | pour quoi | wozu',
 };
 
 /** Adverbs that form phrasal verbs: "alla kirjutama" is "to sign". */
@@ -46,7 +47,7 @@ export const VERB_PARTICLES = {
   sisse: 'in | внутрь | усередину | dedans | hinein',
   taga: 'behind | сзади | позаду | derrière | hinten',
   tagant: 'from behind | сзади | ззаду | de derrière | von hinten',
-  tagasi: 'back, ago | назад | назад | en arrière | zurück',
+  tagasi: 'back | назад | назад | en arrière | zurück',
   vahele: 'in between | между | між | entre | dazwischen',
   vastu: 'against | против | проти | contre | entgegen',
   välja: 'out | наружу | назовні | dehors | hinaus',
@@ -67,6 +68,7 @@ export const OTHER_ADVERBS = {
   enam: 'anymore | больше | більше | plus | mehr',
   enne: 'before | раньше | раніше | avant | vorher',
   eriti: 'especially | особенно | особливо | surtout | besonders',
+  homme: 'tomorrow | завтра | завтра | demain | morgen',
   hoopis: 'instead | наоборот | натомість | plutôt | vielmehr',
   hästi: 'well | хорошо | добре | bien | gut',
   ikka: 'still | всё ещё | усе ще | toujours | immer noch',
@@ -83,6 +85,7 @@ export const OTHER_ADVERBS = {
   kunagi: 'ever | когда-то | колись | un jour | jemals',
   kuskil: 'somewhere | где-то | десь | quelque part | irgendwo',
   kõige: 'most | самый | найбільш | le plus | am meisten',
+  kõigest: 'merely | всего лишь | лише | seulement | bloß',
   küll: 'indeed | конечно | звісно | bien | schon',
   liiga: 'too | слишком | занадто | trop | zu',
   mitte: 'not | не | не | pas | nicht',
@@ -108,6 +111,8 @@ export const OTHER_ADVERBS = {
   siiski: 'nevertheless | всё же | усе ж | cependant | dennoch',
   siit: "from here | отсюда | звідси | d'ici | von hier",
   sinna: 'there | туда | туди | là-bas | dorthin',
+  teiseks: 'secondly | во-вторых | по-друге | deuxièmement | zweitens',
+  täna: "today | сегодня | сьогодні | aujourd'hui | heute",
   umbes: 'about | примерно | приблизно | environ | ungefähr',
   vahel: 'sometimes | иногда | іноді | parfois | manchmal',
   vaja: 'needed | нужно | потрібно | nécessaire | nötig',

@@ -1,6 +1,6 @@
 import {INDECLINABLE_CODE} from '../morphCodes.js';
 import {ABBREVIATIONS} from './abbreviations.js';
-import {POSTPOSITIONS, PREPOSITIONS_BY_CASE} from './adpositions.js';
+import {POSTPOSITIONS_BY_CASE, PREPOSITIONS_BY_CASE} from './adpositions.js';
 import {OTHER_ADVERBS, QUESTION_ADVERBS, VERB_PARTICLES} from './adverbs.js';
 import {CONJUNCTIONS} from './conjunctions.js';
 import {declineNominal, parseForms} from './declineNominal.js';
@@ -34,8 +34,10 @@ const listInflectedWords = (table, pos) =>
     pos,
   }));
 
-const listAdpositions = (table, position, governedCase) =>
-  listIndeclinableWords(table, {pos: 'adposition', position, governedCase});
+const listAdpositions = (tablesByCase, position) =>
+  Object.entries(tablesByCase).flatMap(([governedCase, table]) =>
+    listIndeclinableWords(table, {pos: 'adposition', position, governedCase}),
+  );
 
 // The order of the tables is the order of a form's readings without context.
 const listWords = () => [
@@ -43,6 +45,7 @@ const listWords = () => [
   ...[QUESTION_ADVERBS, VERB_PARTICLES, OTHER_ADVERBS].flatMap(table =>
     listIndeclinableWords(table, {pos: 'adverb'}),
   ),
+  ...listInflectedWords(VERB_HOMOGRAPHS, 'verb'),
   ...Object.entries(PRONOUNS).map(([lemma, pronoun]) => ({
     lemma,
     gloss: pronoun.gloss,
@@ -50,12 +53,9 @@ const listWords = () => [
     pos: pronoun.pos ?? 'pronoun',
   })),
   ...listInflectedWords(AUXILIARY_VERBS, 'verb'),
-  ...listAdpositions(POSTPOSITIONS, 'postposition', 'genitive'),
-  ...Object.entries(PREPOSITIONS_BY_CASE).flatMap(([governedCase, table]) =>
-    listAdpositions(table, 'preposition', governedCase),
-  ),
   ...listInflectedWords(NOUN_HOMOGRAPHS, 'noun'),
-  ...listInflectedWords(VERB_HOMOGRAPHS, 'verb'),
+  ...listAdpositions(POSTPOSITIONS_BY_CASE, 'postposition'),
+  ...listAdpositions(PREPOSITIONS_BY_CASE, 'preposition'),
   ...listIndeclinableWords(ABBREVIATIONS, {pos: null, source: 'abbreviation'}),
 ];
 

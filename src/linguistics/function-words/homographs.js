@@ -20,14 +20,14 @@ export const NOUN_HOMOGRAPHS = {
     gloss: 'hand | рука | рука | main | Hand',
     forms: {SgAdt: 'kätte', SgIn: 'käes', SgEl: 'käest'},
   },
+  kuu: {
+    gloss: 'month | месяц | місяць | mois | Monat',
+    forms: {PlP: 'kuid'},
+  },
   pool: {
     gloss:
       'half, side | половина, сторона | половина, бік | moitié, côté | Hälfte, Seite',
     forms: {SgN: 'pool', SgG: 'poole', SgP: 'poolt'},
-  },
-  seks: {
-    gloss: 'sex | секс | секс | sexe | Sex',
-    forms: {SgN: 'seks'},
   },
   tee: {
     gloss: 'road | дорога | дорога | route | Weg',
@@ -44,6 +44,10 @@ export const NOUN_HOMOGRAPHS = {
 };
 
 export const VERB_HOMOGRAPHS = {
+  muutma: {
+    gloss: 'change | менять | змінювати | changer | ändern',
+    forms: {Inf: 'muuta'},
+  },
   omama: {
     gloss: 'own | иметь | мати | posséder | besitzen',
     forms: {IndPrPs_: 'oma'},
@@ -51,6 +55,10 @@ export const VERB_HOMOGRAPHS = {
   tooma: {
     gloss: 'bring | приносить | приносити | apporter | bringen',
     forms: {IndPrPs_: 'too', ImpPrSg2: 'too'},
+  },
+  vajama: {
+    gloss: 'need | нуждаться | потребувати | avoir besoin | brauchen',
+    forms: {IndPrPs_: 'vaja'},
   },
   võima: {
     gloss: 'can, may | мочь | могти | pouvoir | können, dürfen',

@@ -38,7 +38,7 @@ export const PRONOUNS = {
   see: {
     gloss: 'this, it | это, этот | це, цей | ce, cela | das, dieser',
     Sg: 'see selle seda',
-    irregularForms: {SgAd: 'sel', SgIn: 'ses', SgTr: 'seks'},
+    irregularForms: {SgAd: 'sel', SgIn: 'ses'},
   },
   need: {
     gloss: 'these | эти | ці | ces | diese',

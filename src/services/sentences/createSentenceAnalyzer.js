@@ -1,54 +1,99 @@
 import PQueue from 'p-queue';
 import {analyzeLocally} from '../../linguistics/analysis/analyzeLocally.js';
+import {hasSingleLemma} from '../../linguistics/analysis/candidates.js';
 import {rankAnalyses} from '../../linguistics/analysis/rankAnalyses.js';
 import {splitSegments} from '../../linguistics/analysis/splitSegments.js';
+import {rankExpressionWords} from '../../linguistics/expressions/rankExpressionWords.js';
 import {tokenize} from '../../linguistics/tokenize.js';
-import {DictionaryError} from '../http/DictionaryError.js';
-import {REQUEST_PRIORITY} from '../http/requestPriority.js';
-import {createSentenceState, describeAnalyses} from './createSentenceState.js';
+import {createLookupFactory} from './createLookupFactory.js';
+import {createSentenceState} from './createSentenceState.js';
 import {findExpressions} from './findExpressions.js';
+import {loadSenses} from './loadSenses.js';
 import {lookUpWord} from './lookUpWord.js';
 
-// Half of the requests that may start in one rate window. Without a limit, the
+// Below the 16 requests that may start in one rate window. Without a limit, the
 // form searches of a long text would fill the window before the first gloss.
-const MAX_CONCURRENT_WORDS = 8;
+const MAX_CONCURRENT_WORDS = 10;
 
-async function addSenses(word, lookup) {
-  if (word.parts) {
-    const parts = await Promise.all(
-      word.parts.map(part => addSenses(part, lookup)),
+/** Fills state with the analysis of segments, whose local words have analyses. */
+function analyzeSegments(segments, {state, createLookup, reportProgress}) {
+  const wordQueue = new PQueue({concurrency: MAX_CONCURRENT_WORDS});
+  const latestWords = new Map();
+
+  async function resolveWord(word) {
+    if (word.analyses) return word;
+    const lookup = createLookup(word.index);
+    const analyses = await wordQueue.add(() =>
+      lookUpWord(word, lookup).catch(lookup.recordFailure),
     );
-    return {...word, parts};
+    return {...word, analyses: analyses ?? [], isFailed: analyses === null};
   }
-  if (!word.wordId) return word;
-  const {wordId, lemma} = word;
-  const senses = await lookup.dictionary.getSenses(
-    {wordId, lemma},
-    lookup.options,
-  );
-  return {...word, senses};
-}
 
-/** Returns the token fields for analyses, with the senses of the best one. */
-async function loadTokenFields(analyses, lookup) {
-  if (analyses.length === 0) return describeAnalyses(analyses);
-  const best = await addSenses(analyses[0], lookup).catch(lookup.recordFailure);
-  return best
-    ? describeAnalyses([best, ...analyses.slice(1)])
-    : {...describeAnalyses(analyses), status: 'failed'};
-}
+  async function publishWord(word) {
+    const {index, analyses} = word;
+    latestWords.set(index, word);
+    const lookup = createLookup(index);
+    const best =
+      analyses[0] &&
+      (await loadSenses(analyses[0], lookup).catch(lookup.recordFailure));
+    // The word may have been ranked again while its senses were loading.
+    if (latestWords.get(index) !== word) return;
+    state.setAnalyses(index, best ? [best, ...analyses.slice(1)] : analyses);
+    if (word.isFailed || best === null) state.markFailed(index);
+  }
 
-const hasSingleLemma = analyses =>
-  analyses.every(
-    ({lemma, formCode}) => !formCode || lemma === analyses[0].lemma,
-  );
+  async function publishWords(words) {
+    await Promise.all(words.map(publishWord));
+    reportProgress();
+  }
+
+  // Context can change only the form of such a word, so it need not wait.
+  async function publishIfUnambiguous(word) {
+    if (state.isPending(word.index) && hasSingleLemma(word.analyses)) {
+      await publishWords([word]);
+    }
+  }
+
+  async function publishExpressions(clause) {
+    const expressions = await findExpressions(
+      clause,
+      createLookup(clause[0].index),
+    );
+    if (expressions.length === 0) return;
+    state.addExpressions(expressions);
+    await publishWords(
+      expressions.flatMap(expression =>
+        rankExpressionWords(expression, clause),
+      ),
+    );
+  }
+
+  function publishClause(clause) {
+    state.markClauseStart(clause[0].index);
+    return Promise.all([publishWords(clause), publishExpressions(clause)]);
+  }
+
+  function analyzeSegment(segment) {
+    const pendingWords = segment.map(resolveWord);
+    return Promise.all([
+      ...pendingWords.map(pendingWord =>
+        pendingWord.then(publishIfUnambiguous),
+      ),
+      Promise.all(pendingWords).then(words =>
+        Promise.all(rankAnalyses(words).map(publishClause)),
+      ),
+    ]);
+  }
+
+  return Promise.all(segments.map(analyzeSegment));
+}
 
 export function createSentenceAnalyzer({dictionary, levelIndex}) {
   /**
    * Resolves to the AnalyzedSentence of text, also when lookups fail, and
-   * rejects only when signal aborts. onProgress receives each intermediate
-   * result. With definitionFallbackLang, an expression that has no translation
-   * in that language or English gets its Estonian definition.
+   * rejects when signal aborts. onProgress receives each intermediate result.
+   * With definitionFallbackLang, an expression that has no translation in that
+   * language or English gets its Estonian definition.
    */
   async function analyze(
     text,
@@ -56,70 +101,21 @@ export function createSentenceAnalyzer({dictionary, levelIndex}) {
   ) {
     const levels = levelIndex.getSnapshot();
     const tokens = tokenize(text);
-    const state = createSentenceState(text, tokens);
-    const wordQueue = new PQueue({concurrency: MAX_CONCURRENT_WORDS});
-    const reportProgress = () => onProgress?.(state.getSnapshot());
-
-    function recordFailure(error) {
-      if (!(error instanceof DictionaryError) || error.kind === 'cancelled') {
-        throw error;
-      }
-      state.setErrorKind(error.kind);
-      return null;
-    }
-
-    const createLookup = tokenIndex => ({
-      dictionary,
-      levels,
-      recordFailure,
-      definitionFallbackLang,
-      options: {signal, priority: REQUEST_PRIORITY.interactive - tokenIndex},
-    });
-
-    async function publishWord({index, analyses}) {
-      const fields = await loadTokenFields(analyses, createLookup(index));
-      state.updateToken(index, fields);
-    }
-
-    async function resolveWord(word) {
-      const analyses = await lookUpWord(word, createLookup(word.index)).catch(
-        recordFailure,
-      );
-      if (!analyses) state.updateToken(word.index, {status: 'failed'});
-      else if (hasSingleLemma(analyses)) await publishWord({...word, analyses});
-      reportProgress();
-      return {...word, analyses: analyses ?? []};
-    }
-
-    async function completeClause(clause) {
-      state.markClauseStart(clause[0].index);
-      const analyzedWords = clause.filter(({analyses}) => analyses.length > 0);
-      await Promise.all([
-        Promise.all(analyzedWords.map(publishWord)).then(reportProgress),
-        findExpressions(clause, createLookup(clause.at(-1).index))
-          .then(state.addExpressions)
-          .then(reportProgress),
-      ]);
-    }
-
-    async function completeSegment(segment) {
-      const words = await Promise.all(
-        segment.map(word =>
-          word.analyses ? word : wordQueue.add(() => resolveWord(word)),
-        ),
-      );
-      await Promise.all(rankAnalyses(words).map(completeClause));
-    }
-
     const segments = splitSegments(tokens).map(segment =>
       segment.map(word => ({...word, analyses: analyzeLocally(word)})),
     );
-    for (const segment of segments) state.markClauseStart(segment[0].index);
-    for (const {index, analyses} of segments.flat()) {
-      if (analyses) state.updateToken(index, describeAnalyses(analyses));
-    }
+    const state = createSentenceState(text, tokens, segments);
+    const createLookup = createLookupFactory({
+      dictionary,
+      levels,
+      signal,
+      lang: definitionFallbackLang,
+      onFailure: state.setErrorKind,
+    });
+    const reportProgress = () => onProgress?.(state.getSnapshot());
+
     reportProgress();
-    await Promise.all(segments.map(completeSegment));
+    await analyzeSegments(segments, {state, createLookup, reportProgress});
     return {...state.getSnapshot(), isRankedByLevel: levels !== null};
   }
 

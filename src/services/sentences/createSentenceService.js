@@ -58,7 +58,8 @@ export function createSentenceService({analyzer, translation, cache, network}) {
       analysis,
       signal,
     });
-    if (result.isPartial || !analysis.isRankedByLevel) {
+    // Offline, a form is matched only against cached words and may lack readings.
+    if (result.isPartial || !analysis.isRankedByLevel || !network.isOnline()) {
       return cached?.value ?? result;
     }
     await cache.set(CACHE_KIND, cacheId, result);

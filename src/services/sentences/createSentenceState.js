@@ -11,11 +11,12 @@ const STATUS_BY_SOURCE = {
 
 function getStatus(analysis) {
   if (analysis?.pos === 'properNoun') return 'name';
+  if (analysis?.respelling) return 'guessed';
   return STATUS_BY_SOURCE[analysis?.source] ?? 'unknown';
 }
 
 /** Returns the fields of a token that follow from its ranked analyses. */
-export function describeAnalyses(analyses) {
+function describeAnalyses(analyses) {
   const [best] = analyses;
   return {
     status: getStatus(best),
@@ -24,7 +25,7 @@ export function describeAnalyses(analyses) {
     pos: best?.pos ?? null,
     formCode: best?.formCode ?? null,
     senses: best?.senses ?? [],
-    analyses: analyses.map(({objectForms, senses, ...analysis}) => analysis),
+    analyses: analyses.map(({partitives, senses, ...analysis}) => analysis),
   };
 }
 
@@ -35,11 +36,15 @@ const createToken = token => ({
 });
 
 /** Collects the results of one analysis, which arrive in any order. */
-export function createSentenceState(text, rawTokens) {
+export function createSentenceState(text, rawTokens, segments) {
   const tokens = rawTokens.map(createToken);
-  const clauseStartIndexes = new Set();
+  const clauseStartIndexes = new Set(segments.map(([word]) => word.index));
   const expressions = [];
   let errorKind = null;
+
+  function setAnalyses(index, analyses) {
+    Object.assign(tokens[index], describeAnalyses(analyses));
+  }
 
   function getSnapshot() {
     let clauseCount = 0;
@@ -64,9 +69,17 @@ export function createSentenceState(text, rawTokens) {
     };
   }
 
+  for (const {index, analyses} of segments.flat()) {
+    if (analyses) setAnalyses(index, analyses);
+  }
+
   return {
     getSnapshot,
-    updateToken: (index, fields) => Object.assign(tokens[index], fields),
+    setAnalyses,
+    isPending: index => tokens[index].status === 'pending',
+    markFailed(index) {
+      tokens[index].status = 'failed';
+    },
     markClauseStart: index => clauseStartIndexes.add(index),
     addExpressions: items => expressions.push(...items),
     setErrorKind(kind) {

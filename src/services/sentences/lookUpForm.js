@@ -1,61 +1,58 @@
-import {createAnalysis} from '../../linguistics/analysis/createAnalysis.js';
+import {
+  createCandidates,
+  filterLikelyCandidates,
+  hasSingleLemma,
+} from '../../linguistics/analysis/candidates.js';
 import {guessPos} from '../../linguistics/analysis/guessPos.js';
 import {inferFormCodes} from '../../linguistics/analysis/inferFormCodes.js';
+import {listFormCodes} from '../../linguistics/analysis/listFormCodes.js';
 import {orderAnalyses} from '../../linguistics/analysis/orderAnalyses.js';
+import {getFormValues} from '../../linguistics/paradigm/forms.js';
 
 const MAX_PARADIGM_COUNT = 3;
-const OBJECT_FORM_CODE = /^(Sg|Pl)[NGP]$/;
 
-async function addFormCodes(candidate, form, lookup) {
-  const inferredCodes = inferFormCodes(form, candidate);
-  if (inferredCodes) {
-    return inferredCodes.map(formCode => ({...candidate, formCode}));
-  }
-  const paradigm = await lookup.dictionary
-    .getParadigm(candidate.wordId, lookup.options)
+/** Returns one analysis without formCode per headword that has form. */
+export async function findCandidates(form, lookup) {
+  return createCandidates(form, await lookup.searchForm(form), lookup.levels);
+}
+
+async function loadFormCodes(candidate, form, lookup) {
+  const paradigm = await lookup
+    .getParadigm(candidate)
     .catch(lookup.recordFailure);
   if (!paradigm) return [candidate];
 
-  const analysis = {
+  const {lemma} = candidate;
+  const pos = candidate.pos ?? guessPos(lemma, paradigm.wordClass);
+  const codes = listFormCodes(form, {lemma, ...paradigm});
+  if (codes.length === 0) return [{...candidate, pos}];
+  return codes.map(formCode => ({
     ...candidate,
-    pos: candidate.pos ?? guessPos(candidate.lemma, paradigm.wordClass),
-    objectForms: paradigm.forms
-      .filter(({code}) => OBJECT_FORM_CODE.test(code))
-      .map(({value}) => value),
-  };
-  const codes = paradigm.forms
-    .filter(({value}) => value === form)
-    .map(({code}) => code);
-  if (codes.length === 0) return [analysis];
-  return [...new Set(codes)].map(formCode => ({...analysis, formCode}));
+    pos,
+    formCode,
+    partitives: getFormValues(paradigm.forms, `${formCode.slice(0, 2)}P`),
+  }));
 }
 
-/** Returns one analysis without formCode per headword that has form. */
-export async function findCandidates(form, {dictionary, levels, options}) {
-  const words = await dictionary.searchForm(form, options);
-  return orderAnalyses(
-    words.map(({wordId, lemma, homonymNr}) => {
-      const {pos = null, cefr = null} = levels?.getWord(wordId) ?? {};
-      const source = 'dictionary';
-      return createAnalysis({lemma, wordId, homonymNr, pos, cefr, source});
-    }),
-  );
-}
-
-/**
- * Returns the dictionary's analyses of form, most likely first. A rare word
- * that is spelled like a word of the level index stays an alternative with
- * formCode null, which saves the request for its paradigm.
- */
+/** Returns the dictionary's analyses of form, most likely first. */
 export async function lookUpForm(form, lookup) {
   const candidates = await findCandidates(form, lookup);
-  const hasLevelWord = candidates.some(({cefr}) => cefr);
-  const analyses = await Promise.all(
-    candidates.map((candidate, index) =>
-      index < MAX_PARADIGM_COUNT && (candidate.cefr || !hasLevelWord)
-        ? addFormCodes(candidate, form, lookup)
-        : candidate,
-    ),
+  const likelyCandidates = filterLikelyCandidates(candidates).slice(
+    0,
+    MAX_PARADIGM_COUNT,
   );
-  return orderAnalyses(analyses.flat());
+  if (likelyCandidates.length > 0 && hasSingleLemma(likelyCandidates)) {
+    // Saves a round trip. loadSenses shares the request and handles its failure.
+    lookup.getSenses(likelyCandidates[0]).catch(() => {});
+  }
+  const analyses = await Promise.all(
+    candidates.map(candidate => {
+      const codes = inferFormCodes(form, candidate);
+      if (codes) return codes.map(formCode => ({...candidate, formCode}));
+      return likelyCandidates.includes(candidate)
+        ? loadFormCodes(candidate, form, lookup)
+        : candidate;
+    }),
+  );
+  return orderAnalyses(analyses.flat(), form);
 }

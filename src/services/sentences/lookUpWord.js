@@ -1,3 +1,4 @@
+import {findGivenNames} from '../../linguistics/analysis/findGivenNames.js';
 import {guessFromEnding} from '../../linguistics/analysis/guessFromEnding.js';
 import {
   isCapitalized,
@@ -7,10 +8,14 @@ import {
 import {orderAnalyses} from '../../linguistics/analysis/orderAnalyses.js';
 import {splitClitic} from '../../linguistics/analysis/splitClitic.js';
 import {findFunctionWords} from '../../linguistics/function-words/functionWords.js';
-import {guessWord} from './guessWord.js';
+import {INDECLINABLE_CODE} from '../../linguistics/morphCodes.js';
+import {listRespellings} from '../../linguistics/search/diacritics.js';
+import {guessCompound} from './guessCompound.js';
+import {guessDerivation} from './guessDerivation.js';
 import {lookUpForm} from './lookUpForm.js';
 
-const hasLevelWord = analyses => analyses.some(({cefr}) => cefr);
+// "Tamm" in a sentence is a surname, not an oak; "Ülikool" is a university.
+const MAX_SURNAME_LENGTH = 5;
 
 const guessName = surface =>
   guessFromEnding(surface, {pos: 'properNoun', source: 'name'});
@@ -24,37 +29,101 @@ async function findFirstResult(steps) {
   return [];
 }
 
-// "teagi" is "tea" + gi, but "kooki" is a form of the common word "kook".
+const lookUpAnyForm = (form, lookup) =>
+  findFirstResult([
+    () => findFunctionWords(form),
+    () => lookUpForm(form, lookup),
+  ]);
+
+// Both readings are ranked: "teagi" is "tea" + gi, but "mägi" is one word.
 async function lookUpWithClitic(form, lookup) {
-  const analyses = await lookUpForm(form, lookup);
   const {host, clitic} = splitClitic(form) ?? {};
-  if (!host || hasLevelWord(analyses)) return analyses;
-  const hostAnalyses = await findFirstResult([
-    () => findFunctionWords(host),
-    () => lookUpForm(host, lookup),
+  if (!host) return lookUpForm(form, lookup);
+  const [analyses, hostAnalyses] = await Promise.all([
+    lookUpForm(form, lookup),
+    lookUpAnyForm(host, lookup),
   ]);
-  return orderAnalyses([
-    ...analyses,
-    ...hostAnalyses.map(analysis => ({...analysis, clitic})),
+  // "kuhugi" (somewhere) is a word of its own, not "kuhu" (where) + gi.
+  if (
+    [analyses[0], hostAnalyses[0]].every(analysis => analysis?.pos === 'adverb')
+  ) {
+    return analyses;
+  }
+  const cliticAnalyses = hostAnalyses
+    .filter(({formCode}) => formCode)
+    .map(analysis => ({...analysis, clitic}));
+  return orderAnalyses([...analyses, ...cliticAnalyses], form);
+}
+
+async function lookUpProperNoun(surface, lookup) {
+  const analyses = await lookUpWithClitic(toTitleCase(surface), lookup);
+  return analyses.filter(({lemma}) => isCapitalized(lemma));
+}
+
+// "sobraga" and "s6braga" are "sõbraga", typed without Estonian letters.
+async function guessRespelling(form, lookup) {
+  const results = await Promise.all(
+    listRespellings(form).map(async respelling => {
+      const analyses = await lookUpAnyForm(respelling, lookup);
+      return analyses.map(analysis => ({...analysis, respelling}));
+    }),
+  );
+  return results
+    .flat()
+    .filter(({cefr, source}) => cefr || source === 'functionWord');
+}
+
+// A capital letter inside a sentence marks a name.
+function lookUpName(surface, lookup) {
+  return findFirstResult([
+    () => findGivenNames(surface),
+    () => lookUpProperNoun(surface, lookup),
+    async () => {
+      if (surface.length <= MAX_SURNAME_LENGTH) return [];
+      const analyses = await lookUpWithClitic(surface.toLowerCase(), lookup);
+      return analyses[0]?.cefr ? analyses : [];
+    },
+    () => guessName(surface),
   ]);
+}
+
+// "eesti" (Estonian) is a common word, but "Eesti" may also be the country.
+const excludesName = ({cefr, pos, formCode}) =>
+  cefr && !(pos === 'adjective' && formCode === INDECLINABLE_CODE);
+
+// At the start of a sentence or in upper case, a capital letter tells nothing.
+async function lookUpCapitalizedWord(surface, lookup) {
+  const analyses = await lookUpWithClitic(surface.toLowerCase(), lookup);
+  const names = await findFirstResult([
+    () => findGivenNames(surface),
+    () =>
+      analyses.some(excludesName) ? [] : lookUpProperNoun(surface, lookup),
+  ]);
+  return [...names, ...analyses];
 }
 
 /** Returns the analyses of a word, most likely first, ignoring context. */
 export function lookUpWord({surface, isSentenceStart}, lookup) {
   const form = surface.toLowerCase();
-  const findCommonWord = () => lookUpWithClitic(form, lookup);
-  const findProperNoun = () => lookUpWithClitic(toTitleCase(surface), lookup);
-
-  if (isCapitalized(surface) && !isUpperCase(surface) && !isSentenceStart) {
-    return findFirstResult([findProperNoun, () => guessName(surface)]);
+  const guessSteps = [
+    () => guessDerivation(form, lookup),
+    () => guessCompound(form, lookup),
+    () => guessRespelling(form, lookup),
+  ];
+  if (!isCapitalized(surface)) {
+    return findFirstResult([
+      () => lookUpWithClitic(form, lookup),
+      ...guessSteps,
+      () => lookUpProperNoun(surface, lookup),
+      () => guessFromEnding(form, {source: 'ending'}),
+    ]);
+  }
+  if (!isSentenceStart && !isUpperCase(surface)) {
+    return lookUpName(surface, lookup);
   }
   return findFirstResult([
-    findCommonWord,
-    findProperNoun,
-    () => guessWord(form, lookup),
-    () =>
-      isCapitalized(surface)
-        ? guessName(surface)
-        : guessFromEnding(form, {source: 'ending'}),
+    () => lookUpCapitalizedWord(surface, lookup),
+    ...guessSteps,
+    () => guessName(surface),
   ]);
 }

@@ -1,0 +1,23 @@
+import {createLemmaTest, isCopula, isVerb} from './readings.js';
+
+/** The subject moves to a place: "minema" (go), "sõitma" (drive). */
+export const isMotionVerb = createLemmaTest(
+  'minema tulema sõitma jõudma jääma kolima astuma jooksma lendama reisima',
+  'sattuma kukkuma vajuma ronima saabuma sisenema pääsema hüppama',
+  'kõndima jalutama liikuma ujuma',
+);
+
+/** The object is moved to a place: "panema" (put), "viima" (take). */
+export const isTransferVerb = createLemmaTest(
+  'panema viima tooma saatma viskama jätma kutsuma pistma',
+);
+
+/** The subject stays in a place: "seisma" (stand), "istuma" (sit). */
+const isPositionVerb = createLemmaTest('asuma istuma seisma lamama magama');
+
+/** The dictionary does not mark transitivity, so any other verb may have an object. */
+export const isTransitive = reading =>
+  isVerb(reading) &&
+  ![isCopula, isMotionVerb, isPositionVerb].some(isInClass =>
+    isInClass(reading),
+  );
