@@ -4,15 +4,15 @@ import {REQUEST_PRIORITY} from '../http/requestPriority.js';
 import {interleaveLists} from './interleaveLists.js';
 import {loadCard} from './loadCard.js';
 import {loadOptional} from './loadOptional.js';
-import {loadPlacementTest} from './loadPlacementTest.js';
+import {loadPlacementItems} from './loadPlacementItems.js';
 import {orderStudyWords} from './orderStudyWords.js';
 
-export const SESSION_CARD_COUNT = 10;
+const SESSION_CARD_COUNT = 10;
 const PREFETCHED_CARDS_PER_LEVEL = 30;
 
 /**
  * Returns the operations behind flashcards and the placement test. Their
- * reviews argument lists the stored [wordId, review] pairs.
+ * reviews argument is a Map from wordId to review.
  */
 export function createLearningService({
   dictionary,
@@ -22,7 +22,7 @@ export function createLearningService({
   random,
 }) {
   const orderWords = (words, reviews) =>
-    orderStudyWords(words, new Map(reviews), clock.now());
+    orderStudyWords(words, reviews, clock.now());
 
   async function selectOfflineWords(orderedWords, lang) {
     const sessionWords = [];
@@ -49,40 +49,35 @@ export function createLearningService({
       : selectOfflineWords(orderedWords, lang);
   }
 
+  /** Returns the words that can be studied now: all of them, or offline the cached ones. */
   async function filterAvailableWords(words) {
-    return network.isOnline()
-      ? words
-      : dictionary.filterCachedWords(words, {needsParadigm: false});
+    return network.isOnline() ? words : dictionary.filterCachedWords(words);
   }
 
   return {
     selectSessionWords,
 
     async selectLevelSessionWords(level, options) {
-      const index = await levelIndex.load();
-      const words = await filterAvailableWords(index.getLevelWords(level));
-      return selectSessionWords(words, options);
+      const words = (await levelIndex.load()).getLevelWords(level);
+      if (words.length === 0) {
+        throw new DictionaryError('malformed', `The ${level} list is empty`);
+      }
+      return selectSessionWords(await filterAvailableWords(words), options);
     },
 
     loadCard: (word, options) => loadCard(word, {...options, dictionary}),
 
-    /**
-     * Caches the next cards of every level, and rejects at the first failure.
-     * One card loads at a time, which leaves room under the request rate limit.
-     */
-    async prefetchCards({reviewsByLevel, lang, signal}) {
+    /** Caches the next cards of every level, one at a time. Rejects at the first failure. */
+    async prefetchCards({reviews, lang, signal}) {
       const priority = REQUEST_PRIORITY.background;
-      const index = await levelIndex.load({priority});
+      const index = await levelIndex.load();
       const wordLists = CEFR_LEVELS.map(level =>
-        orderWords(index.getLevelWords(level), reviewsByLevel[level]).slice(
+        orderWords(index.getLevelWords(level), reviews).slice(
           0,
           PREFETCHED_CARDS_PER_LEVEL,
         ),
       );
       for (const word of interleaveLists(wordLists)) {
-        if (signal?.aborted) {
-          return;
-        }
         await loadCard(word, {lang, dictionary, priority, signal});
       }
     },
@@ -93,12 +88,20 @@ export function createLearningService({
       const unambiguousWords = index.words.filter(
         ({lemma}) => index.findByLemma(lemma).length === 1,
       );
-      return loadPlacementTest({
+      const items = await loadPlacementItems({
         levelWords: await filterAvailableWords(unambiguousWords),
         lang,
         loadSenses: word => dictionary.getSenses(word, {signal}),
         random,
       });
+      if (!items) {
+        const kind = network.isOnline() ? 'malformed' : 'offline';
+        throw new DictionaryError(
+          kind,
+          `Too few level words have a translation for lang "${lang}"`,
+        );
+      }
+      return items;
     },
   };
 }

@@ -1,31 +1,16 @@
 import {pickGloss} from '../../linguistics/glosses.js';
 import {loadOptional} from './loadOptional.js';
 
-/**
- * Returns the current headword of a word whose listed id and lemma match no
- * entry, or null if the dictionary has dropped the word.
- */
-async function findReplacement(word, dictionary, options) {
-  // The id can belong to another form: "rulluisud" (roller skates) is filed under "rulluisk".
-  const formMatches = await dictionary.searchForm(word.lemma, options);
-  return (
-    formMatches.find(({wordId}) => wordId === word.wordId) ??
-    dictionary.findHeadword(word, options)
-  );
-}
-
-async function loadHeadword(word, dictionary, options) {
-  const loadParadigm = ({wordId}) =>
-    loadOptional(dictionary.getParadigm(wordId, options));
-  const [senses, paradigm] = await Promise.all([
-    dictionary.getSenses(word, options),
-    loadParadigm(word),
-  ]);
-  if (senses.length > 0) {
-    return {headword: word, paradigm};
-  }
-  const headword = await findReplacement(word, dictionary, options);
-  return {headword, paradigm: headword && (await loadParadigm(headword))};
+function buildCard({word, hasEntry = true, gloss = null, paradigm, sense}) {
+  return {
+    word,
+    hasEntry,
+    gloss,
+    forms: paradigm?.forms ?? [],
+    audioUrl: paradigm?.audioUrl ?? null,
+    governments: sense?.governments ?? [],
+    example: sense?.examples[0] ?? null,
+  };
 }
 
 /** Returns the sense that gloss came from, if the full entry is already cached. */
@@ -39,37 +24,43 @@ async function findCachedSense({wordId}, gloss, dictionary) {
   );
 }
 
-function buildCard({word, headword, gloss = null, paradigm, sense}) {
-  return {
-    word,
-    headword: headword && {wordId: headword.wordId, lemma: headword.lemma},
-    gloss,
-    forms: paradigm?.forms ?? [],
-    audioUrl: paradigm?.audioUrl ?? null,
-    governments: sense?.governments ?? [],
-    example: sense?.examples[0] ?? null,
-  };
+/** Returns the headword that word is filed under: "rulluisk" for the listed "rulluisud" (roller skates). */
+async function resolveHeadword(word, dictionary, options) {
+  const senses = await dictionary.getSenses(word, options);
+  if (senses.length > 0) {
+    return word;
+  }
+  const matches = await loadOptional(
+    dictionary.searchForm(word.lemma, options),
+  );
+  return matches?.find(({wordId}) => wordId === word.wordId) ?? word;
 }
 
 async function loadDictionaryCard(word, lang, dictionary, options) {
-  const {headword, paradigm} = await loadHeadword(word, dictionary, options);
-  if (!headword) {
-    return buildCard({word, headword});
+  const [headword, paradigm] = await Promise.all([
+    resolveHeadword(word, dictionary, options),
+    loadOptional(dictionary.getParadigm(word.wordId, options)),
+  ]);
+  try {
+    const glosses = await dictionary.getGlosses(headword, {
+      ...options,
+      definitionFallbackLang: lang,
+    });
+    const gloss = pickGloss(glosses, lang);
+    const sense = await findCachedSense(word, gloss, dictionary);
+    return buildCard({word, gloss, paradigm, sense});
+  } catch (error) {
+    if (error.kind === 'notFound') {
+      return buildCard({word, hasEntry: false});
+    }
+    throw error;
   }
-  const glosses = await dictionary.getGlosses(headword, {
-    ...options,
-    definitionFallbackLang: lang,
-  });
-  const gloss = pickGloss(glosses, lang);
-  const sense = await findCachedSense(headword, gloss, dictionary);
-  return buildCard({word, headword, gloss, paradigm, sense});
 }
 
 /**
- * Returns the flashcard of word. Progress is recorded under card.word, and
- * card.headword is the entry to open. headword and gloss are null when the
- * dictionary has none; such a card can still be answered, so that every level
- * can reach 100%.
+ * Returns the flashcard of word. Its gloss is null if the dictionary has
+ * neither a translation nor a definition, or has dropped the word. Such a card
+ * can still be answered, so that every level can reach 100%.
  */
 export async function loadCard(word, {lang, dictionary, ...options}) {
   const lookup = loadDictionaryCard(word, lang, dictionary, options);
@@ -78,8 +69,6 @@ export async function loadCard(word, {lang, dictionary, ...options}) {
   if (!savedGloss) {
     return lookup;
   }
-  return (
-    (await loadOptional(lookup)) ??
-    buildCard({word, headword: word, gloss: savedGloss})
-  );
+  const card = (await loadOptional(lookup)) ?? buildCard({word});
+  return {...card, gloss: card.gloss ?? savedGloss};
 }

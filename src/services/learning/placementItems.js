@@ -5,7 +5,6 @@ import {CEFR_LEVELS, getLevelRank} from '../../linguistics/levels.js';
 import {shuffleItems} from './shuffleItems.js';
 
 export const ITEMS_PER_LEVEL = 4;
-export const PLACEMENT_ITEM_COUNT = ITEMS_PER_LEVEL * CEFR_LEVELS.length;
 const OPTION_COUNT = 4;
 
 // In this module a word is a level word with its senses, best sense first.

@@ -1,6 +1,5 @@
 import {CEFR_LEVELS} from '../../linguistics/levels.js';
 
-export const PLACEMENT_DURATION_SECONDS = 60;
 // Three of a level's four items.
 const PASSING_PERCENT = 75;
 

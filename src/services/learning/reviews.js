@@ -45,11 +45,16 @@ export function scheduleReview(review, isKnown, now) {
 }
 
 /** Returns the time in ms at which review is due. */
-export function getDueTime([dueMinute]) {
-  return dueMinute * MS_PER_MINUTE;
+export function getDueTime(review) {
+  return review[0] * MS_PER_MINUTE;
 }
 
 /** Returns whether review was scheduled by a miss. */
 export function isMissedReview(review) {
   return review.at(-1) !== State.Review;
+}
+
+/** Returns how many of reviews, a list of [wordId, review] pairs, are due at now (ms). */
+export function countDueReviews(reviews, now) {
+  return reviews.filter(pair => getDueTime(pair[1]) <= now).length;
 }

@@ -65,3 +65,15 @@ export function createLearningStores({createPersistedStore}) {
     unlisted: createUnlistedStore(createPersistedStore),
   };
 }
+
+/** Returns a Map from wordId to review. A level's review replaces an unlisted one. */
+export function getAllReviews(learningStores) {
+  return new Map(
+    ['unlisted', ...CEFR_LEVELS].flatMap(
+      name => learningStores[name].getState().reviews,
+    ),
+  );
+}
+
+export const selectReview = (state, wordId) =>
+  state.reviews.find(pair => pair[0] === wordId)?.[1];

@@ -1,5 +1,4 @@
 import {CEFR_LEVELS} from '../../linguistics/levels.js';
-import {DictionaryError} from '../http/DictionaryError.js';
 import {interleaveLists} from './interleaveLists.js';
 import {buildItemLists, ITEMS_PER_LEVEL} from './placementItems.js';
 import {shuffleItems} from './shuffleItems.js';
@@ -34,10 +33,11 @@ function takeBatch(candidateLists, itemLists) {
 
 /**
  * Returns the items of a placement test over levelWords, with levels
- * interleaved. loadSenses(word) is called at most MAX_LOOKUP_COUNT times. Failed
- * lookups are tolerated as long as the other words make a complete test.
+ * interleaved, or null if too few words have a translation. loadSenses(word) is
+ * called at most MAX_LOOKUP_COUNT times. Failed lookups are tolerated as long
+ * as the other words make a complete test.
  */
-export async function loadPlacementTest({
+export async function loadPlacementItems({
   levelWords,
   lang,
   loadSenses,
@@ -63,10 +63,7 @@ export async function loadPlacementTest({
       MAX_LOOKUP_COUNT - results.length,
     );
     if (batch.length === 0) {
-      throw new DictionaryError(
-        'notFound',
-        `${results.length} lookups gave fewer than ${ITEMS_PER_LEVEL} placement items per level`,
-      );
+      return null;
     }
     results.push(...(await Promise.allSettled(batch.map(loadWord))));
     const words = results.flatMap(({value}) => value ?? []);
