@@ -1,0 +1,104 @@
+import {getSampleWord} from '../../../dev/sample-dictionary/getSampleWord.js';
+import {seedLearningProgress} from '../../../dev/seedLearningProgress.js';
+import {callFake, openTab, tapControl, waitForText} from '../actions.js';
+
+async function openLearn(page, t) {
+  await openTab(page, t('tabs.learn'));
+  await page
+    .getByText(t('learn:notStarted'))
+    .first()
+    .waitFor({state: 'hidden'});
+}
+
+const tapLevel = (page, level) => tapControl(page, new RegExp(`^${level} `));
+
+async function revealFirstCard(page, t, level) {
+  await openLearn(page, t);
+  await tapLevel(page, level);
+  await tapControl(page, t('learn:card.reveal'));
+}
+
+async function answerCard(page, t, isKnown) {
+  await tapControl(page, t('learn:card.reveal'));
+  const label = t(isKnown ? 'learn:card.known' : 'learn:card.missed');
+  await tapControl(page, new RegExp(`^${label}$`));
+}
+
+async function playSession(page, t, missedIndexes) {
+  await openLearn(page, t);
+  await tapLevel(page, 'B1');
+  for (let index = 0; index < 10; index++) {
+    await answerCard(page, t, !missedIndexes.includes(index));
+  }
+}
+
+async function studyFavorite(page, t) {
+  await tapControl(page, t('favorites:study', {count: 1}));
+  await tapControl(page, t('learn:card.reveal'));
+}
+
+const seedFavorite = lemma => stores =>
+  stores.favorites.getState().addFavorite(getSampleWord(lemma));
+
+/** Returns a scenario that starts a C1 session after calling a fake. */
+function createFaultScenario(name, fakeCall) {
+  return {
+    name,
+    async prepare(page, t) {
+      await openLearn(page, t);
+      await callFake(page, ...fakeCall);
+      await tapLevel(page, 'C1');
+    },
+  };
+}
+
+export const scenarios = [
+  {name: 'learn-new', prepare: openLearn},
+  {name: 'learn-progress', seed: seedLearningProgress, prepare: openLearn},
+  {
+    name: 'learn-offline',
+    seed: seedLearningProgress,
+    async prepare(page, t) {
+      await openLearn(page, t);
+      await callFake(page, 'network', 'setOnline', false);
+    },
+  },
+  {
+    name: 'flashcards-question',
+    async prepare(page, t) {
+      await openLearn(page, t);
+      await tapLevel(page, 'A1');
+      await waitForText(page, t('learn:card.hint'));
+    },
+  },
+  {
+    name: 'flashcards-answer',
+    prepare: (page, t) => revealFirstCard(page, t, 'C1'),
+  },
+  {
+    name: 'flashcards-cached-entry',
+    seed: seedFavorite('helistama'),
+    async prepare(page, t) {
+      await openTab(page, t('tabs.favorites'));
+      await tapControl(page, 'helistama');
+      await waitForText(page, 'kellele?');
+      await tapControl(page, t('back'));
+      await studyFavorite(page, t);
+    },
+  },
+  {
+    name: 'flashcards-summary',
+    prepare: (page, t) => playSession(page, t, [1, 4, 8]),
+  },
+  {
+    name: 'flashcards-summary-all-known',
+    prepare: (page, t) => playSession(page, t, []),
+  },
+  createFaultScenario('flashcards-loading', ['fakeEki', 'setFault', 'timeout']),
+  createFaultScenario('flashcards-error', [
+    'fakeEki',
+    'setFault',
+    'serverError',
+  ]),
+  createFaultScenario('flashcards-offline', ['network', 'setOnline', false]),
+];

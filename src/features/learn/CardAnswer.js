@@ -1,0 +1,84 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {AppText, Button, GlossText} from '../../components/index.js';
+import {ESTONIAN} from '../../linguistics/languages.js';
+import {useTranslationLang} from '../../store/StoresContext.js';
+import {GAP} from '../../theme/index.js';
+import {ExampleText, GovernmentList} from '../word-detail/index.js';
+import RevealView from './RevealView.js';
+
+const CardAnswer = ({card, isRevealed, onReveal}) => {
+  const {t} = useTranslation('learn');
+  const navigation = useNavigation();
+  const lang = useTranslationLang();
+  const {word, gloss, forms, example} = card;
+
+  return (
+    <View style={styles.container}>
+      <RevealView isRevealed={isRevealed} style={styles.answer}>
+        {gloss ? (
+          <GlossText
+            isCentered
+            gloss={gloss}
+            lang={lang}
+            variant={gloss.lang === ESTONIAN ? 'estonianTitle' : 'heading'}
+            color="text"
+          />
+        ) : (
+          <AppText color="secondaryText" style={styles.text}>
+            {t('card.noMeaning')}
+          </AppText>
+        )}
+        <GovernmentList
+          governments={card.governments}
+          style={styles.governments}
+        />
+        {example && (
+          <ExampleText
+            text={example}
+            word={{lemma: word.lemma, forms}}
+            style={styles.text}
+          />
+        )}
+        {card.hasEntry && (
+          <Button
+            variant="text"
+            icon="book-open-outline"
+            label={t('card.details')}
+            style={styles.detailsButton}
+            onPress={() => navigation.push('WordDetail', {word})}
+          />
+        )}
+      </RevealView>
+      {!isRevealed && (
+        // A shortcut for touch; screen readers use the Reveal button.
+        <Pressable
+          accessible={false}
+          style={[StyleSheet.absoluteFill, styles.hint]}
+          onPress={onReveal}>
+          <AppText color="secondaryText" style={styles.text}>
+            {t('card.hint')}
+          </AppText>
+        </Pressable>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: {flexGrow: 1},
+  answer: {
+    flexGrow: 1,
+    minHeight: 170,
+    alignItems: 'center',
+    gap: GAP,
+    paddingTop: 24,
+  },
+  governments: {justifyContent: 'center'},
+  detailsButton: {marginTop: 'auto'},
+  hint: {paddingTop: 26, paddingHorizontal: 8},
+  text: {alignSelf: 'stretch', textAlign: 'center'},
+});
+
+export default CardAnswer;
