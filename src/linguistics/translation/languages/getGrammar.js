@@ -14,6 +14,13 @@ const DEFAULT_GRAMMAR = {
   derivations: {},
   /** Whether an impersonal clause with an object becomes a passive. */
   prefersPassive: false,
+  /** Whether "he said that" has no comma, which Estonian always writes. */
+  omitsCommaBeforeComplement: false,
+  /** Translations of adpositions that follow their noun. */
+  postpositions: [],
+  /** Concept -> its translation after another negative word. */
+  laterNegativeWords: {},
+  toSuperlative: keepText,
   getGender: () => 'masculine',
   getPrepositionCase: () => 'prepositional',
   /** 'determiner' (Mari's car), 'attribute' (car door) or 'complement' (of the car). */

@@ -1,6 +1,7 @@
 import {isCoordinator, isCopula} from '../../analysis/readings.js';
 import {createWordSet} from '../tables.js';
 import {chooseRelation} from './chooseRelation.js';
+import {isNeedWord} from './findConstruction.js';
 import {hasCase} from './groupPhrases.js';
 import {
   hasLemma,
@@ -28,7 +29,10 @@ function findSubject(clause) {
   // The object of "Võta raamat" (Take the book) is also nominative.
   if (verb.person === 1 || verb.mood === 'imperative') return pronoun;
   const [first, second] = candidates;
-  if (!isCopula(verb.main)) return pronoun ?? first;
+  // A singular verb has no plural subject: "võttis jalad" (took the legs).
+  const agreesWithVerb = ({head}) =>
+    verb.number !== 'singular' || head.number !== 'plural';
+  if (!isCopula(verb.main)) return pronoun ?? candidates.find(agreesWithVerb);
   // In "Mis su nimi on?" (What is your name?) the subject is "nimi".
   return second && isQuestionWord(first.head) && !first.head.concept
     ? second
@@ -72,7 +76,7 @@ function linkConjuncts(phrases) {
   });
 }
 
-function applyConstruction({construction, verb, phrases}, grammar) {
+function applyConstruction({construction, verb, words}, grammar) {
   const {name, experiencer, theme} = construction;
   const pattern = grammar.constructions[name];
   if (experiencer) experiencer.relation = pattern.experiencer ?? 'subject';
@@ -80,12 +84,8 @@ function applyConstruction({construction, verb, phrases}, grammar) {
     theme.relation =
       (verb.isNegative && pattern.negatedTheme) || (pattern.theme ?? 'object');
   }
-  if (name === 'need') {
-    const needWord = phrases.find(({head}) =>
-      hasLemma(head, 'vaja', 'tarvis'),
-    )?.head;
-    if (needWord) needWord.concept = 'omitted';
-  }
+  const needWord = name === 'need' && words.find(isNeedWord);
+  if (needWord) needWord.concept = 'omitted';
 }
 
 /** "Maja ehitati" has no subject. English says "The house was built". */
@@ -104,7 +104,10 @@ export function assignRelations(clause, grammar) {
     const subject = findSubject(clause);
     if (subject) subject.relation = 'subject';
   }
-  for (const phrase of clause.phrases) {
+  const complements = clause.phrases.flatMap(
+    ({participle}) => participle?.complement ?? [],
+  );
+  for (const phrase of [...clause.phrases, ...complements]) {
     if (phrase.isNominal && !phrase.adposition) {
       phrase.relation ??= chooseRelation(phrase, clause);
     }

@@ -4,6 +4,7 @@ import {listPhraseWords} from './groupPhrases.js';
 import {
   hasLemma,
   isAdjective,
+  isDegreeAdverb,
   isPersonalPronoun,
   isQuestionWord,
   isSentenceAdverb,
@@ -36,7 +37,8 @@ const SLOT_RULES = {
   questionWord: isQuestionPhrase,
   subject: (phrase, {construction}) =>
     phrase === construction?.experiencer ||
-    (phrase.relation === 'subject' && phrase !== construction?.theme),
+    (phrase.relation === 'subject' &&
+      (phrase !== construction?.theme || construction.name === 'precipitate')),
   // Ma palusin tal tulla. (I asked him to come.)
   causee: phrase =>
     phrase.case === 'adessive' &&
@@ -45,14 +47,19 @@ const SLOT_RULES = {
   predicate: (phrase, {construction}) =>
     (isAdjective(phrase.head) && phrase.case === 'nominative') ||
     (phrase === construction?.theme &&
-      ['have', 'exist'].includes(construction.name)),
-  // mind (me), mulle (to me)
+      ['age', 'have', 'exist'].includes(construction.name)),
+  // mind (me)
   pronoun: ({head, relation}) =>
-    isPersonalPronoun(head) && ['object', 'indirectObject'].includes(relation),
+    isPersonalPronoun(head) && relation === 'object',
+  // mulle (to me)
+  indirectObject: ({relation}) => relation === 'indirectObject',
   object: (phrase, {construction}) =>
     phrase === construction?.theme ||
     ['object', 'predicate'].includes(phrase.relation),
-  infinitive: ({head}) => isVerb(head) && head.nonFinite !== 'gerund',
+  infinitive: ({head}, {verb}) =>
+    isVerb(head) && (head.nonFinite !== 'gerund' || !verb),
+  // emale (to mother)
+  recipient: ({relation}) => ['recipient', 'fromPerson'].includes(relation),
   // Täna ma ei tööta. (Today I do not work.)
   topic: (phrase, clause) =>
     Boolean(clause.verb) &&
@@ -60,9 +67,12 @@ const SLOT_RULES = {
     clause.phrases
       .slice(0, clause.phrases.indexOf(phrase))
       .every(({slot}) => ['opener', 'topic'].includes(slot)),
-  // alati (always)
-  adverb: ({head, modifiers}) =>
-    isSentenceAdverb(head) && modifiers.length === 0 && head.concept !== 'more',
+  // alati (always), and "väga" (very) of a participle
+  adverb: ({head, modifiers}, {verb}) =>
+    modifiers.length === 0 &&
+    head.concept !== 'more' &&
+    (isSentenceAdverb(head) ||
+      (isDegreeAdverb(head) && Boolean(verb?.auxiliary))),
   // homme (tomorrow)
   time: ({head}) => isTimeAdverb(head),
 };

@@ -7,6 +7,7 @@ import {
   isComparative,
   isCyclicPeriod,
   isDay,
+  isMeasure,
   isMonth,
   isPersonalPronoun,
   isTimeNoun,
@@ -18,6 +19,7 @@ const VERB_GOVERNMENTS = {
   'alla kirjutama': {allative: 'object'}, // sign
   'aru saama': {elative: 'object'}, // understand
   'osa võtma': {elative: 'in'}, // take part
+  'puudust tundma': {elative: 'object'}, // miss
   'teada saama': {elative: 'about'}, // find out
   aitama: {adessive: 'object'}, // help
   arvama: {elative: 'about'}, // think
@@ -39,12 +41,16 @@ const VERB_GOVERNMENTS = {
 const MEANS = createWordSet(
   'buss tramm troll rong auto takso laev lennuk jalgratas kaart post e-post ülekanne',
 );
-// Containers and units: glass, cup, bottle, pack, piece, kilo, gram, litre.
-const MEASURES = createWordSet('klaas tass pudel pakk tükk kilo gramm liiter');
+// work, party, meeting, concert, course, exam, lecture, address
+const EVENTS = createWordSet(
+  'töö pidu koosolek kontsert kursus eksam loeng aadress',
+);
 // become, remain, change (twice), consider, name
 const RESULT_VERBS = createWordSet(
   'saama jääma muutuma muutma pidama nimetama',
 );
+
+const NUMERIC_DATE = /^\d+\.\d+\.\d+$/;
 
 const isCounted = phrase =>
   Boolean(phrase?.quantifiers.length) || phrase?.head.kind === 'number';
@@ -54,13 +60,18 @@ const matchAny = () => true;
 const CORE_CASE_RULES = {
   // klaas vett (a glass of water)
   measured: (phrase, {previous}) =>
-    phrase.case === 'partitive' && MEASURES.has(previous?.head.lemma),
-  // iga päev (every day), kaks korda (twice), aasta tagasi (a year ago)
-  adverbial: (phrase, {next}) =>
+    phrase.case === 'partitive' &&
+    Boolean(previous) &&
+    isMeasure(previous.head),
+  // iga päev (every day), kaks korda (twice), 15.01.2027
+  adverbial: phrase =>
     (hasLemma(phrase.head, 'kord') && isCounted(phrase)) ||
     (isTimeNoun(phrase.head) &&
-      (hasLemma(phrase.modifiers[0], 'iga', 'terve', 'kogu') ||
-        hasLemma(next?.head, 'tagasi', 'vana'))),
+      hasLemma(phrase.modifiers[0], 'iga', 'terve', 'kogu')) ||
+    NUMERIC_DATE.test(phrase.head.surface),
+  // Ma räägin eesti keelt. (I speak Estonian.)
+  language: ({head}, {verb}) =>
+    hasLemma(verb, 'rääkima') && head.lemma.endsWith('keel'),
   // Ta on arst. (He is a doctor.) suurem kui maja (bigger than a house)
   predicate: (phrase, {verb, previous}) =>
     phrase.case === 'nominative' &&
@@ -110,6 +121,9 @@ const RELATION_RULES = {
     onto: matchAny,
   },
   adessive: {
+    // igal hommikul (every morning)
+    adverbial: ({head, modifiers}) =>
+      isTimeNoun(head) && hasLemma(modifiers[0], 'iga'),
     // 5. mail (on 5 May)
     onDate: ({head}) => isMonth(head),
     // reedel (on Friday)
@@ -118,6 +132,8 @@ const RELATION_RULES = {
     inCyclicPeriod: ({head}) => isCyclicPeriod(head),
     // sel aastal (in this year)
     inPeriod: ({head}) => isTimeUnit(head),
+    // tööl (at work)
+    atEvent: ({head}) => EVENTS.has(head.lemma),
     atPerson: isAnimatePhrase,
     on: matchAny,
   },
@@ -150,9 +166,10 @@ const RELATION_RULES = {
 export function chooseRelation(phrase, clause) {
   const {phrases, contentVerb: verb} = clause;
   const index = phrases.indexOf(phrase);
-  const governedRelation = getEntry(VERB_GOVERNMENTS, verb?.lemma)?.[
-    phrase.case
-  ];
+  const findGovernment = word =>
+    getEntry(VERB_GOVERNMENTS, word?.lemma)?.[phrase.case];
+  const governedRelation =
+    findGovernment(verb) ?? findGovernment(clause.verb?.main);
   if (governedRelation && !isTimeNoun(phrase.head)) return governedRelation;
   return findMatchingRule(RELATION_RULES[phrase.case], phrase, {
     verb,

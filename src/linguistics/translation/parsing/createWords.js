@@ -1,24 +1,27 @@
 import {isVerb} from '../../analysis/readings.js';
 import {isInnerDot} from '../../analysis/splitSegments.js';
 import {parseMorphCode} from '../../morphCodes.js';
+import {getEntry} from '../tables.js';
 
 const UNIT_SYMBOL = /^[%€$£°]$/;
 const QUOTE = /^["„“”«»]$/;
 
+const VERBAL_PARTICLES = {las: 'let', palun: 'please'};
+
 function createWord(token, index, tokens) {
-  const {surface, kind, status, clauseIndex, lemma, pos, senses} = token;
-  const {position, parts = [], suffix} = token.analyses[0] ?? {};
+  const {surface, kind, clauseIndex, lemma, pos, senses} = token;
+  const {source, position, parts = [], suffix} = token.analyses[0] ?? {};
   const previous = tokens[index - 1];
   return {
     ...parseMorphCode(token.formCode),
     index,
     surface,
     kind,
-    status,
     clauseIndex,
     lemma: lemma ?? surface,
     pos,
     senses,
+    source,
     position,
     parts,
     suffix,
@@ -75,13 +78,14 @@ function mergeExpression(words, {tokenIndexes, lemma, senses}) {
   return members.filter(word => word !== head);
 }
 
-/** "Palun" is literally "I ask", but without "ma" (I) it means "please". */
-function markPlease(word, index, words) {
-  if (/^palun$/i.test(word.surface) && words[index - 1]?.lemma !== 'mina') {
-    Object.assign(word, parseMorphCode(null), {
-      pos: 'interjection',
-      concept: 'please',
-    });
+/**
+ * Two verb forms work as particles: "las" (let), and "palun", which is "I ask"
+ * after "ma" (I) and otherwise "please".
+ */
+function markVerbalParticle(word, index, words) {
+  const concept = getEntry(VERBAL_PARTICLES, word.surface.toLowerCase());
+  if (concept && words[index - 1]?.lemma !== 'mina') {
+    Object.assign(word, parseMorphCode(null), {pos: 'interjection', concept});
   }
 }
 
@@ -92,7 +96,7 @@ function markPlease(word, index, words) {
  */
 export function createWords(tokens, expressions) {
   const words = tokens.map(createWord);
-  words.forEach(markPlease);
+  words.forEach(markVerbalParticle);
   const mergedWords = expressions.flatMap(expression =>
     mergeExpression(words, expression),
   );

@@ -10,8 +10,19 @@ import {
   isTimeNoun,
 } from './wordClasses.js';
 
+const isOld = word => word.concept === 'old';
+
+export const isNeedWord = word => hasLemma(word, 'vaja', 'tarvis');
+
 /** The person in "mul on" (at me is) and "mulle meeldib" (to me pleases). */
-function findExperiencer({verb, phrases}) {
+function findExperiencer({verb, phrases, words}) {
+  if (words.some(isOld))
+    return phrases.find(
+      phrase =>
+        hasCase(phrase, 'nominative') &&
+        !isTimeNoun(phrase.head) &&
+        !isOld(phrase.head),
+    );
   if (verb.main.lemma === 'meeldima') {
     return phrases.find(phrase => hasCase(phrase, 'allative'));
   }
@@ -23,9 +34,16 @@ function findExperiencer({verb, phrases}) {
 }
 
 /** The thing that is owned, needed or liked, or that exists. */
-function findTheme({phrases}) {
-  const candidates = phrases.filter(phrase =>
-    hasCase(phrase, 'nominative', 'partitive'),
+function findTheme({verb, phrases, words}, experiencer) {
+  // In "meeldib teed juua" (likes to drink tea) the noun belongs to "juua".
+  if (
+    words.some(isInfinitive) &&
+    (!isCopula(verb.main) || words.some(isNeedWord))
+  )
+    return undefined;
+  const candidates = phrases.filter(
+    phrase =>
+      phrase !== experiencer && hasCase(phrase, 'nominative', 'partitive'),
   );
   return candidates.find(({head}) => !isAdjective(head)) ?? candidates[0];
 }
@@ -42,6 +60,7 @@ function isExistential({verb, theme, phrases}) {
   return (
     theme.case === 'partitive' ||
     (theme.head.pos === 'noun' &&
+      !isQuestionWord(phrases[0].head) &&
       phrases.slice(0, phrases.indexOf(theme)).some(isLocation))
   );
 }
@@ -49,13 +68,14 @@ function isExistential({verb, theme, phrases}) {
 const isModal = ({verb, infinitive}, ...lemmas) =>
   Boolean(infinitive) && hasLemma(verb, ...lemmas);
 
-/** Clause patterns in which the person is not the Estonian subject. */
-const EXPERIENCER_RULES = {
+/** Clause patterns whose subject differs between languages. */
+const IMPERSONAL_RULES = {
   // Mul on abi vaja. (I need help.)
-  need: ({verb, phrases}) =>
-    verb.lemma === 'vaja olema' ||
-    (isCopula(verb) &&
-      phrases.some(({head}) => hasLemma(head, 'vaja', 'tarvis'))),
+  need: ({verb, words}) =>
+    verb.lemma === 'vaja olema' || (isCopula(verb) && words.some(isNeedWord)),
+  // Ma olen 25 aastat vana. (I am 25 years old.)
+  age: ({verb, words, experiencer}) =>
+    isCopula(verb) && experiencer && words.some(isOld),
   // Mul on külm. (I am cold.)
   feel: ({verb, experiencer, theme}) =>
     isCopula(verb) && experiencer && theme && isAdjective(theme.head),
@@ -69,6 +89,8 @@ const EXPERIENCER_RULES = {
     (isModal(context, 'tulema') &&
       context.infinitive.nonFinite === 'infinitive') ||
     (isModal(context, 'pidama') && context.isGeneric),
+  // Sajab lund. (Snow falls.)
+  precipitate: ({verb, theme}) => verb.lemma === 'sadama' && theme,
   // Toas on laud. (There is a table in the room.)
   exist: isExistential,
 };
@@ -77,7 +99,9 @@ const EXPERIENCER_RULES = {
 const MODAL_RULES = {
   // Siin tohib parkida. (One may park here.)
   permitted: context =>
-    context.isGeneric && isModal(context, 'tohtima', 'võima'),
+    context.isGeneric &&
+    isModal(context, 'tohtima', 'võima') &&
+    !isCopula(context.infinitive),
   // Siin saab maksta. (One can pay here.)
   possible: context => context.isGeneric && isModal(context, 'saama'),
   // Ma pean minema. (I must go.)
@@ -104,20 +128,22 @@ const isGeneric = ({verb, phrases, previous}) =>
  */
 export function findConstruction(clause) {
   if (!clause.verb) return null;
+  const experiencer = findExperiencer(clause);
   const context = {
     verb: clause.verb.main,
+    words: clause.words,
     phrases: clause.phrases,
     infinitive: clause.words.find(isInfinitive),
-    experiencer: findExperiencer(clause),
-    theme: findTheme(clause),
+    experiencer,
+    theme: findTheme(clause, experiencer),
     isGeneric: isGeneric(clause),
   };
-  const name = findMatchingRule(EXPERIENCER_RULES, context);
+  const name = findMatchingRule(IMPERSONAL_RULES, context);
   if (name) {
     return {
       name,
       isModal: name === 'necessary',
-      experiencer: context.experiencer,
+      experiencer,
       theme: context.theme,
     };
   }

@@ -3,10 +3,12 @@ import {
   hasLemma,
   isAdjective,
   isDegreeAdverb,
+  isMeasure,
   isName,
   isNumeral,
   isPersonalPronoun,
   isQuantifier,
+  isTimeAdverb,
 } from './wordClasses.js';
 
 // Before these cases a modifier stays in the genitive: "suure koeraga".
@@ -61,11 +63,13 @@ function modifiesHead(word, head) {
 /** "väga suur" (very big), "kui vana" (how old). */
 const gradesNextWord = (word, next) =>
   (isDegreeAdverb(word) || word.concept === 'how') &&
-  (isAdjective(next) || next.pos === 'adverb');
+  (isAdjective(next) || next.pos === 'adverb') &&
+  !isTimeAdverb(next);
 
 /** "venna auto" (the brother's car), "minu oma" (my own). */
 const possessesHead = (word, head) =>
   (takesModifiers(head) || head.concept === 'own') &&
+  !(isMeasure(word) && head.case === 'partitive') &&
   (word.lemma === 'oma' ||
     (word.case === 'genitive' && !isAdjective(word) && !isNumeral(word)));
 
@@ -78,6 +82,24 @@ const countsHead = (word, head) =>
     agreesWith(word, head) ||
     (word.kind === 'number' && head.case !== 'nominative'));
 
+/** "nii palju raha" (so much money), "umbes sada eurot" (about 100 euros). */
+const gradesQuantifier = (word, quantifier) =>
+  isNumeral(quantifier)
+    ? hasLemma(word, 'umbes', 'vähemalt', 'peaaegu')
+    : isDegreeAdverb(word);
+
+/** "isikut tõendav dokument" (a document proving identity). */
+const isParticipleWithComplement = (word, previous, head) =>
+  word.nonFinite === 'participle' &&
+  Boolean(previous) &&
+  (previous.position === 'postposition' ||
+    (isNoun(previous) &&
+      !['nominative', 'genitive', head.case].includes(previous.case)));
+
+/** "kell 9" (at 9 o'clock). */
+const endsWithClockTime = words =>
+  hasLemma(words.at(-2), 'kell') && isNumeral(words.at(-1));
+
 function createPhrase(head) {
   return {
     head,
@@ -86,6 +108,7 @@ function createPhrase(head) {
     modifiers: [],
     quantifiers: [],
     possessor: null,
+    participle: null,
     adposition: null,
   };
 }
@@ -99,11 +122,28 @@ function addQuantifier(phrase, word) {
 /** Removes a head and the words that depend on it from the end of words. */
 function takePhrase(words) {
   const phrase = createPhrase(words.pop());
-  const {head, modifiers} = phrase;
-  while (words.length > 0 && !isPersonalPronoun(head)) {
+  const {head, modifiers, quantifiers} = phrase;
+  while (
+    words.length > 0 &&
+    !isPersonalPronoun(head) &&
+    !endsWithClockTime(words)
+  ) {
     const word = words.at(-1);
     if (countsHead(word, head)) {
       addQuantifier(phrase, words.pop());
+    } else if (
+      quantifiers.length > 0 &&
+      gradesQuantifier(word, quantifiers[0])
+    ) {
+      quantifiers.unshift(words.pop());
+    } else if (
+      takesModifiers(head) &&
+      isParticipleWithComplement(word, words.at(-2), head)
+    ) {
+      phrase.participle = {
+        word: words.pop(),
+        complement: takeAdpositionalPhrase(words),
+      };
     } else if (
       gradesNextWord(word, modifiers[0] ?? head) ||
       modifiesHead(word, head)
@@ -132,6 +172,12 @@ function takeAdpositionalPhrase(words) {
     const adposition = words.pop();
     return {...takePhrase(words), adposition};
   }
+  if (endsWithClockTime(words)) {
+    return {
+      ...createPhrase(words.pop()),
+      adposition: Object.assign(words.pop(), {concept: 'atClockTime'}),
+    };
+  }
   const phrase = takePhrase(words);
   const word = words.at(-1);
   const isPreposition =
@@ -139,18 +185,14 @@ function takeAdpositionalPhrase(words) {
     (word.position
       ? word.position === 'preposition'
       : words.at(-2)?.case !== 'genitive');
-  if (phrase.isNominal && isPreposition) {
-    phrase.adposition = words.pop();
-  } else if (isNumeral(phrase.head) && hasLemma(word, 'kell')) {
-    phrase.adposition = Object.assign(words.pop(), {concept: 'atClockTime'});
-  }
+  if (phrase.isNominal && isPreposition) phrase.adposition = words.pop();
   return phrase;
 }
 
 /**
  * Groups adjacent words into phrases: {head, isNominal, case, modifiers,
- * quantifiers, possessor, adposition}. An Estonian phrase ends with its head,
- * so words are read from the right.
+ * quantifiers, possessor, participle, adposition}. An Estonian phrase ends with
+ * its head, so words are read from the right.
  */
 export function groupPhrases(words) {
   const remainingWords = [...words];
@@ -167,6 +209,7 @@ export const hasCase = (phrase, ...cases) =>
 
 export const isPlural = ({head, quantifiers}) =>
   head.number === 'plural' ||
+  head.concept === 'everyone' ||
   quantifiers.some(
     word =>
       (isNumeral(word) || hasLemma(word, 'mitu', 'paar')) &&

@@ -67,12 +67,26 @@ const CONCEPT_RULES = {
     // et õppida (in order to learn)
     inOrderTo: ({clause}) => !clause.verb && clause.words.some(isInfinitive),
     // et ta tuleks (so that he would come)
-    soThat: ({clause}) => clause.verb?.mood === 'conditional',
+    soThat: ({clause}) =>
+      clause.verb?.mood === 'conditional' &&
+      !hasLemma(clause.verb.main, 'pidama', 'võima'),
   },
   // Ei, aitäh. (No, thank you.)
   ei: {no: ({clause}) => !clause.verb},
   // ei tea mitte midagi (knows nothing at all)
-  mitte: {omitted: ({clause}) => Boolean(clause.verb?.isNegative)},
+  mitte: {
+    omitted: ({next}) => hasLemma(next, 'keegi', 'miski', 'kunagi', 'kuskil'),
+  },
+  // Kõik on hästi (everything is fine), kõik tulid (everyone came)
+  kõik: {
+    everyone: ({word, next, clause}) =>
+      !next?.case &&
+      (word.number === 'plural' ||
+        (word.case === 'nominative' &&
+          clause.verb?.number === 'plural' &&
+          clause.verb.person === 3)),
+    everything: ({next}) => !next?.case,
+  },
   // ei näe kedagi (sees nobody)
   keegi: {nobody: isNegated},
   miski: {nothing: isNegated},
@@ -86,8 +100,14 @@ const CONCEPT_RULES = {
   },
   // vaid üks (only one); after a comma "vaid" is "but"
   vaid: {only: ({previous}) => Boolean(previous)},
-  // kaks aastat tagasi (two years ago)
-  tagasi: {ago: followsTimeUnit},
+  // 1990. aastal (in 1990)
+  aasta: {calendarYear: ({previous}) => /^\d{4}$/.test(previous?.surface)},
+  // 25 aastat vana (25 years old)
+  vana: {
+    old: ({previous}) => previous?.case === 'partitive' && isTimeUnit(previous),
+  },
+  // Ma ei tea, kas ta tuleb. (I do not know whether he comes.)
+  kas: {whether: ({clause}) => !clause.isInQuestion},
   // tunni pärast (in an hour)
   pärast: {
     afterPeriod: context =>

@@ -13,9 +13,20 @@ const STATE_VERBS = createWordSet('väsima pettuma üllatuma solvuma ehmuma');
 const isNegator = word =>
   word.lemma === 'ei' || (word.lemma === 'ära' && isVerb(word));
 
+/** Signs leave out "on" (is): "Parkimine keelatud" (Parking is forbidden). */
+const endsNotice = (word, words) =>
+  word.voice === 'impersonal' &&
+  word === words.at(-1) &&
+  words.some(other => other.case === 'nominative');
+
 function findFiniteVerb(words, negator) {
   const verbs = words.filter(word => isVerb(word) && word !== negator);
-  return verbs.find(isPredicate) ?? (negator && verbs.find(isPastParticiple));
+  return (
+    verbs.find(isPredicate) ??
+    verbs.find(
+      word => isPastParticiple(word) && (negator || endsNotice(word, words)),
+    )
+  );
 }
 
 /**
@@ -31,8 +42,12 @@ export function parseVerbGroup(words) {
   const participle = isCopula(finite)
     ? words.find(word => word !== finite && isPastParticiple(word))
     : undefined;
-  const isPassive = participle?.voice === 'impersonal';
-  const mood = negator?.lemma === 'ära' ? 'imperative' : finite.mood;
+  const isNotice = !negator && !isPredicate(finite);
+  const isPassive = isNotice || participle?.voice === 'impersonal';
+  // "lähme" (let us go) has the morph code of "läheme" (we go).
+  const isCommand =
+    negator?.lemma === 'ära' || /^lähme$/i.test(words[0].surface);
+  const mood = isCommand ? 'imperative' : finite.mood;
   // "teinuks" is the short form of "oleks teinud" (would have done).
   const isPastConditional = mood === 'conditional' && finite.tense === 'past';
   return {
@@ -40,13 +55,13 @@ export function parseVerbGroup(words) {
     auxiliary: participle && finite,
     main: participle ?? finite,
     mood: mood ?? 'indicative',
-    tense: finite.tense ?? 'present',
+    tense: finite.tense === 'past' && !isNotice ? 'past' : 'present',
     person: finite.person ?? negator?.person ?? null,
     number: finite.number ?? negator?.number ?? null,
     isNegative: Boolean(negator) || finite.isNegative,
     isPerfect: (Boolean(participle) && !isPassive) || isPastConditional,
     isState: STATE_VERBS.has(participle?.lemma),
     isPassive,
-    isImpersonal: finite.voice === 'impersonal',
+    isImpersonal: finite.voice === 'impersonal' && !isNotice,
   };
 }

@@ -27,6 +27,9 @@ const TIME_UNITS = createWordSet(
   'sekund minut tund päev ööpäev nädal kuu aasta sajand',
 );
 
+// Containers and units: glass, cup, bottle, pack, piece, kilo, gram, litre.
+const MEASURES = createWordSet('klaas tass pudel pakk tükk kilo gramm liiter');
+
 // much, little, more, less, a little (twice), enough, several, a couple, half
 const QUANTIFIERS = createWordSet(
   'palju vähe rohkem vähem natuke veidi piisavalt mitu paar pool',
@@ -35,7 +38,7 @@ const QUANTIFIERS = createWordSet(
 // Adverbs that modify the adjective or adverb after them: very, so, too...
 const DEGREE_ADVERBS = createWordSet(`
   väga nii liiga üsna päris kõige eriti täiesti täitsa natuke veidi palju sama
-  piisavalt tohutult üpris`);
+  piisavalt üpris`);
 
 // Adverbs of frequency and attitude, which stand next to the verb: always...
 const SENTENCE_ADVERBS = createWordSet(`
@@ -80,6 +83,7 @@ export const isNumeral = word => word.pos === 'numeral';
 export const isAdjective = word => word.pos === 'adjective';
 export const isQuantifier = word =>
   isNumeral(word) || QUANTIFIERS.has(word.lemma);
+export const isMeasure = word => MEASURES.has(word.lemma);
 export const isDegreeAdverb = word => DEGREE_ADVERBS.has(word.lemma);
 export const isSentenceAdverb = word => SENTENCE_ADVERBS.has(word.lemma);
 
@@ -97,6 +101,9 @@ export const isQuestionWord = word =>
   Object.hasOwn(QUESTION_ADVERBS, word.lemma) ||
   ['kes', 'mis', 'milline', 'kumb', 'missugune'].includes(word.lemma) ||
   ['how', 'howMuch', 'howMany'].includes(word.concept);
+
+export const isNegativeWord = word =>
+  ['never', 'nobody', 'nothing', 'nowhere'].includes(word.concept);
 
 /** True if word exists and its lemma is one of lemmas. */
 export const hasLemma = (word, ...lemmas) => lemmas.includes(word?.lemma);

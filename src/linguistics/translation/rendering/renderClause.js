@@ -1,28 +1,13 @@
 import {isVerb} from '../../analysis/readings.js';
-import {hasLemma, isAdjective} from '../parsing/wordClasses.js';
+import {hasLemma, isAdjective, isNegativeWord} from '../parsing/wordClasses.js';
 import {getPersonalPronoun} from '../persons.js';
-import {findSenseHint} from '../senses/findSenseHint.js';
 import {getEntry} from '../tables.js';
+import {chooseEquivalents} from './chooseEquivalents.js';
 import {renderNounPhrase} from './renderNounPhrase.js';
 import {renderNonFiniteVerb, renderVerbGroup} from './renderVerb.js';
-import {renderWord, translateWord} from './renderWord.js';
+import {renderWord} from './renderWord.js';
 import {resolveSubject} from './resolveSubject.js';
 import {createSegment} from './segments.js';
-
-function chooseEquivalents(clause, grammar) {
-  for (const word of clause.words) {
-    word.senseHint = findSenseHint(word, clause);
-    word.equivalent = translateWord(word, grammar);
-  }
-  if (clause.construction) {
-    const {verb} = grammar.constructions[clause.construction.name];
-    clause.verb.main.equivalent = {
-      text: verb,
-      values: [verb],
-      lang: grammar.lang,
-    };
-  }
-}
 
 /**
  * Estonian shows a completed action by a whole object ("luges raamatu", read
@@ -37,13 +22,35 @@ const isBounded = ({phrases, contentVerb}) =>
       ['illative', 'allative', 'translative'].includes(phrase.case),
   );
 
+/** Returns every feature that a language may need to conjugate the verb. */
+function getVerbForm(clause, {person, number, gender}) {
+  const {verb, type, subject, words, construction} = clause;
+  return {
+    ...verb,
+    person,
+    number,
+    gender,
+    // "Who came?" keeps the order of a statement.
+    isInverted: type === 'question' && subject?.slot !== 'questionWord',
+    isSubordinate: type === 'subordinate',
+    isPurpose: words[0].concept === 'soThat',
+    isBounded: verb.main === clause.contentVerb && isBounded(clause),
+    isExistential: ['have', 'exist'].includes(construction?.name),
+    hasNegativeWord: words.some(isNegativeWord),
+  };
+}
+
 function renderPhrase(phrase, context) {
   const {grammar, clause, subject} = context;
   const {head, modifiers} = phrase;
   if (phrase.isNominal) {
     // In "Maja on suur" (the house is big) the adjective describes the subject.
     const agreement = isAdjective(head)
-      ? {...subject, isPredicate: true}
+      ? {
+          ...subject,
+          isImpersonal:
+            subject.gender === 'neuter' && clause.subject?.head.pos !== 'noun',
+        }
       : undefined;
     return renderNounPhrase({...phrase, agreement}, context);
   }
@@ -72,7 +79,7 @@ function renderPhrase(phrase, context) {
 /** Returns the segments of clause in the word order of the target language. */
 export function renderClause(clause, grammar) {
   chooseEquivalents(clause, grammar);
-  const {verb, phrases, type, contentVerb} = clause;
+  const {verb, phrases, contentVerb} = clause;
   const subject = resolveSubject(clause, grammar);
   const context = {
     grammar,
@@ -84,24 +91,9 @@ export function renderClause(clause, grammar) {
       contentVerb?.equivalent?.text,
     ),
   };
-  // "Who came?" keeps the order of a statement.
-  const isInverted =
-    type === 'question' && clause.subject?.slot !== 'questionWord';
   const fixedSegments = {
     subject: [createSegment(subject.text)],
-    ...(verb &&
-      renderVerbGroup(
-        verb,
-        {
-          ...verb,
-          ...subject,
-          isInverted,
-          isSubordinate: type === 'subordinate',
-          isBounded: isBounded(clause),
-          isExistential: ['have', 'exist'].includes(clause.construction?.name),
-        },
-        grammar,
-      )),
+    ...(verb && renderVerbGroup(verb, getVerbForm(clause, subject), grammar)),
   };
   return grammar
     .getSlotOrder(clause)

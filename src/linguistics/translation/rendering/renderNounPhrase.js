@@ -1,11 +1,6 @@
 import {isVerb} from '../../analysis/readings.js';
 import {isPlural} from '../parsing/groupPhrases.js';
-import {
-  hasLemma,
-  isAnimate,
-  isName,
-  isPersonalPronoun,
-} from '../parsing/wordClasses.js';
+import {hasLemma, isAnimate, isName} from '../parsing/wordClasses.js';
 import {getEntry} from '../tables.js';
 import {renderNonFiniteVerb} from './renderVerb.js';
 import {renderWord} from './renderWord.js';
@@ -44,7 +39,9 @@ export function getAgreement(phrase, grammar) {
 /** Returns [preposition, case] in the target language. */
 function getMarking({adposition, relation}, {grammar, verbRelations}) {
   if (!adposition)
-    return verbRelations?.[relation] ?? grammar.relations[relation];
+    return (
+      verbRelations?.[relation] ?? grammar.relations[relation ?? 'adverbial']
+    );
   const text = renderWord(adposition, grammar);
   return [
     text,
@@ -72,6 +69,11 @@ function renderModifier(word, agreement, grammar) {
     ? grammar.inflectModifier(text, agreement)
     : renderWord(word, grammar, agreement);
 }
+
+const renderModifiers = (words, agreement, grammar) =>
+  words.map(word =>
+    createSegment(renderModifier(word, agreement, grammar), word),
+  );
 
 /** "minu" is "my". "oma" (own) refers to the subject of the clause. */
 function findPossessive({head}, {grammar, subjectPronoun}) {
@@ -112,9 +114,20 @@ function renderHead(phrase, agreement, preposition, context) {
     renderWord(phrase.head, grammar, agreement);
   if (phrase.possessorStyle === 'determiner')
     return grammar.markPossessor(text);
-  return preposition && isPersonalPronoun(phrase.head)
+  return preposition && phrase.head.pos === 'pronoun'
     ? grammar.adaptPronounToPreposition(text)
     : text;
+}
+
+function renderParticiple({participle}, agreement, context) {
+  if (!participle) return [];
+  return [
+    ...renderModifiers([participle.word], agreement, context.grammar),
+    ...renderNounPhrase(participle.complement, {
+      ...context,
+      verbRelations: undefined,
+    }),
+  ];
 }
 
 /**
@@ -140,7 +153,7 @@ export function renderNounPhrase(phrase, context) {
   const article = grammar.chooseArticle(phrase, clause);
   const headText = renderHead(phrase, headAgreement, preposition, context);
   const headGloss =
-    preposition && !adposition
+    preposition && headText && !adposition
       ? joinWords(preposition, article, headText)
       : headText;
   const {
@@ -148,24 +161,31 @@ export function renderNounPhrase(phrase, context) {
     attribute = [],
     complement = [],
   } = renderPossessor(phrase, headAgreement, context);
-  const renderModifiers = (words, features) =>
-    words.map(word =>
-      createSegment(renderModifier(word, features, grammar), word),
-    );
-  const postposedModifiers = grammar.listPostposedModifiers(modifiers);
+  // "kõik" (all) precedes a possessive: "all my things".
+  const first = modifiers.filter(word => hasLemma(word, 'kõik'));
+  const last = grammar.listPostposedModifiers(modifiers);
+  const middle = modifiers.filter(
+    word => !first.includes(word) && !last.includes(word),
+  );
 
-  return [
-    createSegment(preposition, adposition),
+  const segments = [
     createSegment(article),
+    ...renderModifiers(first, headAgreement, grammar),
     ...determiner,
-    ...renderModifiers(quantifiers, {...agreement, number: 'singular'}),
     ...renderModifiers(
-      modifiers.filter(word => !postposedModifiers.includes(word)),
-      headAgreement,
+      quantifiers,
+      {...agreement, number: 'singular', isAnimate: false},
+      grammar,
     ),
+    ...renderModifiers(middle, headAgreement, grammar),
     ...attribute,
     createSegment(headText, head, headGloss),
-    ...renderModifiers(postposedModifiers, headAgreement),
+    ...renderModifiers(last, headAgreement, grammar),
     ...complement,
+    ...renderParticiple(phrase, agreement, context),
   ];
+  const marker = createSegment(preposition, adposition);
+  return grammar.postpositions.includes(preposition)
+    ? [...segments, marker]
+    : [marker, ...segments];
 }

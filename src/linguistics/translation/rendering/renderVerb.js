@@ -37,7 +37,9 @@ export function renderNonFiniteVerb(
 function conjugate({equivalent, surface}, form, grammar) {
   if (equivalent?.lang === grammar.lang)
     return grammar.conjugate(equivalent, form);
-  const negation = form.isNegative ? grammar.negation : {};
+  const negation = form.isNegative
+    ? {...grammar.negation, ...(form.hasNegativeWord && {negation: ''})}
+    : {};
   if (!equivalent) return {...negation, main: surface};
   const {finite, main} = getGrammar(equivalent.lang).conjugate(equivalent, {
     ...form,
@@ -54,7 +56,12 @@ function conjugate({equivalent, surface}, form, grammar) {
 function listVerbGlosses({negator, auxiliary, main}, form, grammar) {
   const parts = conjugate(
     main,
-    {...form, isInverted: false, isNegative: form.isNegative && !negator},
+    {
+      ...form,
+      isInverted: false,
+      hasNegativeWord: false,
+      isNegative: form.isNegative && !negator,
+    },
     grammar,
   );
   const auxiliaryText = joinWords(

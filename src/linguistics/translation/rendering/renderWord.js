@@ -1,7 +1,14 @@
+import {isCapitalized} from '../../analysis/letterCase.js';
 import {isNoun} from '../../analysis/readings.js';
 import {getGrammar} from '../languages/getGrammar.js';
 import {isName} from '../parsing/wordClasses.js';
 import {chooseEquivalent} from '../senses/chooseEquivalent.js';
+
+export const createEquivalent = (text, {lang}) => ({
+  text,
+  values: [text],
+  lang,
+});
 
 const choosePartEquivalent = (part, lang) =>
   chooseEquivalent({senses: part.senses ?? []}, lang);
@@ -12,43 +19,56 @@ export const markFallback = (text, {lang}, grammar) =>
 
 /** A word without senses of its own is translated from its parts. */
 function translateParts({parts, suffix}, grammar) {
-  const head =
-    parts.length > 0 && choosePartEquivalent(parts.at(-1), grammar.lang);
-  if (!head) return null;
+  const equivalents = parts.map(part =>
+    choosePartEquivalent(part, grammar.lang),
+  );
+  if (!equivalents.some(Boolean)) return null;
+  const modifierParts = parts.slice(0, -1);
+  const head = equivalents.at(-1);
+  if (!head) {
+    return {
+      ...createEquivalent(parts.at(-1).lemma, grammar),
+      isUninflected: true,
+      modifierParts,
+    };
+  }
   const derive = getGrammar(head.lang).derivations[suffix];
   return {
     ...head,
     text: derive ? derive(head.text) : head.text,
     isUninflected: Boolean(suffix) && !derive,
-    modifierParts: parts.slice(0, -1),
+    modifierParts,
   };
 }
+
+/** A name outside the dictionary is only respelled. */
+const translateName = ({senses, lemma}, grammar) =>
+  senses
+    .flatMap(({translations}) => translations[grammar.lang] ?? [])
+    .find(isCapitalized) ?? grammar.spellName(lemma);
 
 /**
  * Returns {text, values, lang} for word, or null if it has no translation. lang
  * is 'en' if the language of grammar has none.
  */
-export function translateWord(word, grammar) {
-  const {concept, kind, lemma, pos} = word;
-  const createEquivalent = text => ({text, values: [text], lang: grammar.lang});
+export function translateWord(word, grammar, hints) {
+  const {concept, lemma, pos} = word;
   if (concept)
     return createEquivalent(
       concept === 'omitted' ? '' : grammar.words[concept],
+      grammar,
     );
-  if (kind === 'number') {
+  if (word.source === 'number') {
     return createEquivalent(
       pos === 'ordinal' ? grammar.formatOrdinal(lemma) : lemma,
+      grammar,
     );
   }
-  const equivalent = chooseEquivalent(word, grammar.lang);
-  if (isName(word)) {
-    // "Eesti" shares its senses with the adjective "eesti" (Estonian).
-    const name = word.senses
-      .flatMap(({translations}) => translations[grammar.lang] ?? [])
-      .find(value => /^\p{Lu}/u.test(value));
-    return createEquivalent(name ?? grammar.spellName(lemma));
-  }
-  return equivalent ?? translateParts(word, grammar);
+  if (isName(word))
+    return createEquivalent(translateName(word, grammar), grammar);
+  return (
+    chooseEquivalent(word, grammar.lang, hints) ?? translateParts(word, grammar)
+  );
 }
 
 /** "lasteaia|tasu" is "kindergarten fee" or "fee of kindergarten". */
@@ -64,7 +84,7 @@ function inflectEquivalent(word, {text, lang, isUninflected}, agreement) {
   if (
     !agreement ||
     isUninflected ||
-    word.kind === 'number' ||
+    word.source === 'number' ||
     word.pos === 'adverb'
   )
     return text;

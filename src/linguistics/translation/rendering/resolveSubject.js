@@ -1,3 +1,4 @@
+import {isCoordinator} from '../../analysis/readings.js';
 import {isPersonalPronoun} from '../parsing/wordClasses.js';
 import {getPerson, getPersonalPronoun} from '../persons.js';
 import {getAgreement} from './renderNounPhrase.js';
@@ -27,7 +28,7 @@ const IMPERSONAL_FEATURES = {person: 3, number: 'singular', gender: 'neuter'};
 
 /** Estonian omits a subject that the verb ending or an earlier clause shows. */
 function inferSubject(clause, grammar) {
-  const {verb, type} = clause;
+  const {verb, type, words} = clause;
   if (verb.isImpersonal)
     return {...IMPERSONAL_FEATURES, ...grammar.impersonalSubject};
 
@@ -42,9 +43,11 @@ function inferSubject(clause, grammar) {
   const earlierSubject = findEarlierSubject(clause);
   const earlier = earlierSubject && describePhrase(earlierSubject, grammar);
   if (earlier && [null, earlier.person].includes(verb.person)) {
+    const continuesClause =
+      type === 'statement' && (verb.person === 3 || isCoordinator(words[0]));
     return {
       ...earlier,
-      text: type === 'statement' ? '' : getPronounText(earlier, grammar),
+      text: continuesClause ? '' : getPronounText(earlier, grammar),
     };
   }
   // "Sajab" (it rains), "Tulen" (I come)

@@ -11,10 +11,18 @@ export const createSegment = (text, word = null, gloss = text) => ({
   gloss,
 });
 
+/** "come from" + "from Ukraine": the verb already has the preposition. */
+const repeatsPreposition = ({text, word}, previous) =>
+  !word && Boolean(previous?.text.endsWith(` ${text}`));
+
 /** Returns the text of segments, with the quotes and units of their words. */
 export const joinSegments = segments =>
-  joinWords(
-    ...segments.map(({text, word}) =>
-      word && text ? word.textBefore + text + word.textAfter : text,
-    ),
-  );
+  segments
+    .filter(({text}) => text)
+    .filter(
+      (segment, index, all) => !repeatsPreposition(segment, all[index - 1]),
+    )
+    .map(({text, word}) =>
+      word ? word.textBefore + text + word.textAfter : text,
+    )
+    .join(' ');

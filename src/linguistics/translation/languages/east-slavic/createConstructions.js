@@ -2,12 +2,14 @@
 export const createConstructions = ({
   be,
   can,
+  go,
   knowHow,
   like,
   must,
   need,
   possible,
 }) => ({
+  age: {verb: be, experiencer: 'recipient', theme: 'adverbial'},
   can: {verb: can},
   exist: {verb: be, subject: '', theme: 'subject', negatedTheme: 'of'},
   feel: {verb: be, experiencer: 'recipient', theme: 'predicate'},
@@ -25,4 +27,5 @@ export const createConstructions = ({
   need: {verb: need, subject: '', experiencer: 'recipient', theme: 'subject'},
   permitted: {verb: possible, subject: ''},
   possible: {verb: possible, subject: ''},
+  precipitate: {verb: go, theme: 'subject'},
 });

@@ -17,6 +17,9 @@ const getGenderIndex = ({number, gender}) =>
  * A verb that tables does not cover stays in the infinitive.
  */
 export function createVerbInflector(tables) {
+  const irregularImperfectives = Object.fromEntries(
+    Object.entries(tables.irregularPerfectives).map(pair => pair.reverse()),
+  );
   const removeReflexive = verb => verb.replace(/с[яь]$/, '');
 
   /** делать / сделать add a prefix, and получать / получить change a suffix. */
@@ -34,11 +37,20 @@ export function createVerbInflector(tables) {
     );
   }
 
-  /** The dictionary lists both aspects of a verb among its equivalents. */
+  /** The dictionary lists the two aspects of a verb next to each other. */
   function chooseAspect({text, values}, isPerfective) {
-    const isPartner = value =>
-      isPerfective ? isAspectPair(text, value) : isAspectPair(value, text);
-    return values.slice(0, 3).find(isPartner) ?? text;
+    const index = values.indexOf(text);
+    const neighbours = [values[index + 1], values[index - 1]].filter(Boolean);
+    const imperfective =
+      neighbours.find(value => isAspectPair(value, text)) ??
+      getEntry(irregularImperfectives, text);
+    if (imperfective) return isPerfective ? text : imperfective;
+    if (!isPerfective) return text;
+    return (
+      getEntry(tables.irregularPerfectives, text) ??
+      neighbours.find(value => isAspectPair(text, value)) ??
+      text
+    );
   }
 
   /** Applies inflectStem to the first word of text, without its reflexive -ся. */
@@ -103,10 +115,9 @@ export function createVerbInflector(tables) {
       form.isPerfect ||
       form.mood === 'conditional'
     ) {
+      const isCompleted = form.isBounded || form.isPerfect;
       return toPast(
-        form.isBounded || form.isState
-          ? chooseAspect(equivalent, true)
-          : equivalent.text,
+        isCompleted ? chooseAspect(equivalent, true) : equivalent.text,
         form,
       );
     }
@@ -138,17 +149,22 @@ export function createVerbInflector(tables) {
       negationPrefix: form.isNegative ? 'не' : '',
       finite: joinWords(
         inflectFinite(equivalent, form),
-        form.mood === 'conditional' && tables.conditionalParticle,
+        form.mood === 'conditional' &&
+          !form.isPurpose &&
+          tables.conditionalParticle,
       ),
     };
   }
 
   function inflectNonFinite(equivalent, {kind, isBounded}) {
     if (kind === 'pastParticiple') {
-      return inflectVerb(chooseAspect(equivalent, true), verb => {
-        const stem = replaceEnding(verb, tables.passiveStems, 0);
-        return stem && tables.toLongParticiple(stem);
-      });
+      return inflectVerb(
+        removeReflexive(chooseAspect(equivalent, true)),
+        verb => {
+          const stem = replaceEnding(verb, tables.passiveStems, 0);
+          return stem && tables.toLongParticiple(stem);
+        },
+      );
     }
     const derive = tables.fromThirdPlural[kind];
     if (!derive)

@@ -1,3 +1,4 @@
+import {createWordSet, getEntry} from '../../tables.js';
 import {parseSlotOrder} from '../inflection.js';
 import {
   chooseEnglishArticle,
@@ -10,20 +11,45 @@ import {
   toPresentParticiple,
 } from './englishVerbs.js';
 
-const AFTER_SUBJECT =
-  'negation adverb main causee predicate infinitive pronoun object rest time';
-const STATEMENT_ORDER = parseSlotOrder(
-  `opener questionParticle questionWord topic subject finite ${AFTER_SUBJECT}`,
+// These verbs take the recipient first and with no preposition: "tell me".
+const DOUBLE_OBJECT_VERBS = createWordSet(
+  'allow answer ask bring buy call forgive give let offer send show teach tell',
 );
-const QUESTION_ORDER = parseSlotOrder(
-  `opener questionParticle questionWord finite subject ${AFTER_SUBJECT} topic`,
-);
+
+function getSlotOrder({type, contentVerb}) {
+  const objects = DOUBLE_OBJECT_VERBS.has(contentVerb?.equivalent?.text)
+    ? 'indirectObject recipient pronoun object'
+    : 'pronoun object indirectObject recipient';
+  const predicate = `negation adverb main causee predicate infinitive ${objects} rest time`;
+  return parseSlotOrder(
+    type === 'question'
+      ? `opener questionParticle questionWord finite subject ${predicate} topic`
+      : `opener questionParticle questionWord topic subject finite ${predicate}`,
+  );
+}
 
 // The article of "a apple" or "a hour", but not of "a euro" or "a unit".
 const ARTICLE_BEFORE_VOWEL =
-  /(^| )a (?!eu|one\b|uni[^mn]|us[eu])(?=[aeiou]|hour|hon[eo])/g;
+  /(^| )a (?![Ee]u|one\b|[Uu](?:k|ni[^mn]|s[eu]))(?=[aeiouAEIOU]|hour|hon[eo][sur])/g;
 
 const NO_PREPOSITION = [''];
+const BARE_RECIPIENT = {
+  indirectObject: NO_PREPOSITION,
+  recipient: NO_PREPOSITION,
+};
+
+// After one negative word, English uses these: "nobody knows anything".
+const LATER_NEGATIVE_WORDS = {
+  never: 'ever',
+  nobody: 'anybody',
+  nothing: 'anything',
+  nowhere: 'anywhere',
+};
+
+/** Estonian builds the superlative from the comparative: "kõige suurem". */
+const toSuperlative = comparative =>
+  getEntry({better: 'best', worse: 'worst', less: 'least'}, comparative) ??
+  comparative.replace(/^more\b/, 'most').replace(/^(\S+)er$/, '$1est');
 
 export const ENGLISH = {
   lang: 'en',
@@ -38,7 +64,7 @@ export const ENGLISH = {
     teie: 'you you',
     nemad: 'they them',
     see: 'this it',
-    kõik: 'everything everything',
+    need: 'these them',
   },
   reflexives: {
     mina: 'myself',
@@ -66,22 +92,26 @@ export const ENGLISH = {
   // The concepts of markConcepts.js, and words that Estonian does not have.
   words: {
     afterPeriod: 'in',
-    ago: 'ago',
     as: 'as',
     atClockTime: 'at',
+    calendarYear: '',
     dummySubject: 'it',
+    everyone: 'all',
+    everything: 'everything',
     how: 'how',
     howMany: 'how many',
     howMuch: 'how much',
     inOrderTo: 'in order',
+    let: 'let',
     many: 'many',
     more: 'more',
     much: 'much',
-    never: 'ever',
+    never: 'never',
     no: 'no',
-    nobody: 'anyone',
-    nothing: 'anything',
-    nowhere: 'anywhere',
+    nobody: 'nobody',
+    nothing: 'nothing',
+    nowhere: 'nowhere',
+    old: 'old',
     only: 'only',
     own: 'own',
     please: 'please',
@@ -89,6 +119,7 @@ export const ENGLISH = {
     soThat: 'that',
     than: 'than',
     when: 'when',
+    whether: 'whether',
     which: 'which',
     who: 'who',
     within: 'within',
@@ -100,12 +131,13 @@ export const ENGLISH = {
     subject: ['', 'nominative'],
     predicate: NO_PREPOSITION,
     object: NO_PREPOSITION,
-    indirectObject: NO_PREPOSITION,
+    indirectObject: ['to'],
     adverbial: NO_PREPOSITION,
     result: NO_PREPOSITION,
     about: ['about'],
     among: ['of'],
     as: ['as'],
+    atEvent: ['at'],
     atPerson: ['for'],
     deadline: ['by'],
     duration: ['for'],
@@ -115,6 +147,7 @@ export const ENGLISH = {
     inCyclicPeriod: ['in'],
     inPeriod: ['in'],
     into: ['to'],
+    language: NO_PREPOSITION,
     means: ['by'],
     measured: ['of'],
     of: ['of'],
@@ -135,15 +168,15 @@ export const ENGLISH = {
     without: ['without'],
   },
   verbRelations: {
-    answer: {recipient: NO_PREPOSITION, onto: NO_PREPOSITION},
+    ...Object.fromEntries(
+      [...DOUBLE_OBJECT_VERBS].map(verb => [verb, BARE_RECIPIENT]),
+    ),
+    answer: {...BARE_RECIPIENT, onto: NO_PREPOSITION},
     arrive: {into: ['at'], onto: ['at']},
     ask: {fromPerson: NO_PREPOSITION},
-    buy: {recipient: ['for']},
-    call: {recipient: NO_PREPOSITION, into: NO_PREPOSITION},
     contact: {with: NO_PREPOSITION},
     depend: {outOf: ['on']},
     listen: {object: ['to']},
-    tell: {recipient: NO_PREPOSITION},
     wait: {object: ['for']},
   },
 
@@ -151,6 +184,7 @@ export const ENGLISH = {
   // experiencer (default: subject) and theme (default: object), and the subject
   // to use when it has no experiencer.
   constructions: {
+    age: {verb: 'be', theme: 'adverbial'},
     can: {verb: 'can'},
     exist: {verb: 'be', subject: 'there', theme: 'subject'},
     feel: {verb: 'be'},
@@ -163,12 +197,12 @@ export const ENGLISH = {
     need: {verb: 'need', subject: 'one'},
     permitted: {verb: 'may', subject: 'one'},
     possible: {verb: 'can', subject: 'one'},
+    precipitate: {verb: 'fall', theme: 'subject'},
   },
 
   impersonalSubject: {text: 'people', number: 'plural'},
   negation: {negation: 'not'},
-  getSlotOrder: ({type}) =>
-    type === 'question' ? QUESTION_ORDER : STATEMENT_ORDER,
+  getSlotOrder,
   conjugate: conjugateEnglishVerb,
   inflectNonFinite: inflectEnglishNonFinite,
   inflectNoun: inflectEnglishNoun,
@@ -176,6 +210,10 @@ export const ENGLISH = {
 
   // Optional fields, which getGrammar.js documents.
   prefersPassive: true,
+  omitsCommaBeforeComplement: true,
+  postpositions: ['ago'],
+  laterNegativeWords: LATER_NEGATIVE_WORDS,
+  toSuperlative,
   derivations: {
     mine: toPresentParticiple,
     v: toPresentParticiple,

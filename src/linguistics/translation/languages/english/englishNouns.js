@@ -5,7 +5,7 @@ import {createWordSet} from '../../tables.js';
 
 // Nouns that take no "a" in everyday use, although pluralize has their plural.
 const MASS_NOUNS = createWordSet(`
-  time water food bread cheese meat milk coffee tea juice wine beer sugar salt
+  time money water food bread cheese meat milk coffee tea juice wine beer sugar salt
   soup help work love luck happiness weather air snow ice electricity peace
   pain fun sleep space permission trouble breakfast lunch dinner`);
 
@@ -79,8 +79,13 @@ export function chooseEnglishArticle(phrase, clause) {
       pos === 'ordinal' || UNIQUE_MODIFIER.test(equivalent?.text),
   );
   if (isUnique) return 'the';
-  if (isNewInformation(phrase, clause))
-    return isPlural(phrase) || isMassNoun(noun) ? '' : 'a';
+  if (isNewInformation(phrase, clause)) {
+    if (!isPlural(phrase) && !isMassNoun(noun)) return 'a';
+    // "there is not any milk"
+    return clause.construction?.name === 'exist' && clause.verb.isNegative
+      ? 'any'
+      : '';
+  }
   return NOUNS_WITHOUT_THE.has(noun) && phrase.modifiers.length === 0
     ? ''
     : 'the';

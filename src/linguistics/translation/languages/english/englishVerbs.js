@@ -34,12 +34,15 @@ export const toPresentParticiple = text =>
 const toPastParticiple = text => inflectVerb(text, 'PARTICIPLE_PAST');
 const paraphraseModal = text => getEntry(MODALS, text)?.paraphrase ?? text;
 
-function findModalForm(text, {mood, tense, isPerfect, isNegative, isInverted}) {
+function findModalForm(
+  text,
+  {mood, tense, isPerfect, isNegative, hasNegativeWord, isInverted},
+) {
   const modal = getEntry(MODALS, text);
   if (!modal || isPerfect) return undefined;
   if (mood === 'conditional') return modal.conditional;
   // "Sa ei pea" is "you do not have to", whereas "must not" forbids.
-  return text === 'must' && (isNegative || isInverted)
+  return text === 'must' && (isNegative || hasNegativeWord || isInverted)
     ? undefined
     : modal[tense];
 }
@@ -79,9 +82,10 @@ function splitAuxiliary(text, form) {
 
 /** finite is the auxiliary, which precedes "not" and the subject of a question. */
 export function conjugateEnglishVerb({text}, form) {
+  const isNegative = form.isNegative && !form.hasNegativeWord;
   return {
-    ...splitAuxiliary(text, form),
-    negation: form.isNegative ? 'not' : '',
+    ...splitAuxiliary(text, {...form, isNegative}),
+    negation: isNegative ? 'not' : '',
   };
 }
 

@@ -9,15 +9,15 @@ import {
 
 const createSlotOrder = verbSlots =>
   parseSlotOrder(
-    `opener questionParticle questionWord topic subject negationPrefix ${verbSlots} object rest time`,
+    `opener questionParticle questionWord topic subject negationPrefix ${verbSlots} object recipient rest time`,
   );
 
 // A pronoun precedes its own verb: "je te vois", "je veux te voir".
 const FINITE_ORDER = createSlotOrder(
-  'causee pronoun finite negation adverb main predicate infinitive',
+  'causee indirectObject pronoun finite negation adverb main predicate infinitive',
 );
 const INFINITIVE_ORDER = createSlotOrder(
-  'causee finite negation adverb main predicate pronoun infinitive',
+  'causee finite negation adverb main predicate indirectObject pronoun infinitive',
 );
 
 const hasPronounAfterFinite = ({phrases, verb}) =>
@@ -97,14 +97,17 @@ export const FRENCH = {
   determiners: {mis: 'quel'},
   words: {
     afterPeriod: 'dans',
-    ago: 'plus tôt',
     as: 'que',
     atClockTime: 'à',
+    calendarYear: '',
     dummySubject: 'il',
+    everyone: 'tous',
+    everything: 'tout',
     how: 'combien',
     howMany: 'combien de',
     howMuch: 'combien',
     inOrderTo: 'pour',
+    let: 'que',
     many: 'beaucoup de',
     more: 'encore',
     much: 'beaucoup de',
@@ -113,6 +116,7 @@ export const FRENCH = {
     nobody: 'personne',
     nothing: 'rien',
     nowhere: 'nulle part',
+    old: '',
     only: 'seulement',
     own: 'propre',
     please: "s'il vous plaît",
@@ -120,6 +124,7 @@ export const FRENCH = {
     soThat: 'que',
     than: 'que',
     when: 'quand',
+    whether: 'si',
     which: 'qui',
     who: 'qui',
     within: 'dans un délai de',
@@ -135,6 +140,7 @@ export const FRENCH = {
     about: ['de'],
     among: ['de'],
     as: ['comme'],
+    atEvent: ['à'],
     atPerson: ['chez'],
     deadline: ['pour'],
     duration: ['pendant'],
@@ -144,6 +150,7 @@ export const FRENCH = {
     inCyclicPeriod: ['pendant'],
     inPeriod: ['en'],
     into: ['à'],
+    language: [''],
     means: ['par'],
     measured: ['de'],
     of: ['de'],
@@ -164,6 +171,7 @@ export const FRENCH = {
     without: ['sans'],
   },
   constructions: {
+    age: {verb: 'avoir'},
     can: {verb: 'pouvoir'},
     exist: {verb: 'y avoir', subject: 'il'},
     feel: {verb: 'avoir'},
@@ -176,6 +184,7 @@ export const FRENCH = {
     need: {verb: 'avoir besoin de', subject: 'on'},
     permitted: {verb: 'avoir le droit de', subject: 'on'},
     possible: {verb: 'pouvoir', subject: 'on'},
+    precipitate: {verb: 'tomber', theme: 'subject'},
   },
   impersonalSubject: {text: 'on'},
   negation: FRENCH_NEGATION,
@@ -187,6 +196,7 @@ export const FRENCH = {
   inflectModifier: inflectNumber,
   joinCompound: (modifier, head) => `${head} de ${modifier}`,
   derivations: {m: text => `plus ${text}`, tu: text => `sans ${text}`},
+  omitsCommaBeforeComplement: true,
   listPostposedModifiers,
   applySoundChanges: text => text.replace(ELISION, "$1$2'"),
 };

@@ -116,6 +116,8 @@ export function conjugateFrenchVerb({text}, form) {
   const [finite, participle] = splitAuxiliary(verb, isReflexive, form);
   return {
     ...(form.isNegative && FRENCH_NEGATION),
+    // "rien" or "jamais" takes the place of "pas".
+    ...(form.hasNegativeWord && {negation: ''}),
     finite: joinWords(pronoun, finite),
     main: joinWords(participle, rest),
   };

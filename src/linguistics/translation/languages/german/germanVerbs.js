@@ -191,7 +191,7 @@ function splitAuxiliary(text, form) {
 
 export function conjugateGermanVerb({text}, form) {
   return {
-    ...(form.isNegative && GERMAN_NEGATION),
+    ...(form.isNegative && !form.hasNegativeWord && GERMAN_NEGATION),
     ...splitAuxiliary(text, form),
   };
 }

@@ -5,7 +5,8 @@ import {createPrepositionRule, parseSlotOrder} from '../inflection.js';
 import {inflectRussianModifier, RUSSIAN_NOUNS} from './russianNominals.js';
 import {RUSSIAN_VERBS} from './russianVerbs.js';
 
-const COMPLEMENTS = 'main causee predicate infinitive pronoun object rest';
+const COMPLEMENTS =
+  'main causee predicate infinitive pronoun indirectObject recipient object rest';
 const SLOT_ORDER = parseSlotOrder(
   `opener questionParticle questionWord topic subject time adverb negationPrefix finite ${COMPLEMENTS}`,
 );
@@ -30,7 +31,7 @@ export const RUSSIAN = {
     teie: 'вы вас вам вас вами вас',
     nemad: 'они их им их ими них',
     see: 'это этого этому это этим этом',
-    need: 'эти этих этим эти этими этих',
+    need: 'эти их им их ими них',
     kes: 'кто кого кому кого кем ком',
     mis: 'что чего чему что чем чём',
     keegi: 'кто-то кого-то кому-то кого-то кем-то ком-то',
@@ -38,7 +39,8 @@ export const RUSSIAN = {
     nobody: 'никто никого никому никого никем никого',
     nothing: 'ничто ничего ничему ничего ничем ничего',
     ise: 'сам себя себе себя собой себе',
-    kõik: 'все всех всем всё всеми всех',
+    everyone: 'все всех всем всех всеми всех',
+    everything: 'всё всего всему всё всем всём',
   },
   possessives: {
     mina: 'мой',
@@ -55,14 +57,17 @@ export const RUSSIAN = {
   determiners: {see: 'этот', need: 'этот', kõik: 'весь', mis: 'какой'},
   words: {
     afterPeriod: 'через',
-    ago: 'назад',
     as: 'как',
     atClockTime: 'в',
+    calendarYear: 'год',
     dummySubject: '',
+    everyone: 'все',
+    everything: 'всё',
     how: 'насколько',
     howMany: 'сколько',
     howMuch: 'сколько',
     inOrderTo: 'чтобы',
+    let: 'пусть',
     many: 'много',
     more: 'ещё',
     much: 'много',
@@ -71,6 +76,7 @@ export const RUSSIAN = {
     nobody: 'никто',
     nothing: 'ничто',
     nowhere: 'нигде',
+    old: '',
     only: 'только',
     own: 'собственный',
     please: 'пожалуйста',
@@ -78,6 +84,7 @@ export const RUSSIAN = {
     soThat: 'чтобы',
     than: 'чем',
     when: 'когда',
+    whether: 'ли',
     which: 'который',
     who: 'который',
     within: 'в течение',
@@ -93,6 +100,7 @@ export const RUSSIAN = {
     about: ['о', 'prepositional'],
     among: ['из', 'genitive'],
     as: ['как', 'nominative'],
+    atEvent: ['на', 'prepositional'],
     atPerson: ['у', 'genitive'],
     deadline: ['к', 'dative'],
     duration: ['', 'accusative'],
@@ -102,6 +110,7 @@ export const RUSSIAN = {
     inCyclicPeriod: ['', 'instrumental'],
     inPeriod: ['в', 'locative'],
     into: ['в', 'accusative'],
+    language: ['на', 'prepositional'],
     means: ['', 'instrumental'],
     measured: ['', 'genitive'],
     of: ['', 'genitive'],
@@ -129,6 +138,7 @@ export const RUSSIAN = {
   constructions: createConstructions({
     be: 'быть',
     can: 'мочь',
+    go: 'идти',
     knowHow: 'уметь',
     like: 'нравиться',
     must: 'должен',
@@ -154,6 +164,7 @@ export const RUSSIAN = {
       между: 'instrumental',
       на: 'locative accusative',
       над: 'instrumental',
+      назад: 'accusative',
       о: 'prepositional',
       перед: 'instrumental',
       по: 'dative',
@@ -163,13 +174,14 @@ export const RUSSIAN = {
     },
     'genitive',
   ),
+  postpositions: ['назад'],
   applyQuantifier: createQuantifierRule({case: 'genitive', number: 'singular'}),
   adaptPronounToPreposition: text => text.replace(/(^|\/)(?=[еи])/g, '$1н'),
   spellName: name => transliterateName(name, NAME_LETTERS),
   applySoundChanges: text =>
     text
       .replace(/(^| )([кс]) (?=мн[ео]й?( |$))/g, '$1$2о ')
-      .replace(/(^| )в (?=вт)/g, '$1во ')
+      .replace(/(^| )([вс]) (?=\2[^аеёиоуыэюя])/g, '$1$2о ')
       .replace(/(^| )о мне/g, '$1обо мне')
       .replace(/(^| )о (?=[аиоуэ])/g, '$1об '),
 };

@@ -44,7 +44,7 @@ const respellEndings = text =>
 export function inflectRussianModifier(text, agreement) {
   const form = respellEndings(inflectAdjective(text, agreement));
   // "Это хорошо", "Мне холодно": with no noun to describe, it is an adverb.
-  const isAdverb = agreement.isPredicate && agreement.gender === 'neuter';
+  const isAdverb = agreement.isImpersonal;
   return isAdverb ? form.replace(/(ое|(?<=ош)ее)$/, 'о') : form;
 }
 

@@ -11,7 +11,7 @@ import {UKRAINIAN_VERBS} from './ukrainianVerbs.js';
 
 const SLOT_ORDER = parseSlotOrder(`
   opener questionParticle questionWord topic subject time adverb negationPrefix
-  finite main causee predicate infinitive pronoun object rest`);
+  finite main causee predicate infinitive pronoun indirectObject recipient object rest`);
 
 const PRONOUNS_AFTER_PREPOSITION = {'його/її': 'нього/неї', їх: 'них'};
 
@@ -28,7 +28,7 @@ export const UKRAINIAN = {
     teie: 'ви вас вам вас вами вас',
     nemad: 'вони їх їм їх ними них',
     see: 'це цього цьому це цим цьому',
-    need: 'ці цих цим ці цими цих',
+    need: 'ці їх їм їх ними них',
     kes: 'хто кого кому кого ким кому',
     mis: 'що чого чому що чим чому',
     keegi: 'хтось когось комусь когось кимось комусь',
@@ -36,7 +36,8 @@ export const UKRAINIAN = {
     nobody: 'ніхто нікого нікому нікого ніким нікому',
     nothing: 'ніщо нічого нічому нічого нічим нічому',
     ise: 'сам себе собі себе собою собі',
-    kõik: 'усі усіх усім усе усіма усіх',
+    everyone: 'усі усіх усім усіх усіма усіх',
+    everything: 'усе усього усьому усе усім усьому',
   },
   possessives: {
     mina: 'мій',
@@ -53,14 +54,17 @@ export const UKRAINIAN = {
   determiners: {see: 'цей', need: 'цей', kõik: 'весь', mis: 'який'},
   words: {
     afterPeriod: 'через',
-    ago: 'тому',
     as: 'як',
     atClockTime: 'о',
+    calendarYear: 'рік',
     dummySubject: '',
+    everyone: 'усі',
+    everything: 'усе',
     how: 'наскільки',
     howMany: 'скільки',
     howMuch: 'скільки',
     inOrderTo: 'щоб',
+    let: 'нехай',
     many: 'багато',
     more: 'ще',
     much: 'багато',
@@ -69,6 +73,7 @@ export const UKRAINIAN = {
     nobody: 'ніхто',
     nothing: 'ніщо',
     nowhere: 'ніде',
+    old: '',
     only: 'лише',
     own: 'власний',
     please: 'будь ласка',
@@ -76,6 +81,7 @@ export const UKRAINIAN = {
     soThat: 'щоб',
     than: 'ніж',
     when: 'коли',
+    whether: 'чи',
     which: 'який',
     who: 'який',
     within: 'протягом',
@@ -91,6 +97,7 @@ export const UKRAINIAN = {
     about: ['про', 'accusative'],
     among: ['з', 'genitive'],
     as: ['як', 'nominative'],
+    atEvent: ['на', 'prepositional'],
     atPerson: ['у', 'genitive'],
     deadline: ['до', 'genitive'],
     duration: ['', 'accusative'],
@@ -100,6 +107,7 @@ export const UKRAINIAN = {
     inCyclicPeriod: ['у', 'accusative'],
     inPeriod: ['у', 'prepositional'],
     into: ['у', 'accusative'],
+    language: ['', 'instrumental'],
     means: ['', 'instrumental'],
     measured: ['', 'genitive'],
     of: ['', 'genitive'],
@@ -127,6 +135,7 @@ export const UKRAINIAN = {
   constructions: createConstructions({
     be: 'бути',
     can: 'могти',
+    go: 'іти',
     knowHow: 'уміти',
     like: 'подобатися',
     must: 'повинен',
@@ -154,11 +163,13 @@ export const UKRAINIAN = {
       'поруч із': 'instrumental',
       про: 'accusative',
       'разом із': 'instrumental',
+      тому: 'accusative',
       у: 'prepositional accusative',
       через: 'accusative',
     },
     'genitive',
   ),
+  postpositions: ['тому'],
   applyQuantifier: createQuantifierRule({number: 'plural'}),
   adaptPronounToPreposition: text =>
     getEntry(PRONOUNS_AFTER_PREPOSITION, text) ?? text,

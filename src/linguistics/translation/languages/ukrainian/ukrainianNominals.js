@@ -23,15 +23,13 @@ const inflectAdjective = createModifierInflector({
     'один одного одному один одним одному | одна однієї одній одну однією одній | одне одного одному одне одним одному',
   '^чий': 'чий | чия | чиє | чиї',
   '^два': 'два двох двом два двома двох | дві двох двом дві двома двох',
+  ять: 'ять яти яти ять ятьма яти',
   '^три': 'три трьох трьом три трьома трьох',
 });
 
 export function inflectUkrainianModifier(text, agreement) {
   // "Це цікаво", "Мені холодно": with no noun to describe, it is an adverb.
-  const isAdverb =
-    agreement.isPredicate &&
-    agreement.gender === 'neuter' &&
-    agreement.case === 'nominative';
+  const isAdverb = agreement.isImpersonal && agreement.case === 'nominative';
   return isAdverb
     ? text.replace(/ий$/, 'о')
     : inflectAdjective(text, agreement);
