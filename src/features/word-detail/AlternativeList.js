@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText, Pill} from '../../components/index.js';
+import {parseMorphCode} from '../../linguistics/morphCodes.js';
 import {findAlternativeIndexes, isSameWord} from './analyses.js';
 import {useGrammarLabels} from './useGrammarLabels.js';
 import WordPill from './WordPill.js';
@@ -9,18 +10,27 @@ import WrappingRow from './WrappingRow.js';
 /** "Could also be": the other forms and words that share the typed spelling. */
 const AlternativeList = ({analyses, currentIndex, onSelect}) => {
   const {t} = useTranslation('wordDetail');
-  const {getFormLabel} = useGrammarLabels();
+  const {getCategoryLabel, getFormLabel} = useGrammarLabels();
+  const current = analyses[currentIndex];
   const indexes = findAlternativeIndexes(analyses, currentIndex);
 
   if (indexes.length === 0) {
     return null;
   }
 
+  // A case in the current number needs only its name: "partitive".
+  function getShortFormLabel(formCode) {
+    const {wordClass, number, case: caseName} = parseMorphCode(formCode);
+    return wordClass === 'nominal' &&
+      number === parseMorphCode(current.formCode).number
+      ? getCategoryLabel(caseName)
+      : getFormLabel(formCode);
+  }
+
   function renderAlternative(index) {
     const analysis = analyses[index];
     const formLabel =
-      isSameWord(analysis, analyses[currentIndex]) &&
-      getFormLabel(analysis.formCode);
+      isSameWord(analysis, current) && getShortFormLabel(analysis.formCode);
     const onPress = () => onSelect(index);
     return formLabel ? (
       <Pill key={index} label={formLabel} onPress={onPress} />

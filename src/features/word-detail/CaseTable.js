@@ -75,6 +75,7 @@ const CaseTable = ({table, lemma, markedCode}) => {
             <FormRowLabel
               category={category}
               questionWords={questionWords}
+              isHeading={!isLabelBeside}
               style={labelStyle}
             />
             <View

@@ -6,14 +6,18 @@ import {GAP} from '../../theme/index.js';
 import FormsSection from './FormsSection.js';
 import LookupFailure from './LookupFailure.js';
 import RussianExamples from './RussianExamples.js';
-import SenseList, {filterReadableSenses} from './SenseList.js';
+import {selectContent} from './selectContent.js';
+import SenseList from './SenseList.js';
+import {useExampleForms} from './useExampleForms.js';
+import WordKindCard from './WordKindCard.js';
 
 /** The meanings, examples and forms of detail, as far as they are known. */
 const EntrySections = ({detail, onOpenWord, onOpenSentence}) => {
   const {t} = useTranslation('wordDetail');
   const lang = useTranslationLang();
-  const {word, status} = detail;
-  const senses = filterReadableSenses(word.senses, lang);
+  const {word, analysis, status} = detail;
+  const {senses, russianExamples} = selectContent(word, lang);
+  const exampleWord = {...word, forms: useExampleForms(word)};
   const isLoading = status === 'loading';
   const isLoaded = status === 'loaded';
 
@@ -29,9 +33,16 @@ const EntrySections = ({detail, onOpenWord, onOpenSentence}) => {
       {(isLoading || isLoaded || senses.length > 0) && (
         <SenseList
           senses={senses}
-          word={word}
+          word={exampleWord}
           isLoading={isLoading}
           onOpenSentence={onOpenSentence}
+        />
+      )}
+      {isLoaded && analysis.parts && (
+        <WordKindCard
+          kind="untranslated"
+          analysis={analysis}
+          onOpenWord={onOpenWord}
         />
       )}
       {isLoaded && word.lemma.includes(' ') && (
@@ -43,13 +54,17 @@ const EntrySections = ({detail, onOpenWord, onOpenSentence}) => {
           onPress={() => onOpenSentence(word.lemma)}
         />
       )}
-      {lang === 'ru' && (
-        <RussianExamples word={word} onOpenSentence={onOpenSentence} />
+      {russianExamples.length > 0 && (
+        <RussianExamples
+          examples={russianExamples}
+          word={exampleWord}
+          onOpenSentence={onOpenSentence}
+        />
       )}
       {status === 'removed' ? (
         <StateView
           icon="book-remove-outline"
-          title={t('removed.title')}
+          title={t('common:errors.notFound.title')}
           message={t('removed.message')}
           action={{
             label: t('removed.action'),
@@ -62,7 +77,7 @@ const EntrySections = ({detail, onOpenWord, onOpenSentence}) => {
         <FormsSection
           word={word}
           markedCode={detail.formCode}
-          isLoaded={isLoaded}
+          status={status}
           onOpenWord={onOpenWord}
         />
       )}

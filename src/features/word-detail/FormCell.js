@@ -35,6 +35,7 @@ const FormCell = ({cell, lemma, markedCode, caption, style}) => {
         aria-selected={isMarked}
         style={[
           styles.cell,
+          caption && styles.captionedCell,
           isMarked && styles.markedCell,
           isMarked && {
             borderColor: colors.primary,
@@ -42,11 +43,14 @@ const FormCell = ({cell, lemma, markedCode, caption, style}) => {
           },
         ]}>
         {hasForms && caption && (
-          <AppText variant="caption" color="secondaryText">
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            style={styles.caption}>
             {caption}
           </AppText>
         )}
-        {cell.forms.map(renderForm)}
+        <View style={styles.forms}>{cell.forms.map(renderForm)}</View>
       </View>
     </View>
   );
@@ -65,6 +69,14 @@ const styles = StyleSheet.create({
     paddingVertical: 3 - CELL_BORDER_WIDTH,
     borderWidth: CELL_BORDER_WIDTH,
   },
+  captionedCell: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 8,
+  },
+  caption: {minWidth: 60},
+  forms: {maxWidth: '100%'},
   ending: {fontFamily: FONTS.estonianSemibold},
 });
 

@@ -6,11 +6,13 @@ import {tableStyles} from './tableLayout.js';
 import {useGrammarLabels} from './useGrammarLabels.js';
 
 /** Names a form category in the interface language and in Estonian. */
-const FormRowLabel = ({category, questionWords, style}) => {
+const FormRowLabel = ({category, questionWords, isHeading = false, style}) => {
   const {getCategoryLabel} = useGrammarLabels();
   return (
     <View style={style}>
-      <AppText variant="secondary" style={tableStyles.text}>
+      <AppText
+        variant={isHeading ? 'secondaryStrong' : 'secondary'}
+        style={tableStyles.text}>
         {capitalizeLabel(getCategoryLabel(category))}
       </AppText>
       <AppText

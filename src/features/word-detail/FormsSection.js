@@ -8,11 +8,12 @@ import {
   isPluralOnly,
 } from '../../linguistics/paradigm/forms.js';
 import CaseTable from './CaseTable.js';
+import FormsSkeleton from './FormsSkeleton.js';
 import RelatedWordRow from './RelatedWordRow.js';
 import VerbTable from './VerbTable.js';
 
 /** The word's table of forms, or the reason why it has none. */
-const FormsSection = ({word, markedCode, isLoaded, onOpenWord}) => {
+const FormsSection = ({word, markedCode, status, onOpenWord}) => {
   const {t} = useTranslation('wordDetail');
   const {lemma, forms} = word;
 
@@ -41,7 +42,11 @@ const FormsSection = ({word, markedCode, isLoaded, onOpenWord}) => {
       );
     }
 
-    const verbLemma = isLoaded && findExpressionVerb(word);
+    if (status === 'loading' && word.wordClass === null) {
+      return <FormsSkeleton />;
+    }
+
+    const verbLemma = status === 'loaded' && findExpressionVerb(word);
     if (verbLemma) {
       return (
         <Card isPadded={false}>

@@ -21,14 +21,14 @@ const LookupFailure = ({errorKind, hasContent, onRetry}) => {
   return isOnline ? (
     <Banner
       icon="cloud-alert"
-      message={t('partial.failed')}
+      message={t('common:errors.noResponse.title')}
       action={{label: t('common:retry'), onPress: () => onRetry()}}
       style={styles.banner}
     />
   ) : (
     <Banner
       icon="wifi-off"
-      message={t('partial.offline')}
+      message={t('offlineNotice')}
       style={styles.banner}
     />
   );

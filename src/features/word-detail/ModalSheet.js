@@ -1,12 +1,6 @@
 import BottomSheet, {BottomSheetBackdrop} from '@gorhom/bottom-sheet';
 import {useEffect, useEffectEvent, useRef} from 'react';
-import {
-  AccessibilityInfo,
-  BackHandler,
-  Platform,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {BackHandler, Platform, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {MOTION_DURATION_MS, useColors} from '../../theme/index.js';
 
@@ -80,7 +74,7 @@ const ModalSheet = ({isOpen, onClose, children}) => {
     <View
       aria-modal={isOpen}
       aria-hidden={!isOpen}
-      style={[StyleSheet.absoluteFill, styles.container]}
+      style={[StyleSheet.absoluteFill, isOpen ? styles.open : styles.closing]}
       onAccessibilityEscape={() => onClose()}>
       <BottomSheet
         ref={sheetRef}
@@ -104,7 +98,8 @@ const ModalSheet = ({isOpen, onClose, children}) => {
 };
 
 const styles = StyleSheet.create({
-  container: {pointerEvents: 'box-none'},
+  open: {pointerEvents: 'box-none'},
+  closing: {pointerEvents: 'none'},
   background: {
     marginHorizontal: -1,
     borderWidth: 1,

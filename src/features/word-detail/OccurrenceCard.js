@@ -2,20 +2,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText, Card} from '../../components/index.js';
 import {parseMorphCode} from '../../linguistics/morphCodes.js';
-import {
-  getEstonianFormName,
-  getFormCue,
-} from '../../linguistics/paradigm/estonianGrammarTerms.js';
+import {getFormCue} from '../../linguistics/paradigm/estonianGrammarTerms.js';
 import {GAP} from '../../theme/index.js';
 import Tag from './Tag.js';
 import {useGrammarLabels} from './useGrammarLabels.js';
 import WrappingRow from './WrappingRow.js';
-
-function describeFormInEstonian(formCode) {
-  const isCase = parseMorphCode(formCode).wordClass === 'nominal';
-  const name = getEstonianFormName(formCode);
-  return isCase ? `${name} · ${getFormCue(formCode)}` : name;
-}
 
 /**
  * Explains surface, the word as it was typed: its gloss in context, its form
@@ -25,10 +16,13 @@ const OccurrenceCard = ({title, surface, gloss, formCode, analysis}) => {
   const {t} = useTranslation('wordDetail');
   const {getFormLabel, getFormExplanation, getCategoryLabel} =
     useGrammarLabels();
-  const {clitic, position, governedCase} = analysis;
+  const {clitic, position, governedCase, respelling, source} = analysis;
+  const isGuess = source === 'ending' || Boolean(respelling);
 
   const formLabel = getFormLabel(formCode);
+  const isCase = parseMorphCode(formCode).wordClass === 'nominal';
   const notes = [
+    respelling && t('occurrence.respelling', {respelling}),
     position &&
       t(`occurrence.${position}`, {caseName: getCategoryLabel(governedCase)}),
     clitic && t('occurrence.clitic', {clitic}),
@@ -43,9 +37,7 @@ const OccurrenceCard = ({title, surface, gloss, formCode, analysis}) => {
         <AppText variant="secondaryStrong" color="primary">
           {title}
         </AppText>
-        {analysis.source === 'ending' && (
-          <Tag label={t('unlisted.guess')} color="warningContainer" />
-        )}
+        {isGuess && <Tag label={t('kinds.guess')} color="warningContainer" />}
       </WrappingRow>
       <WrappingRow style={styles.surfaceRow}>
         <AppText variant="estonianTitle" style={styles.wrappingText}>
@@ -60,9 +52,9 @@ const OccurrenceCard = ({title, surface, gloss, formCode, analysis}) => {
       {formLabel && (
         <>
           <AppText variant="bodyStrong">{formLabel}</AppText>
-          <AppText variant="secondary">{getFormExplanation(formCode)}</AppText>
-          <AppText variant="estonianSecondary" color="secondaryText">
-            {describeFormInEstonian(formCode)}
+          <AppText variant="secondary" color="secondaryText">
+            {isCase && `${getFormCue(formCode)}\u00A0· `}
+            {getFormExplanation(formCode)}
           </AppText>
         </>
       )}

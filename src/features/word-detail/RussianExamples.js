@@ -1,4 +1,4 @@
-import {Fragment, useState} from 'react';
+import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -11,28 +11,21 @@ import {
 } from '../../components/index.js';
 import ExampleText from './ExampleText.js';
 import ExpandButton from './ExpandButton.js';
+import {useCollapsibleList} from './useCollapsibleList.js';
 
 const INITIAL_EXAMPLE_COUNT = 3;
 
-/** The word's examples from the Estonian–Russian dictionary; nothing if it has none. */
-const RussianExamples = ({word, onOpenSentence}) => {
+/** The word's examples from the Estonian–Russian dictionary. */
+const RussianExamples = ({examples, word, onOpenSentence}) => {
   const {t} = useTranslation('wordDetail');
-  const [isExpanded, setIsExpanded] = useState(false);
+  const {visibleItems, hiddenCount, isExpanded, setIsExpanded} =
+    useCollapsibleList(examples, INITIAL_EXAMPLE_COUNT);
 
-  const examples = word.examples.filter(example => example.lang === 'ru');
-  const visibleExamples = isExpanded
-    ? examples
-    : examples.slice(0, INITIAL_EXAMPLE_COUNT);
-  const hiddenCount = examples.length - INITIAL_EXAMPLE_COUNT;
-
-  if (examples.length === 0) {
-    return null;
-  }
   return (
     <>
       <SectionLabel>{t('examples.title')}</SectionLabel>
       <Card isPadded={false}>
-        {visibleExamples.map((example, index) => (
+        {visibleItems.map((example, index) => (
           <Fragment key={example.et}>
             {index > 0 && <Divider />}
             <ListRow onPress={() => onOpenSentence(example.et)}>

@@ -1,24 +1,19 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Touchable} from '../../components/index.js';
 import {MIN_TOUCH_SIZE, useColors} from '../../theme/index.js';
 import ExampleText from './ExampleText.js';
+import {useCollapsibleList} from './useCollapsibleList.js';
 
 const SenseExamples = ({examples, word, initialCount, onOpenSentence}) => {
   const {t} = useTranslation('wordDetail');
   const colors = useColors();
-  const [isExpanded, setIsExpanded] = useState(false);
-
-  // The button is as tall as one example, so it never hides just one.
-  const hiddenCount = examples.length - initialCount;
-  const isCollapsible = hiddenCount > 1;
-  const visibleExamples =
-    isCollapsible && !isExpanded ? examples.slice(0, initialCount) : examples;
+  const {visibleItems, hiddenCount, isExpanded, setIsExpanded} =
+    useCollapsibleList(examples, initialCount);
 
   return (
     <View>
-      {visibleExamples.map(example => (
+      {visibleItems.map(example => (
         <Touchable
           key={example}
           accessibilityLanguage="et"
@@ -30,7 +25,7 @@ const SenseExamples = ({examples, word, initialCount, onOpenSentence}) => {
           </View>
         </Touchable>
       ))}
-      {isCollapsible && (
+      {hiddenCount > 0 && (
         <Touchable
           aria-expanded={isExpanded}
           style={styles.touchTarget}
@@ -50,7 +45,7 @@ const styles = StyleSheet.create({
   touchTarget: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingVertical: 5,
+    paddingVertical: 8,
   },
   example: {paddingLeft: 10, borderLeftWidth: 3},
 });

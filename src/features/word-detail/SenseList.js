@@ -1,36 +1,21 @@
-import {Fragment, useState} from 'react';
+import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText, Card, Divider, SectionLabel} from '../../components/index.js';
-import {getFallbackLanguages} from '../../linguistics/glosses.js';
 import ExpandButton from './ExpandButton.js';
 import SenseRow from './SenseRow.js';
 import SenseSkeleton from './SenseSkeleton.js';
+import {useCollapsibleList} from './useCollapsibleList.js';
 
-const INITIAL_SENSE_COUNT = 3;
-
-/** Returns the senses that have something to show to a reader of lang. */
-export function filterReadableSenses(senses, lang) {
-  const languages = getFallbackLanguages(lang);
-  return senses.filter(
-    ({definition, examples, translations, nearSynonyms}) =>
-      definition ||
-      examples.length > 0 ||
-      languages.some(
-        code => translations[code]?.length || nearSynonyms[code]?.length,
-      ),
-  );
-}
+const INITIAL_SENSE_COUNT = 2;
 
 const SenseList = ({senses, word, isLoading, onOpenSentence}) => {
   const {t} = useTranslation('wordDetail');
-  const [isExpanded, setIsExpanded] = useState(false);
-
   // Only the full entry has the true order of senses, so the others wait for it.
-  const collapsedCount = isLoading ? 1 : INITIAL_SENSE_COUNT;
-  const visibleSenses = isExpanded ? senses : senses.slice(0, collapsedCount);
-  const hiddenCount = isLoading ? 0 : senses.length - collapsedCount;
-  const hasTappableText = visibleSenses.some(
+  const knownSenses = isLoading ? senses.slice(0, 1) : senses;
+  const {visibleItems, hiddenCount, isExpanded, setIsExpanded} =
+    useCollapsibleList(knownSenses, INITIAL_SENSE_COUNT);
+  const hasTappableText = visibleItems.some(
     sense => sense.definition || sense.examples.length > 0,
   );
 
@@ -38,7 +23,7 @@ const SenseList = ({senses, word, isLoading, onOpenSentence}) => {
     <>
       <SectionLabel>{t('senses.title')}</SectionLabel>
       <Card isPadded={false}>
-        {visibleSenses.map((sense, index) => (
+        {visibleItems.map((sense, index) => (
           <Fragment key={index}>
             {index > 0 && <Divider />}
             <SenseRow

@@ -12,6 +12,7 @@ import {useGrammarLabels} from './useGrammarLabels.js';
 import WrappingRow from './WrappingRow.js';
 
 const MAX_TRANSLATION_COUNT = 6;
+const MAX_TITLE_LENGTH = 40;
 // Makes a one-line definition a full-size touch target.
 const DEFINITION_HIT_SLOP = {top: 20, bottom: 4};
 
@@ -51,7 +52,11 @@ const SenseRow = ({sense, number, word, onOpenSentence}) => {
           <GlossText
             gloss={translation}
             lang={lang}
-            variant="title"
+            variant={
+              translation.text.length > MAX_TITLE_LENGTH
+                ? 'bodyStrong'
+                : 'title'
+            }
             color="text"
           />
         )}
@@ -65,7 +70,7 @@ const SenseRow = ({sense, number, word, onOpenSentence}) => {
             <GlossText
               gloss={{text: sense.definition, lang: ESTONIAN}}
               lang={translation ? ESTONIAN : lang}
-              variant={translation ? 'estonianSecondary' : 'estonianBody'}
+              variant={translation ? 'secondary' : 'body'}
               color={translation ? 'secondaryText' : 'text'}
             />
           </Touchable>

@@ -9,21 +9,25 @@ import {useWordDetail} from './useWordDetail.js';
 import WordDetailContent from './WordDetailContent.js';
 
 /** Returns a ref whose element gets the screen reader's focus once the sheet is in view. */
-function useInitialFocusRef() {
+function useInitialFocusRef(isCovered) {
   const ref = useRef(null);
   useEffect(() => {
+    if (isCovered) {
+      return undefined;
+    }
     const timeoutId = setTimeout(
       () => AccessibilityInfo.sendAccessibilityEvent?.(ref.current, 'focus'),
       2 * MOTION_DURATION_MS,
     );
     return () => clearTimeout(timeoutId);
-  }, []);
+  }, [isCovered]);
   return ref;
 }
 
-/** One word inside the sheet. */
+/** One word inside the sheet. It stays mounted while covered, so Back is no new opening. */
 const SheetPage = ({
   selection,
+  isCovered,
   onRetry,
   onOpenWord,
   onOpenSentence,
@@ -32,8 +36,11 @@ const SheetPage = ({
   const {t} = useTranslation('wordDetail');
   const insets = useSafeAreaInsets();
   const detail = useWordDetail(selection, {onRetryAnalysis: onRetry});
-  const headwordRef = useInitialFocusRef();
+  const headwordRef = useInitialFocusRef(isCovered);
 
+  if (isCovered) {
+    return null;
+  }
   return (
     <>
       <SheetToolbar word={detail.word} {...toolbarProps} />

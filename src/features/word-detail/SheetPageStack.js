@@ -6,16 +6,17 @@ const SheetPageStack = ({selection, ...pageProps}) => {
   const [pushedSelections, setPushedSelections] = useState([]);
   const selections = [selection, ...pushedSelections];
 
-  return (
+  return selections.map((pageSelection, index) => (
     <SheetPage
-      key={selections.length}
-      selection={selections.at(-1)}
-      previousLemma={selections.at(-2)?.word.lemma}
+      key={index}
+      selection={pageSelection}
+      isCovered={index < selections.length - 1}
+      previousLemma={selections[index - 1]?.word.lemma}
       onOpenWord={word => setPushedSelections([...pushedSelections, {word}])}
       onBack={() => setPushedSelections(pushedSelections.slice(0, -1))}
       {...pageProps}
     />
-  );
+  ));
 };
 
 export default SheetPageStack;

@@ -2,7 +2,7 @@ import AlternativeList from './AlternativeList.js';
 import {getWordKey} from './analyses.js';
 import EntrySections from './EntrySections.js';
 import OccurrenceCard from './OccurrenceCard.js';
-import UnlistedWordCard from './UnlistedWordCard.js';
+import WordKindCard from './WordKindCard.js';
 import WordHeading from './WordHeading.js';
 
 /** What the screen and the sheet share. detail is the result of useWordDetail. */
@@ -13,8 +13,7 @@ const WordDetailContent = ({
   onOpenWord,
   onOpenSentence,
 }) => {
-  const {word, occurrence, analyses, analysisIndex} = detail;
-  const analysis = analyses[analysisIndex];
+  const {word, occurrence, analyses, analysis, analysisIndex} = detail;
 
   return (
     <>
@@ -24,7 +23,7 @@ const WordDetailContent = ({
         headwordRef={headwordRef}
       />
       {detail.unlistedKind && (
-        <UnlistedWordCard
+        <WordKindCard
           kind={detail.unlistedKind}
           analysis={analysis}
           onOpenWord={onOpenWord}

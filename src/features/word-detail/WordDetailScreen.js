@@ -1,28 +1,62 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  AppText,
   Screen,
   ScreenHeader,
   ScreenScrollView,
 } from '../../components/index.js';
+import {TEXT_STYLES} from '../../theme/index.js';
 import FavoriteButton from './FavoriteButton.js';
+import {useTextMetrics} from './useTextMetrics.js';
 import {useWordDetail} from './useWordDetail.js';
 import WordDetailContent from './WordDetailContent.js';
+
+const HEADER_BUTTONS_WIDTH = 100;
+
+/** Repeats lemma in the header once the headword has scrolled away, if it fits one line. */
+function useScrollTitle(lemma) {
+  const {contentWidth, estimateLineWidth} = useTextMetrics();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const titleWidth = estimateLineWidth(
+    lemma,
+    TEXT_STYLES.estonianTitle.fontSize,
+  );
+  const isVisible =
+    isScrolled && titleWidth <= contentWidth - HEADER_BUTTONS_WIDTH;
+
+  return {
+    title: isVisible && <AppText variant="estonianTitle">{lemma}</AppText>,
+    handleScroll: ({nativeEvent}) =>
+      setIsScrolled(
+        nativeEvent.contentOffset.y > TEXT_STYLES.headword.lineHeight,
+      ),
+  };
+}
 
 const WordDetailScreen = ({navigation, route}) => {
   const {t} = useTranslation('wordDetail');
   const detail = useWordDetail(route.params);
+  const {title, handleScroll} = useScrollTitle(detail.word.lemma);
+
+  function pushRoute(routeName, params) {
+    // The second tap of a double tap arrives after the screen has lost focus.
+    if (navigation.isFocused()) {
+      navigation.push(routeName, params);
+    }
+  }
 
   return (
     <Screen>
-      <ScreenHeader>
+      <ScreenHeader title={title}>
         <FavoriteButton word={detail.word} />
       </ScreenHeader>
-      <ScreenScrollView>
+      <ScreenScrollView scrollEventThrottle={16} onScroll={handleScroll}>
         <WordDetailContent
           detail={detail}
           occurrenceTitle={t('occurrence.inSearch')}
-          onOpenWord={word => navigation.push('WordDetail', {word})}
-          onOpenSentence={text => navigation.push('Sentence', {text})}
+          onOpenWord={word => pushRoute('WordDetail', {word})}
+          onOpenSentence={text => pushRoute('Sentence', {text})}
         />
       </ScreenScrollView>
     </Screen>

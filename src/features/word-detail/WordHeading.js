@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {clamp} from 'react-native-reanimated';
 import {AppText, LevelBadge} from '../../components/index.js';
+import {getExpressionKind} from '../../linguistics/expressions/getExpressionKind.js';
 import {GAP, TEXT_STYLES} from '../../theme/index.js';
 import AudioButton, {AUDIO_BUTTON_SIZE} from './AudioButton.js';
 import PrincipalParts from './PrincipalParts.js';
@@ -13,32 +15,42 @@ import WrappingRow from './WrappingRow.js';
 const AUDIO_COLUMN_WIDTH = AUDIO_BUTTON_SIZE + 3 * GAP;
 const PICTURE_COLUMN_WIDTH = PICTURE_SIZE + GAP;
 
-// A long headword first gets the smaller size, then the picture's space too.
-function useHeadingLayout(lemma, hasPicture) {
-  const {contentWidth, estimateWordWidth} = useTextMetrics();
-  const availableWidth =
-    contentWidth - AUDIO_COLUMN_WIDTH - (hasPicture ? PICTURE_COLUMN_WIDTH : 0);
-  const unbrokenLemma = lemma.replace(/ /g, '-');
-  const fitsOneLine = variant =>
-    estimateWordWidth([unbrokenLemma], TEXT_STYLES[variant].fontSize) <=
-    availableWidth;
+const {headword: LARGEST_STYLE, estonianHeading: SMALLEST_STYLE} = TEXT_STYLES;
 
-  return {
-    variant: fitsOneLine('headword') ? 'headword' : 'estonianHeading',
-    isPictureBeside: fitsOneLine('estonianHeading'),
-  };
+// A long headword first shrinks, then moves the picture below itself, then wraps.
+function useHeadingLayout(lemma, hasPicture) {
+  const {contentWidth, estimateLineWidth} = useTextMetrics();
+  const widthPerFontSize = estimateLineWidth(lemma, 1);
+  const fullWidth = contentWidth - AUDIO_COLUMN_WIDTH;
+  const widthBesidePicture = fullWidth - PICTURE_COLUMN_WIDTH;
+
+  const isPictureBeside =
+    hasPicture &&
+    widthBesidePicture >= widthPerFontSize * SMALLEST_STYLE.fontSize;
+  const fittingSize =
+    (isPictureBeside ? widthBesidePicture : fullWidth) / widthPerFontSize;
+  const fontSize = Math.floor(
+    clamp(fittingSize, SMALLEST_STYLE.fontSize, LARGEST_STYLE.fontSize),
+  );
+  const lineHeight =
+    (fontSize * LARGEST_STYLE.lineHeight) / LARGEST_STYLE.fontSize;
+  return {isPictureBeside, headwordStyle: {fontSize, lineHeight}};
 }
 
 const WordHeading = ({word, hasHomonyms, headwordRef}) => {
   const {t} = useTranslation('wordDetail');
   const {getPosLabel, getExpressionKindLabel} = useGrammarLabels();
-  const {lemma, homonymNr, expressionKind} = word;
+  const {lemma, homonymNr, pos} = word;
   const {source, reportFailure} = usePictureSource(word.imageUrl);
-  const {variant, isPictureBeside} = useHeadingLayout(lemma, source !== null);
+  const {isPictureBeside, headwordStyle} = useHeadingLayout(
+    lemma,
+    source !== null,
+  );
 
-  const kindLabel = expressionKind
-    ? getExpressionKindLabel(expressionKind)
-    : getPosLabel(word.pos);
+  const isExpression = lemma.includes(' ') && (pos === null || pos === 'verb');
+  const kindLabel = isExpression
+    ? getExpressionKindLabel(getExpressionKind(lemma))
+    : getPosLabel(pos);
   const picture = source !== null && (
     <WordPicture source={source} lemma={lemma} onError={reportFailure} />
   );
@@ -56,7 +68,9 @@ const WordHeading = ({word, hasHomonyms, headwordRef}) => {
               hasHomonyms ? t('homonym', {lemma, number: homonymNr}) : lemma
             }
             style={styles.headword}>
-            <AppText variant={variant} style={styles.lemma}>
+            <AppText
+              variant="estonianHeading"
+              style={[styles.lemma, headwordStyle]}>
               {lemma}
             </AppText>
             {hasHomonyms && (

@@ -1,31 +1,23 @@
+import {listFormCodes} from '../../linguistics/analysis/listFormCodes.js';
+
 const MAX_ALTERNATIVE_COUNT = 6;
 
-const GUESSED_SOURCES = ['compound', 'derivation', 'name', 'ending'];
-const SELF_DESCRIBING_SOURCES = [
-  'compound',
-  'derivation',
-  'name',
-  'number',
-  'abbreviation',
-];
+const WORD_KINDS = ['compound', 'derivation', 'name', 'number', 'abbreviation'];
+const UNLISTED_SOURCES = ['compound', 'derivation', 'name', 'number', 'ending'];
 
-/** Returns whether analysis comes from the word's shape and not from an entry. */
-export const isGuess = ({wordId, source}) =>
-  !wordId && GUESSED_SOURCES.includes(source);
-
-/** Returns whether the dictionary is already known to lack the word. */
-export const isUnlisted = analysis =>
-  isGuess(analysis) || analysis.source === 'number';
+/** Returns whether the analyzer has already found that the dictionary lacks the word. */
+export const isUnlisted = ({wordId, source}) =>
+  !wordId && UNLISTED_SOURCES.includes(source);
 
 /**
  * Returns what to call a word that has no entry, or null for a built-in function
  * word, whose own gloss is sufficient.
  */
 export function getUnlistedKind({source}) {
-  if (SELF_DESCRIBING_SOURCES.includes(source)) {
-    return source;
+  if (source === 'functionWord') {
+    return null;
   }
-  return source === 'functionWord' ? null : 'unknown';
+  return WORD_KINDS.includes(source) ? source : 'unknown';
 }
 
 /** Every entry has a homonymNr, so number 1 needs a second entry among candidates. */
@@ -75,9 +67,9 @@ export function findAlternativeIndexes(analyses, currentIndex) {
     .map(key => keys.indexOf(key));
 }
 
-/** Returns the form code of analysis, from forms if the analysis has none. */
-export function resolveFormCode({formCode, clitic = ''}, surface, forms) {
-  const isSurface = form =>
-    `${form.value}${clitic}`.toLowerCase() === surface.toLowerCase();
-  return formCode ?? forms.find(isSurface)?.code ?? null;
+/** Returns the form code of analysis, from the forms of word if it has none. */
+export function resolveFormCode({formCode, clitic, respelling}, surface, word) {
+  const spelling = respelling ?? surface;
+  const form = clitic ? spelling.slice(0, -clitic.length) : spelling;
+  return formCode ?? listFormCodes(form.toLowerCase(), word)[0] ?? null;
 }

@@ -6,3 +6,4 @@ export {default as PrincipalParts} from './PrincipalParts.js';
 export {useGrammarLabels} from './useGrammarLabels.js';
 export {default as WordDetailScreen} from './WordDetailScreen.js';
 export {default as WordDetailSheet} from './WordDetailSheet.js';
+export {useTextMetrics} from './useTextMetrics.js';

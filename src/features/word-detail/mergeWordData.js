@@ -45,7 +45,6 @@ export function mergeWordData({wordId, knownWord, cachedParts, entry}) {
     homonymNr: findValue('homonymNr'),
     pos: findValue('pos'),
     cefr: findValue('cefr'),
-    expressionKind: knownWord.kind ?? null,
     wordClass: findValue('wordClass'),
     audioUrl: findValue('audioUrl'),
     imageUrl: findValue('imageUrl'),

@@ -5,7 +5,7 @@ import {useStores, useTranslationLang} from '../../store/StoresContext.js';
  * Records one history entry, view and action for each word that is shown while
  * the component is mounted, and stores its level and glosses as they arrive.
  */
-export function useRecordOpening(word, direction = 'et-x') {
+export function useRecordOpening(word, {direction = 'et-x', isLoaded}) {
   const {history, views, favorites, activity} = useStores();
   const lang = useTranslationLang();
   const historyIdsByWordId = useRef(new Map());
@@ -24,7 +24,8 @@ export function useRecordOpening(word, direction = 'et-x') {
       views.getState().recordView(summary);
       activity.getState().recordActions();
     }
-    if (Object.keys(glosses).length > 0) {
+    // Before the entry arrives, a stored favorite may know more than word does.
+    if (isLoaded) {
       favorites.getState().updateWord(summary);
     }
   });

@@ -48,7 +48,7 @@ export function useWordDetail(selection, {onRetryAnalysis} = {}) {
     () => mergeWordData({wordId, knownWord: analysis, cachedParts, entry}),
     [wordId, analysis, cachedParts, entry],
   );
-  useRecordOpening(word, direction);
+  useRecordOpening(word, {direction, isLoaded: Boolean(entry)});
 
   const status = getStatus(
     lookup,
@@ -66,10 +66,11 @@ export function useWordDetail(selection, {onRetryAnalysis} = {}) {
     retry: isUnanalyzed && wordId === null ? onRetryAnalysis : lookup.retry,
     occurrence,
     analyses,
+    analysis,
     analysisIndex,
     selectAnalysis,
     formCode: occurrence
-      ? resolveFormCode(analysis, occurrence.surface, word.forms)
+      ? resolveFormCode(analysis, occurrence.surface, word)
       : null,
   };
 }

@@ -2,13 +2,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Card, Divider, Icon} from '../../components/index.js';
 import {GAP} from '../../theme/index.js';
-import {isGuess} from './analyses.js';
 import RelatedWordRow from './RelatedWordRow.js';
 import Tag from './Tag.js';
 import WrappingRow from './WrappingRow.js';
 
 const ICONS_BY_KIND = {
   compound: 'puzzle-outline',
+  untranslated: 'puzzle-outline',
   derivation: 'source-branch',
   name: 'card-account-details-outline',
   number: 'numeric',
@@ -16,8 +16,10 @@ const ICONS_BY_KIND = {
   unknown: 'help-circle-outline',
 };
 
-/** Says what kind of word has no dictionary entry, and lists its parts, if any. */
-const UnlistedWordCard = ({kind, analysis, onOpenWord}) => {
+const CERTAIN_KINDS = ['number', 'abbreviation', 'unknown'];
+
+/** Describes a word that has no entry or no translation, and lists its parts, if any. */
+const WordKindCard = ({kind, analysis, onOpenWord}) => {
   const {t} = useTranslation('wordDetail');
   const {parts = [], suffix} = analysis;
   const suffixMeaning = suffix && t(`suffix.${suffix}`, {defaultValue: ''});
@@ -28,14 +30,14 @@ const UnlistedWordCard = ({kind, analysis, onOpenWord}) => {
         <WrappingRow>
           <Icon name={ICONS_BY_KIND[kind]} color="primary" />
           <AppText role="heading" variant="title" style={styles.title}>
-            {t(`unlisted.${kind}.title`)}
+            {t(`kinds.${kind}.title`)}
           </AppText>
-          {isGuess(analysis) && kind !== 'unknown' && (
-            <Tag label={t('unlisted.guess')} color="warningContainer" />
+          {!CERTAIN_KINDS.includes(kind) && (
+            <Tag label={t('kinds.guess')} color="warningContainer" />
           )}
         </WrappingRow>
         <AppText variant="secondary" color="secondaryText">
-          {t(`unlisted.${kind}.message`)}
+          {t(`kinds.${kind}.message`)}
         </AppText>
       </View>
       {parts.map(({surface, ...part}, index) => (
@@ -68,4 +70,4 @@ const styles = StyleSheet.create({
   title: {flexShrink: 1},
 });
 
-export default UnlistedWordCard;
+export default WordKindCard;
