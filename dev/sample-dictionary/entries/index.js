@@ -15,7 +15,8 @@ import a2Adjectives from './a2/adjectives.js';
 import a2Adverbs from './a2/adverbs.js';
 import a2Nouns1 from './a2/nouns1.js';
 import a2Nouns2 from './a2/nouns2.js';
-import a2Verbs from './a2/verbs.js';
+import a2Verbs1 from './a2/verbs1.js';
+import a2Verbs2 from './a2/verbs2.js';
 import b1Adjectives from './b1/adjectives.js';
 import b1Adverbs from './b1/adverbs.js';
 import b1Nouns from './b1/nouns.js';
@@ -59,7 +60,8 @@ export const ENTRY_TEXTS = [
   a2Adverbs,
   a2Nouns1,
   a2Nouns2,
-  a2Verbs,
+  a2Verbs1,
+  a2Verbs2,
   b1Adjectives,
   b1Adverbs,
   b1Nouns,

@@ -54,6 +54,11 @@ maha | adverb | A2
   definition: maa või põranda peale
   example: Pane kott maha.
 
+milleks | adverb | A2
+  sense: what for | заче́м | навіщо | pour quoi faire | wozu
+  definition: küsib eesmärgi kohta
+  example: Milleks sul seda vaja on? | Зачем тебе это нужно?
+
 otse | adverb | A2
   sense: straight | пря́мо | прямо | tout droit | geradeaus
   definition: ilma pööramata

@@ -39,6 +39,11 @@ seega | adverb | B1
   definition: sellest järeldub, et
   example: Seega jääme me koju.
 
+teiseks | adverb | B1
+  sense: secondly | во-вторы́х | по-друге | deuxièmement | zweitens
+  definition: alustab järjekorras teist mõtet
+  example: Ma olen väsinud ja teiseks sajab vihma.
+
 üsna | adverb | B1
   sense: quite, fairly | дово́льно | досить | assez | ziemlich
   definition: päris palju, aga mitte väga
