@@ -1,44 +1,7 @@
 import {persist} from 'zustand/middleware';
 import {createStore} from 'zustand/vanilla';
 import {createShardedStorage} from './createShardedStorage.js';
-
-const getJsonType = value => Object.prototype.toString.call(value);
-
-/** Checks the envelope and, for the current version, the type of each field. */
-function isValidStoredValue(value, {version, initialState}) {
-  if (
-    !Number.isInteger(value?.version) ||
-    getJsonType(value.state) !== getJsonType(initialState)
-  ) {
-    return false;
-  }
-  return (
-    value.version !== version ||
-    Object.entries(initialState).every(
-      ([field, initialValue]) =>
-        initialValue === null ||
-        !(field in value.state) ||
-        getJsonType(value.state[field]) === getJsonType(initialValue),
-    )
-  );
-}
-
-function migrateState(state, storedVersion, {name, version, migrations}) {
-  if (storedVersion === version) {
-    return state;
-  }
-  const migrate = migrations[storedVersion];
-  if (!migrate) {
-    throw new Error(
-      `Store "${name}" has no migration from version ${storedVersion} to ${version}`,
-    );
-  }
-  return migrateState(migrate(state), storedVersion + 1, {
-    name,
-    version,
-    migrations,
-  });
-}
+import {decodeStoredValue} from './decodeStoredValue.js';
 
 /** Returns the factory of persisted stores, and loadStores() to load them all. */
 export function createPersistence(userStorage) {
@@ -59,8 +22,8 @@ export function createPersistence(userStorage) {
   }) {
     const storage = {
       getItem: key =>
-        userStorage.readValue(key, value =>
-          isValidStoredValue(value, {version, initialState}),
+        userStorage.readValue(key, json =>
+          decodeStoredValue(json, {version, migrations, initialState}),
         ),
       setItem: userStorage.writeValue,
     };
@@ -69,8 +32,6 @@ export function createPersistence(userStorage) {
         name,
         version,
         storage: isSharded ? createShardedStorage(storage) : storage,
-        migrate: (state, storedVersion) =>
-          migrateState(state, storedVersion, {name, version, migrations}),
         skipHydration: true,
         onRehydrateStorage: () => (_, error) => error && loadErrors.push(error),
       }),

@@ -15,7 +15,6 @@ const areShardsEqual = (first, second) =>
  */
 export function createShardedStorage(storage) {
   let storedShards = createEmptyShards();
-  let storedVersion = null;
 
   return {
     async getItem(name) {
@@ -27,21 +26,18 @@ export function createShardedStorage(storage) {
         return null;
       }
       storedShards = values.map(value => value?.state.words ?? []);
-      storedVersion = firstValue.version;
-      return {version: storedVersion, state: {words: storedShards.flat()}};
+      return {version: firstValue.version, state: {words: storedShards.flat()}};
     },
 
     async setItem(name, {version, state}) {
       const shards = createEmptyShards();
       state.words.forEach(word => shards[word.wordId % SHARD_COUNT].push(word));
-      const isMigrated = storedVersion !== null && storedVersion !== version;
       const writes = shards.map((words, index) =>
-        isMigrated || !areShardsEqual(words, storedShards[index])
-          ? storage.setItem(`${name}:${index}`, {version, state: {words}})
-          : null,
+        areShardsEqual(words, storedShards[index])
+          ? null
+          : storage.setItem(`${name}:${index}`, {version, state: {words}}),
       );
       storedShards = shards;
-      storedVersion = version;
       await Promise.all(writes);
     },
   };

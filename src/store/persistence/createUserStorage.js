@@ -22,13 +22,9 @@ export function createUserStorage({storage, clock, releaseCacheSpace}) {
     writeErrorListeners.forEach(listener => listener(error));
   }
 
-  function parseValue(key, json, isValid) {
+  function decodeValue(key, json, decode) {
     try {
-      const value = JSON.parse(json);
-      if (!isValid(value)) {
-        throw new TypeError('The value does not match its format');
-      }
-      return value;
+      return decode(json);
     } catch (cause) {
       corruptJsonByKey.set(key, json);
       throw new Error(`The value of storage key "${key}" is corrupt`, {cause});
@@ -64,12 +60,12 @@ export function createUserStorage({storage, clock, releaseCacheSpace}) {
   const flushWrites = () => writeQueue.add(saveUnsavedValues);
 
   return {
-    /** Resolves to the stored value or null. Rejects if it is unreadable or corrupt. */
-    async readValue(name, isValid) {
+    /** Resolves to decode(json), or null if nothing is stored. Rejects if the read or decode fails. */
+    async readValue(name, decode) {
       const key = KEY_PREFIX + name;
       corruptJsonByKey.delete(key);
       const json = await storage.getItem(key);
-      const value = json === null ? null : parseValue(key, json, isValid);
+      const value = json === null ? null : decodeValue(key, json, decode);
       loadedKeys.add(key);
       return value;
     },
