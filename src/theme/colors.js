@@ -36,7 +36,7 @@ export const lightColors = {
   success: '#087A59',
   successContainer: '#DDF8EF',
   warningContainer: '#FFF4D1',
-  star: '#E39B00',
+  star: '#C78500',
   expressionContainers: ['#FFEAE6', '#DDF8EF', '#EFE9FF'],
   inverseSurface: '#12405E',
   inverseOnSurface: '#FFFFFF',
