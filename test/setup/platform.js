@@ -9,6 +9,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// The test renderer creates no native views, so the sheet's scroll view has no handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));
 jest.mock('expo-audio', () => require('../support/fakeExpoAudio.js'));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-constants', () => ({

@@ -49,7 +49,7 @@ const SentenceScreen = ({route, navigation}) => {
         {result && !error && (
           <>
             <SentenceNotices
-              isTruncated={isTruncated}
+              isTruncated={isTruncated || route.params.isTruncated}
               errorKind={isFetching ? null : result.errorKind}
               onRetry={refetch}
             />

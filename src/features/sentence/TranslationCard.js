@@ -12,8 +12,9 @@ import {
 
 const TranslationCard = ({result, isLoading}) => {
   const {t} = useTranslation('sentence');
-  const {translation, lang, errorKind} = result;
-  const hasDictionaryFailed = Boolean(errorKind) && errorKind !== 'offline';
+  const {translation, lang, errorKind, tokens} = result;
+  const hasDictionaryFailed =
+    errorKind !== 'offline' && tokens.some(({status}) => status === 'failed');
 
   const copyTranslation = async () => {
     await setStringAsync(translation);
