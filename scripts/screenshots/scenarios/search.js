@@ -52,7 +52,7 @@ export const scenarios = [
   createQueryScenario('inflected', 'poodi'),
   createQueryScenario('diacritics', 'sobraga'),
   createQueryScenario('close-spellings', 'ramat'),
-  createQueryScenario('compound', 'raamatupoemüüja'),
+  createQueryScenario('compound', 'koeramaja'),
   createQueryScenario('phrase', 'sain aru'),
   createQueryScenario('sentence', SENTENCE),
   createQueryScenario('truncated', `${SENTENCE} `.repeat(20)),

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Card, Divider, Icon, StateView} from '../../components/index.js';
 import SentenceRow from './SentenceRow.js';
 import {useOpenLookup} from './useOpenLookup.js';
@@ -14,11 +14,15 @@ const EmptyHistory = ({onTryWord}) => {
   const arrow = <Icon name="arrow-right" size={20} color="primary" />;
 
   return (
-    <StateView
-      icon="text-search"
-      title={t('history.empty.title')}
-      message={t('history.empty.message')}>
-      <Card isPadded={false} style={styles.examples}>
+    <View style={styles.container}>
+      <View>
+        <StateView
+          icon="text-search"
+          title={t('history.empty.title')}
+          message={t('history.empty.message')}
+        />
+      </View>
+      <Card isPadded={false}>
         <SentenceRow
           text={EXAMPLE_WORD}
           caption={t('history.empty.tryWord')}
@@ -30,15 +34,15 @@ const EmptyHistory = ({onTryWord}) => {
           text={EXAMPLE_SENTENCE}
           caption={t('history.empty.trySentence')}
           trailing={arrow}
-          onPress={() => openSentence(EXAMPLE_SENTENCE)}
+          onPress={() => openSentence({text: EXAMPLE_SENTENCE})}
         />
       </Card>
-    </StateView>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  examples: {alignSelf: 'stretch'},
+  container: {flexGrow: 1, justifyContent: 'center'},
 });
 
 export default EmptyHistory;

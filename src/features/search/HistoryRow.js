@@ -42,7 +42,7 @@ const HistoryRow = ({entry}) => {
           ? t('history.sentenceWithExpressions', {count: expressionCount})
           : t('history.sentence')
       }
-      onPress={() => openSentence(query)}
+      onPress={() => openSentence({text: query})}
       {...deleteActionProps}
     />
   );

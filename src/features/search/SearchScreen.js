@@ -27,7 +27,8 @@ const SearchScreen = () => {
   const [queryText, updateQuery] = useDebouncedQuery();
   const {text, isTruncated, inputProps, replaceText, insertText} =
     useSearchField(inputRef, updateQuery);
-  const submitSentence = useSentenceSubmit(text, direction);
+  const translateText = () => openSentence({text, isTruncated});
+  const submitSentence = useSentenceSubmit(text, direction, translateText);
   const isSearching = useIsFetching({queryKey: [SEARCH_QUERY_KEY]}) > 0;
 
   const clearField = () => {
@@ -73,7 +74,7 @@ const SearchScreen = () => {
           queryText={queryText}
           direction={direction}
           isTruncated={isTruncated}
-          onTranslate={() => openSentence(text)}
+          onTranslate={translateText}
           onClear={clearField}
           onResetDirection={() => setDirection('auto')}
         />

@@ -1,33 +1,46 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Card, Icon, Touchable} from '../../components/index.js';
+import {BUTTON_HEIGHT, useColors} from '../../theme/index.js';
 
+/** The "Translate sentence" button, with the text that the one-line field may hide. */
 const SentenceOffer = ({text, onPress, style}) => {
   const {t} = useTranslation('search');
+  const colors = useColors();
 
   return (
     <Touchable
       aria-label={t('sentence.translate')}
       onPress={onPress}
       style={style}>
-      <Card color="primary" style={styles.card}>
-        <View style={styles.titleRow}>
+      <Card isPadded={false}>
+        <View style={[styles.titleRow, {backgroundColor: colors.primary}]}>
           <AppText variant="button" color="onPrimary" style={styles.title}>
             {t('sentence.translate')}
           </AppText>
           <Icon name="arrow-right" color="onPrimary" />
         </View>
-        <AppText variant="estonianBody" color="onPrimary">
-          {text}
-        </AppText>
+        <View style={styles.preview}>
+          <AppText variant="estonianBody">{text}</AppText>
+          <AppText variant="secondary" color="secondaryText">
+            {t('sentence.description')}
+          </AppText>
+        </View>
       </Card>
     </Touchable>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {gap: 4},
-  titleRow: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  titleRow: {
+    minHeight: BUTTON_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+  },
+  preview: {paddingHorizontal: 16, paddingVertical: 12},
   title: {flex: 1},
 });
 

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {Keyboard} from 'react-native';
 
-/** Returns functions that close the keyboard and open a word or a sentence. */
+/** Returns functions that close the keyboard and open a route with its params. */
 export function useOpenLookup() {
   const navigation = useNavigation();
 
@@ -14,6 +14,6 @@ export function useOpenLookup() {
 
   return {
     openWord: params => openRoute('WordDetail', params),
-    openSentence: text => openRoute('Sentence', {text}),
+    openSentence: params => openRoute('Sentence', params),
   };
 }

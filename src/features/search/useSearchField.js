@@ -20,6 +20,7 @@ export function useSearchField(inputRef, onTextChange) {
   useLayoutEffect(() => {
     if (pendingCursorIndex !== null) {
       inputRef.current.setSelection?.(pendingCursorIndex, pendingCursorIndex);
+      // eslint-disable-next-line react-hooks/set-state-in-effect -- The second commit removes value.
       setPendingCursorIndex(null);
     }
   }, [inputRef, pendingCursorIndex]);

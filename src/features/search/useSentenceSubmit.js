@@ -2,16 +2,14 @@ import {useMutation} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useServices} from '../../services/hooks/index.js';
 import {useTranslationLang} from '../../store/StoresContext.js';
-import {useOpenLookup} from './useOpenLookup.js';
 
 /**
- * Returns the action of the keyboard's search key, which opens text if it is a
- * sentence. A word or a phrase with an entry keeps its rows on the screen.
+ * Returns the action of the keyboard's search key, which calls onSentence if text
+ * is a sentence. A word or a phrase with an entry keeps its rows on the screen.
  */
-export function useSentenceSubmit(text, direction) {
+export function useSentenceSubmit(text, direction, onSentence) {
   const {search} = useServices();
   const lang = useTranslationLang();
-  const {openSentence} = useOpenLookup();
   const {mutate, reset} = useMutation({
     mutationFn: () => search.isSentenceOnly(text, {lang, direction}),
   });
@@ -21,6 +19,6 @@ export function useSentenceSubmit(text, direction) {
 
   return () =>
     mutate(undefined, {
-      onSuccess: isSentence => isSentence && openSentence(text),
+      onSuccess: isSentence => isSentence && onSentence(),
     });
 }

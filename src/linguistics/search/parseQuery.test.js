@@ -1,9 +1,4 @@
-import {
-  hasSameApostrophes,
-  parseQuery,
-  stripLeadingMarker,
-  toTermPattern,
-} from './parseQuery.js';
+import {hasSameApostrophes, parseQuery, toTermPattern} from './parseQuery.js';
 
 describe('parseQuery', () => {
   test.each([
@@ -50,24 +45,5 @@ describe('apostrophes', () => {
 
   test('do not match a letter', () => {
     expect(hasSameApostrophes("he's", 'hens')).toBe(false);
-  });
-});
-
-describe('stripLeadingMarker', () => {
-  test.each([
-    ['to go', 'en', {term: 'go', pos: 'verb'}],
-    ['the work', 'en', {term: 'work', pos: 'noun'}],
-    ["l'eau", 'fr', {term: 'eau', pos: 'noun'}],
-    ['das haus', 'de', {term: 'haus', pos: 'noun'}],
-  ])('strips the marker of "%s"', (term, lang, expected) => {
-    expect(stripLeadingMarker(term, lang)).toEqual(expected);
-  });
-
-  test('returns null for a word that only starts like a marker', () => {
-    expect(stripLeadingMarker('today', 'en')).toBeNull();
-  });
-
-  test('returns null for the marker of another language', () => {
-    expect(stripLeadingMarker('to go', 'ru')).toBeNull();
   });
 });

@@ -12,7 +12,9 @@ function describeMeaning({words}, lang) {
   const isFirstTranslation = words.find(word => word.lang === lang).isMatch;
   const isMainSense = languageCount >= MIN_MAIN_SENSE_LANGUAGE_COUNT;
   return {
-    headwords: words.filter(word => word.lang === ESTONIAN),
+    headwords: words
+      .filter(word => word.lang === ESTONIAN)
+      .map(({wordId, value, homonymNr}) => ({wordId, lemma: value, homonymNr})),
     foreignWords,
     evidenceCount: [isFirstTranslation, isMainSense].filter(Boolean).length,
     languageCount,
@@ -33,7 +35,7 @@ function groupTranslations(foreignWords) {
  * Returns the Estonian words of the meanings that have a matching word in lang,
  * best first, as [{wordId, lemma, homonymNr, translations}]. translations are
  * those of the word's best matching meaning by language, the matching word first.
- * getLevelWord(wordId) returns {cefr, pos} if the word has a level. Words with
+ * getLevelWord(word) returns {cefr, pos} if the word has a level. Words with
  * the part of speech pos, if given, are preferred.
  */
 export function rankEquivalents(meanings, {lang, pos, getLevelWord}) {
@@ -57,7 +59,7 @@ export function rankEquivalents(meanings, {lang, pos, getLevelWord}) {
   }
 
   function getRankKeys({word, meaning, meaningCount}) {
-    const levelWord = getLevelWord(word.wordId);
+    const levelWord = getLevelWord(word);
     return [
       !levelWord,
       Boolean(pos) && levelWord?.pos !== pos,
@@ -65,15 +67,13 @@ export function rankEquivalents(meanings, {lang, pos, getLevelWord}) {
       getLevelRank(levelWord?.cefr),
       -meaningCount,
       // A compound is the narrower word: "nimi" (name) before "eesnimi".
-      word.value.length,
+      word.lemma.length,
     ];
   }
 
   return sortByKeys([...candidates.values()], getRankKeys).map(
     ({word, meaning}) => ({
-      wordId: word.wordId,
-      lemma: word.value,
-      homonymNr: word.homonymNr,
+      ...word,
       translations: groupTranslations(meaning.foreignWords),
     }),
   );

@@ -25,7 +25,7 @@ function createMeaning(lemma, englishWords, otherLanguages = ['ru', 'uk']) {
 const rankMeanings = (meanings, options) =>
   rankEquivalents(meanings, {
     lang: 'en',
-    getLevelWord: wordId => LEVEL_WORDS[wordId],
+    getLevelWord: word => LEVEL_WORDS[word.lemma],
     ...options,
   });
 

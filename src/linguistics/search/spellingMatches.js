@@ -106,6 +106,7 @@ function filterTypoCandidates(words, term) {
   return words.filter(
     ({lemma}) =>
       Math.abs(lemma.length - term.length) <= 2 &&
+      lemma !== term &&
       (lemma.endsWith(ending) || start.test(lemma)),
   );
 }

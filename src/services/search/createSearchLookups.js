@@ -5,8 +5,8 @@ import {DictionaryError} from '../http/DictionaryError.js';
  * cache can answer and is remembered in getErrorKind(), so the other calls still
  * produce rows. Only cancellation rejects.
  */
-export function createSearchLookups({dictionary, analyzer, signal}) {
-  let errorKind = null;
+export function createSearchLookups({dictionary, analyzer, network, signal}) {
+  let errorKind = network.isOnline() ? null : 'offline';
 
   function recordFailure(error) {
     if (!(error instanceof DictionaryError) || error.kind === 'cancelled') {
@@ -31,7 +31,7 @@ export function createSearchLookups({dictionary, analyzer, signal}) {
   async function analyzeWord(word) {
     const sentence = await analyzer.analyze(word, {signal});
     errorKind ??= sentence.errorKind ?? null;
-    return sentence.tokens[0].analyses[0];
+    return sentence.tokens[0]?.analyses[0];
   }
 
   return {
@@ -42,6 +42,7 @@ export function createSearchLookups({dictionary, analyzer, signal}) {
     searchWords: pattern =>
       dictionary.searchWords(pattern, {signal}).catch(recordFailure),
     searchCachedWords: dictionary.searchCachedWords,
+    filterCachedWords: dictionary.filterCachedWords,
     getErrorKind: () => errorKind,
   };
 }

@@ -12,6 +12,23 @@ const CYRILLIC_LANGUAGES = ['ru', 'uk'];
 // Sections that are listed under "No entries for …" when they come first.
 const NO_ENTRY_KINDS = ['closeSpellings', 'parts'];
 
+function isEstonianPhrase({wordCount}, sections) {
+  return (
+    wordCount >= MIN_SENTENCE_WORD_COUNT &&
+    sections.some(section => section.kind === 'estonian')
+  );
+}
+
+// Returns the language to offer in place of lang, or null.
+function findSuggestedLanguage({detectedLang}, sections, lang) {
+  const matchedLang = sections.find(section => section.lang)?.lang;
+  if (matchedLang) return matchedLang === lang ? null : matchedLang;
+  const isOtherScript =
+    CYRILLIC_LANGUAGES.includes(detectedLang) &&
+    !CYRILLIC_LANGUAGES.includes(lang);
+  return isOtherScript ? detectedLang : null;
+}
+
 /** Creates the service that turns the text of the search field into rows. */
 export function createSearchService({
   analyzer,
@@ -43,11 +60,12 @@ export function createSearchService({
     const isCyrillic = CYRILLIC_LANGUAGES.includes(query.detectedLang);
     return {
       term: query.term,
+      typedTerm: query.typedTerm,
       lang,
       searchesEstonian: direction !== 'x-et' && !isCyrillic,
       searchesTranslations: direction !== 'et-x',
       index: levelIndex.getSnapshot(),
-      lookups: createSearchLookups({dictionary, analyzer, signal}),
+      lookups: createSearchLookups({dictionary, analyzer, network, signal}),
     };
   }
 
@@ -59,54 +77,34 @@ export function createSearchService({
     return sections.length === 0;
   }
 
-  // Without the dictionary, a row that has no cached gloss leads nowhere.
-  async function filterSavedRows(sections) {
-    const rows = sections.flatMap(section => section.rows);
-    const cachedRows = await dictionary.filterCachedWords(rows, {});
-    const cachedIds = new Set(cachedRows.map(row => row.wordId));
-    return sections
-      .map(section => ({
-        ...section,
-        rows: section.rows.filter(
-          row => row.glosses || cachedIds.has(row.wordId),
-        ),
-      }))
-      .filter(section => section.rows.length > 0);
-  }
-
   /**
-   * Resolves to {query, sections, hasEntries, offersSentence, suggestedLang, isPartial,
-   * errorKind}, also when lookups fail. A section is {kind, lang, rows}.
-   * onProgress receives each earlier result; a later one only appends rows.
+   * Resolves to {query, sections, hasEntries, offersSentence, suggestedLang,
+   * isPartial, errorKind}, also when lookups fail. options is {lang, direction,
+   * signal, onProgress}. onProgress receives each earlier result, to which a
+   * later one only appends rows.
    */
   async function searchWords(rawText, {onProgress, ...options}) {
     const query = await classifyQuery(rawText, options);
     const context = createContext(query, options);
-    const {lang, lookups} = context;
 
-    async function buildResult(allSections) {
-      const errorKind = network.isOnline() ? lookups.getErrorKind() : 'offline';
-      const sections = errorKind
-        ? await filterSavedRows(allSections)
-        : allSections;
+    function buildResult(sections) {
+      const errorKind = context.lookups.getErrorKind();
       return {
         query,
         sections,
         hasEntries:
           sections.length > 0 && !NO_ENTRY_KINDS.includes(sections[0].kind),
         offersSentence: query.isSentence || isEstonianPhrase(query, sections),
-        suggestedLang: findSuggestedLanguage(query, sections, lang),
+        suggestedLang: findSuggestedLanguage(query, sections, context.lang),
         isPartial: errorKind !== null,
         errorKind,
       };
     }
+    const reportProgress = sections => onProgress?.(buildResult(sections));
 
     if (!query.term) return buildResult([]);
-    if (query.isSentence) onProgress?.(await buildResult([]));
-    const sections = await findSections(context, async firstSections =>
-      onProgress?.(await buildResult(firstSections)),
-    );
-    return buildResult(sections);
+    if (query.isSentence) reportProgress([]);
+    return buildResult(await findSections(context, reportProgress));
   }
 
   /** Resolves to the glosses of row, which a suggested row does not carry. */
@@ -127,21 +125,4 @@ export function createSearchService({
   }
 
   return {searchWords, isSentenceOnly, loadRowGlosses, loadRowFormCodes};
-}
-
-function isEstonianPhrase({wordCount}, sections) {
-  return (
-    wordCount >= MIN_SENTENCE_WORD_COUNT &&
-    sections.some(section => section.kind === 'estonian')
-  );
-}
-
-// Returns the language to offer in place of lang, or null.
-function findSuggestedLanguage({detectedLang}, sections, lang) {
-  const matchedLang = sections.find(section => section.lang)?.lang;
-  if (matchedLang) return matchedLang === lang ? null : matchedLang;
-  const isOtherScript =
-    CYRILLIC_LANGUAGES.includes(detectedLang) &&
-    !CYRILLIC_LANGUAGES.includes(lang);
-  return isOtherScript ? detectedLang : null;
 }

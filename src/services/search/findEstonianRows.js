@@ -1,7 +1,6 @@
 import {toTitleCase} from '../../linguistics/analysis/letterCase.js';
 import {splitClitic} from '../../linguistics/analysis/splitClitic.js';
 import {buildGlosses} from '../../linguistics/glosses.js';
-import {ESTONIAN} from '../../linguistics/languages.js';
 import {getLevelRank} from '../../linguistics/levels.js';
 import {listRespellings} from '../../linguistics/search/diacritics.js';
 import {sortByKeys} from '../../linguistics/search/sortByKeys.js';
@@ -25,13 +24,18 @@ async function findRowsByForms(forms, {lookups, index}) {
 }
 
 // Other ways in which the dictionary may store the form that the user typed.
-function listAlternativeForms({term, index}) {
+function listAlternativeForms({term, typedTerm, index}) {
   const words = term.split(' ');
   // "aru sain" is stored as "sain aru".
   if (words.length === 2) return [`${words[1]} ${words[0]}`];
   if (words.length > 2 || index?.findByLemma(term).length > 0) return [];
   // Form lookup is case-sensitive, and "eestis" is stored as "Eestis".
-  return [toTitleCase(term), splitClitic(term)?.host].filter(Boolean);
+  const forms = new Set([
+    toTitleCase(term),
+    typedTerm,
+    splitClitic(term)?.host,
+  ]);
+  return [...forms].filter(form => form && form !== term);
 }
 
 /** Resolves to a row for each word that has term as a form. */
@@ -43,13 +47,25 @@ export async function findFormRows(context) {
   return rows.length > 0 ? rows : alternativeRows;
 }
 
+// The level lists link a few common words (ei, mina) to deleted ids.
+function findUnlinkedLevelWord({lemma, homonymNr}, headwords, index) {
+  const isDeleted = ({wordId}) =>
+    !headwords.some(word => word.wordId === wordId);
+  return homonymNr === 1 ? index?.findByLemma(lemma).find(isDeleted) : null;
+}
+
 /** Returns a row for each Estonian headword that matched in meanings. */
 export function buildHeadwordRows(meanings, {index}) {
-  return extractHeadwords(meanings).map(word =>
-    createRow(word, index, {
+  const headwords = extractHeadwords(meanings);
+  return headwords.map(word => {
+    const row = createRow(word, index, {
       glosses: buildGlosses(extractSenses(meanings, word.wordId)),
-    }),
-  );
+    });
+    const levelWord = row.cefr
+      ? null
+      : findUnlinkedLevelWord(word, headwords, index);
+    return levelWord ? {...row, pos: levelWord.pos, cefr: levelWord.cefr} : row;
+  });
 }
 
 /** Orders rows: words with a level first, and headwords before forms. */

@@ -1,6 +1,5 @@
 import {TRANSLATION_LANGUAGES} from '../../linguistics/languages.js';
-import {getLevelRank} from '../../linguistics/levels.js';
-import {stripLeadingMarker} from '../../linguistics/search/parseQuery.js';
+import {findBaseTerm} from '../../linguistics/search/findBaseTerm.js';
 import {sortByKeys} from '../../linguistics/search/sortByKeys.js';
 import {
   buildHeadwordRows,
@@ -8,6 +7,7 @@ import {
   findFormRows,
   rankEstonianRows,
 } from './findEstonianRows.js';
+import {orderSections} from './orderSections.js';
 import {
   buildEquivalentRows,
   createRow,
@@ -31,21 +31,30 @@ async function findEstonianRows(meaningsPromise, context) {
 
 async function findTranslationRows(meaningsPromise, context) {
   const {term, lang, index, lookups} = context;
-  const bare = stripLeadingMarker(term, lang);
-  const [meanings, bareMeanings] = await Promise.all([
+  const base = findBaseTerm(term, lang);
+  const [meanings, baseMeanings] = await Promise.all([
     meaningsPromise,
-    bare ? findMeanings(bare.term, context) : [],
+    base ? findMeanings(base.term, context) : [],
   ]);
-  const rows = sortByKeys(
-    removeRepeatedRows([
-      ...buildEquivalentRows(meanings, {lang, index}),
-      ...buildEquivalentRows(bareMeanings, {lang, index, pos: bare?.pos}),
-    ]),
-    row => [!row.cefr],
+  const termRows = buildEquivalentRows(meanings, {lang, index});
+  const baseRows = buildEquivalentRows(baseMeanings, {
+    lang,
+    index,
+    pos: base?.pos,
+  });
+  const rows = removeRepeatedRows(
+    hasLevelWord(baseRows) && !hasLevelWord(termRows)
+      ? [...baseRows, ...termRows]
+      : [...termRows, ...baseRows],
   );
   if (rows.length > 0 || !lookups.getErrorKind()) return rows;
-  const words = await lookups.searchCachedWords(bare?.term ?? term, lang);
-  return words.map(word => createRow(word, index));
+  const words = await lookups.searchCachedWords(term, lang);
+  const baseWords = base
+    ? await lookups.searchCachedWords(base.term, lang)
+    : [];
+  return removeRepeatedRows([...words, ...baseWords]).map(word =>
+    createRow(word, index, {direction: 'x-et'}),
+  );
 }
 
 // Returns the matches in the unselected language that has the most of them.
@@ -59,41 +68,6 @@ function buildOtherLanguageSection(meanings, {lang, index}) {
   );
   const [section] = sortByKeys(sections, ({rows}) => [-rows.length]);
   return section.rows.length > 0 ? section : null;
-}
-
-// "sober" likelier means "sõber" (A1) than the English word, but "room" likelier
-// means "tuba" (A1) than "rõõm" (A2).
-function isRespellingLikelier([respelling], [equivalent]) {
-  return (
-    respelling?.form === null &&
-    getLevelRank(respelling.cefr) <= getLevelRank(equivalent?.cefr)
-  );
-}
-
-// Rare homographs of "last" must not push "viimane" off the screen.
-function demoteRareEstonianRows(estonian, otherSections) {
-  if (
-    !hasLevelWord(estonian.rows) ||
-    !otherSections.some(({rows}) => hasLevelWord(rows))
-  ) {
-    return [estonian, ...otherSections];
-  }
-  return [
-    {...estonian, rows: estonian.rows.filter(row => row.cefr)},
-    ...otherSections,
-    {kind: 'rareEstonian', rows: estonian.rows.filter(row => !row.cefr)},
-  ];
-}
-
-function orderSections({estonian, diacritics, translation}) {
-  const otherSections = isRespellingLikelier(diacritics.rows, translation.rows)
-    ? [diacritics, translation]
-    : [translation, diacritics];
-  const sections = demoteRareEstonianRows(estonian, otherSections);
-  return sortByKeys(
-    sections.filter(({rows}) => rows.length > 0),
-    ({rows}) => [!hasLevelWord(rows)],
-  );
 }
 
 /**
@@ -111,16 +85,21 @@ export async function findExactSections(context) {
       searchesEstonian ? findDiacriticRows(context) : [],
       searchesTranslations ? findTranslationRows(meaningsPromise, context) : [],
     ]);
-  const hasCommonMatch = hasLevelWord([...estonianRows, ...translationRows]);
+  const hasExactMatch = estonianRows.length + translationRows.length > 0;
+  // A rare loanword such as "house" matches in both directions; once is enough.
+  const equivalentRows = removeRepeatedRows(
+    translationRows,
+    estonianRows.filter(row => !row.cefr),
+  );
   return {
     sections: orderSections({
       estonian: {kind: 'estonian', rows: estonianRows},
-      translation: {kind: 'translation', lang, rows: translationRows},
+      translation: {kind: 'translation', lang, rows: equivalentRows},
       diacritics: {
         kind: 'diacritics',
-        // Beside a common word, a respelled form of a rare word is noise.
-        rows: diacriticRows.filter(
-          row => row.cefr || !row.form || !hasCommonMatch,
+        // Beside an exact match, a respelled form of a rare word is noise.
+        rows: removeRepeatedRows(diacriticRows, estonianRows).filter(
+          row => row.cefr || !row.form || !hasExactMatch,
         ),
       },
     }),

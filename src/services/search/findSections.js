@@ -5,7 +5,7 @@ import {
   findIndexSuggestions,
   findRemoteSuggestions,
 } from './findSuggestions.js';
-import {removeRepeatedRows} from './rows.js';
+import {hasLevelWord, removeRepeatedRows} from './rows.js';
 
 const MAX_SUGGESTED_ROW_COUNT = 30;
 
@@ -33,36 +33,62 @@ function appendSection(sections, section) {
 const appendSections = (sections, newSections) =>
   newSections.reduce(appendSection, sections);
 
-/**
- * Resolves to the sections for context.term in display order. If they need more
- * than one round trip, onFirstSections receives those that are ready after one.
- * context is {term, lang, searchesEstonian, searchesTranslations, index,
- * lookups}, where index is the level index or null.
- */
-export async function findSections(context, onFirstSections) {
-  const {sections: exactSections, otherLanguageSection} =
-    await findExactSections(context);
-  const firstSections = appendSections(
-    exactSections,
-    findIndexSuggestions(listRows(exactSections), context),
-  );
-  if (exactSections.length > 0) return firstSections;
+// Without the dictionary, a row that has no cached gloss leads nowhere.
+async function filterSavedRows(sections, {lookups}) {
+  const cachedRows = await lookups.filterCachedWords(listRows(sections));
+  return sections
+    .map(section => ({
+      ...section,
+      rows: section.rows.filter(row => row.glosses || cachedRows.includes(row)),
+    }))
+    .filter(section => section.rows.length > 0);
+}
 
-  // An unfinished Estonian word may be a word of another language by chance.
-  if (otherLanguageSection && firstSections[0]?.kind !== 'prefix') {
-    return [...firstSections, otherLanguageSection];
-  }
-  if (context.lookups.getErrorKind()) return firstSections;
+const isRareSpellingSection = ({kind, rows}) =>
+  kind === 'closeSpellings' && !hasLevelWord(rows);
 
-  if (firstSections.length > 0) await onFirstSections(firstSections);
+async function appendRemoteSections(firstSections, context) {
   const sections = appendSections(
     firstSections,
     await findRemoteSuggestions(context),
   );
-  if (sections.length > 0 || context.lookups.getErrorKind()) return sections;
-
+  if (
+    !sections.every(isRareSpellingSection) ||
+    context.lookups.getErrorKind()
+  ) {
+    return sections;
+  }
+  // firstSections was empty, so these can go first without moving a row.
   return appendSections(
     [],
-    [findDistantSpellings(context), ...(await findCompoundParts(context))],
+    [
+      ...(await findCompoundParts(context)),
+      findDistantSpellings(context),
+      ...sections,
+    ],
   );
+}
+
+/**
+ * Resolves to the sections ({kind, lang, rows}) for context.term in display order.
+ * If they need several round trips, onFirstSections receives those that are ready
+ * after one. context is {term, typedTerm, lang, searchesEstonian,
+ * searchesTranslations, index, lookups}, where index is the level index or null.
+ */
+export async function findSections(context, onFirstSections) {
+  const {sections: exactSections, otherLanguageSection} =
+    await findExactSections(context);
+  const sections = appendSections(
+    exactSections,
+    findIndexSuggestions(listRows(exactSections), context),
+  );
+  if (context.lookups.getErrorKind()) return filterSavedRows(sections, context);
+  if (exactSections.length > 0) return sections;
+
+  // An unfinished Estonian word may be a word of another language by chance.
+  if (otherLanguageSection && sections[0]?.kind !== 'prefix') {
+    return [...sections, otherLanguageSection];
+  }
+  if (sections.length > 0) onFirstSections(sections);
+  return appendRemoteSections(sections, context);
 }

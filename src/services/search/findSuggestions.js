@@ -142,12 +142,13 @@ export async function findCompoundParts(context) {
   const {term, index, searchesEstonian, lookups} = context;
   if (!searchesEstonian || term.includes(' ')) return [];
   const analysis = await lookups.analyzeWord(term);
-  const rows = (analysis?.parts ?? [])
-    .filter(part => part.wordId)
-    .map(part =>
-      createRow(part, index, {
-        form: part.surface === part.lemma ? null : part.surface,
-      }),
-    );
+  const parts = analysis?.parts ?? [];
+  // A split with an unknown part is more often a typo than a compound.
+  if (!parts.every(part => part.wordId)) return [];
+  const rows = parts.map(part =>
+    createRow(part, index, {
+      form: part.surface === part.lemma ? null : part.surface,
+    }),
+  );
   return [{kind: 'parts', rows}];
 }

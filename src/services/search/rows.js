@@ -53,7 +53,11 @@ export async function findMeanings(term, {lookups}) {
 
 /** Returns a row for each Estonian equivalent of the matches in lang. */
 export function buildEquivalentRows(meanings, {lang, pos, index}) {
-  const getLevelWord = wordId => index?.getWord(wordId);
+  // The level lists link a few common words (ei, liikuma) to deleted ids, so for
+  // ranking, a first homonym is also looked up by lemma.
+  const getLevelWord = ({wordId, lemma, homonymNr}) =>
+    index?.getWord(wordId) ??
+    (homonymNr === 1 ? index?.findByLemma(lemma)[0] : null);
   return rankEquivalents(meanings, {lang, pos, getLevelWord}).map(word =>
     createRow(word, index, {
       glosses: buildGlosses([word]),

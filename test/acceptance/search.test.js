@@ -1,0 +1,235 @@
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {advanceTime, launchApp, pressControl} from '../support/launchApp.js';
+import {
+  getSearchField,
+  openWord,
+  SEARCH_DEBOUNCE_MS,
+  typeQuery,
+} from '../support/searchActions.js';
+
+const getRow = name => screen.getByRole('button', {name});
+const getResultList = () => screen.getByTestId('search-results');
+const listHeadings = () =>
+  within(getResultList())
+    .getAllByRole('heading')
+    .map(heading => heading.props.children);
+
+test('acceptance 2: "maja" is listed as "house", opens with its forms and enters history', async () => {
+  await launchApp();
+
+  await typeQuery('maja');
+  expect(getRow('maja')).toHaveTextContent(/house/);
+
+  await pressControl('maja');
+  expect(await screen.findByText('majade')).toBeOnTheScreen();
+
+  await pressControl('Back');
+  await pressControl('Clear search');
+  expect(
+    within(screen.getByTestId('search-history')).getByText('maja'),
+  ).toBeOnTheScreen();
+});
+
+test('acceptance 3: "house" lists "maja" under English → Estonian', async () => {
+  await launchApp();
+
+  await typeQuery('house');
+
+  expect(listHeadings()[0]).toBe('English → Estonian');
+  expect(within(getResultList()).getAllByRole('button')[0]).toHaveTextContent(
+    /^maja/,
+  );
+});
+
+test('acceptance 10: offline, a cached word opens and a new search shows the notice', async () => {
+  const firstLaunch = await launchApp();
+  await openWord('maja');
+  const app = await firstLaunch.relaunch();
+  act(() => app.network.setOnline(false));
+
+  await pressControl(/^maja/);
+  expect(await screen.findByText('majade')).toBeOnTheScreen();
+
+  await pressControl('Back');
+  await typeQuery('raamat');
+  expect(
+    screen.getByText("You're offline — showing saved results only"),
+  ).toBeOnTheScreen();
+});
+
+describe('rows', () => {
+  test('show the homonym number, part of speech, gloss and level', async () => {
+    await launchApp();
+
+    await typeQuery('tee');
+
+    expect(getRow(/^tee²/)).toHaveTextContent(/noun.*tea.*A1/);
+  });
+
+  test('list completions under their own heading, with a gloss', async () => {
+    await launchApp();
+
+    await typeQuery('tee');
+
+    expect(listHeadings()).toEqual(['Estonian → English', 'Starts with “tee”']);
+    expect(getRow(/^teema/)).toHaveTextContent(/topic/);
+  });
+
+  test('name an inflected form', async () => {
+    await launchApp();
+
+    await typeQuery('majas');
+
+    expect(screen.getByText('majas · inessive singular')).toBeOnTheScreen();
+  });
+
+  test('pass an inflected form on to Word Detail', async () => {
+    await launchApp();
+
+    await openWord('maja', 'majas');
+
+    expect(screen.getByText('You searched for')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['oun', 'õun', 'õ'],
+    ['6un', 'õun', 'õ'],
+    ['yks', 'üks', 'ü'],
+    ['ramat', 'raamat', 'a'],
+  ])('underline the letter that corrects "%s"', async (text, lemma, letter) => {
+    await launchApp();
+
+    await typeQuery(text);
+
+    expect(within(screen.getByText(lemma)).getByText(letter)).toHaveStyle({
+      textDecorationLine: 'underline',
+    });
+  });
+
+  test('request a gloss only after scrolling into view', async () => {
+    const {fakeEki} = await launchApp();
+    await typeQuery('k');
+    const requestCount = fakeEki.requestUrls.length;
+
+    fireEvent(getResultList(), 'viewableItemsChanged', {
+      viewableItems: [{index: 7}],
+    });
+    await advanceTime(0);
+
+    expect(fakeEki.requestUrls).toHaveLength(requestCount + 2);
+  });
+});
+
+describe('typing', () => {
+  test('sends nothing until 300 ms after the last keystroke', async () => {
+    const {fakeEki} = await launchApp();
+    const listSearchUrls = () =>
+      fakeEki.requestUrls.filter(url => url.includes('meaning/search'));
+
+    for (const text of ['ma', 'maj', 'maja']) {
+      fireEvent.changeText(getSearchField(), text);
+      await advanceTime(SEARCH_DEBOUNCE_MS - 1);
+    }
+    expect(listSearchUrls()).toEqual([]);
+
+    await advanceTime(1);
+    expect(listSearchUrls()).toEqual([expect.stringContaining('/maja/')]);
+  });
+
+  test('shows only the rows for "maja" when the response for "ma" arrives later', async () => {
+    const {fakeEki} = await launchApp();
+    fakeEki.setLatency(url => (/\/ma(\/|$)/.test(url) ? 7000 : 0));
+
+    await typeQuery('ma');
+    await typeQuery('maja');
+    await advanceTime(7000);
+
+    expect(getRow('maja')).toBeOnTheScreen();
+    expect(screen.queryByText('maa')).not.toBeOnTheScreen();
+  });
+
+  test('keeps the previous rows while the rest of the word loads', async () => {
+    const {fakeEki} = await launchApp();
+    await typeQuery('raama');
+    fakeEki.setFault('timeout');
+
+    await typeQuery('raamatu');
+
+    expect(screen.getByText('raamat')).toBeOnTheScreen();
+  });
+
+  test('shows a skeleton while a different word loads', async () => {
+    const {fakeEki} = await launchApp();
+    await typeQuery('raamat');
+    fakeEki.setFault('timeout');
+
+    await typeQuery('maja');
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+});
+
+describe('no entries', () => {
+  test('offers close spellings under the message', async () => {
+    await launchApp();
+
+    await typeQuery('ramat');
+
+    expect(listHeadings()).toEqual([
+      "No entries for 'ramat'",
+      'Close spellings',
+    ]);
+  });
+
+  test('offers to start again when nothing is close', async () => {
+    await launchApp();
+    await typeQuery('xqzvw');
+    expect(screen.getByText("No entries for 'xqzvw'")).toBeOnTheScreen();
+
+    await pressControl('Try another word');
+
+    expect(screen.getByText('Nothing looked up yet')).toBeOnTheScreen();
+  });
+
+  test('still lets the user translate text that looks foreign', async () => {
+    await launchApp();
+    await typeQuery('What is the time in this city');
+
+    await pressControl('Translate anyway');
+
+    expect(screen.getByRole('heading', {name: 'Sentence'})).toBeOnTheScreen();
+  });
+});
+
+describe('the direction chip', () => {
+  test('limits the rows to one direction', async () => {
+    await launchApp();
+    await typeQuery('king');
+
+    await pressControl('Search direction: Auto');
+    await pressControl('Search direction: Estonian → English');
+    await advanceTime(0);
+
+    expect(listHeadings()).toEqual(['English → Estonian']);
+  });
+
+  test('can be reset from an empty result', async () => {
+    await launchApp();
+    await pressControl('Search direction: Auto');
+    await typeQuery('friend');
+
+    await pressControl('Search both directions');
+
+    expect(await screen.findByText('sõber')).toBeOnTheScreen();
+  });
+});
+
+test('Cyrillic text with English selected offers to switch to Russian', async () => {
+  await launchApp();
+  await typeQuery('книга');
+  expect(screen.getByText('This looks like Russian.')).toBeOnTheScreen();
+
+  await pressControl('Switch language');
+
+  expect(screen.getByText('Estonian · Russian')).toBeOnTheScreen();
+});
