@@ -32,6 +32,14 @@ export const CASE_ENDINGS_BY_CODE = {
   Kom: 'ga',
 };
 
+/** Returns 'SgAll' for the ending 'le', or null if it is not a case ending. */
+export function findSingularCode(ending) {
+  const caseCode = Object.keys(CASE_ENDINGS_BY_CODE).find(
+    code => CASE_ENDINGS_BY_CODE[code] === ending,
+  );
+  return caseCode ? `Sg${caseCode}` : null;
+}
+
 export const INDECLINABLE_CODE = 'ID';
 
 const NUMBERS = {Sg: 'singular', Pl: 'plural'};

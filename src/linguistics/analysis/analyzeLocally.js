@@ -1,16 +1,23 @@
 import {findFunctionWords} from '../function-words/functionWords.js';
-import {createAnalysis} from './createAnalysis.js';
-import {guessFromEnding} from './guessFromEnding.js';
+import {findSingularCode} from '../morphCodes.js';
+import {createAnalysis, NAME_PROPERTIES} from './createAnalysis.js';
 
 const MAX_WORD_LENGTH = 50;
 const ADDRESS = /@|^(https?:|www\.)/;
-// 5-le (to five), 10ndal (on the tenth), 3x.
-const NUMBER_WITH_ENDING = /^[\d .,:/–-]+(nda\p{L}*|\p{L}{1,3})$/u;
+// 45,60 and 5-le (to five) and 10ndal (on the tenth) and 3x.
+const NUMBER = /^([^\p{L}]*\d)-?(nda)?(\p{L}{0,3})$/u;
 const LATIN_WORD = /^[\d .,:/–-]*[a-zà-ž][a-zà-ž\d'’`´-]*$/i;
 
 function analyzeNumber({surface, isOrdinal}) {
-  const pos = isOrdinal ? 'ordinal' : 'numeral';
-  return [createAnalysis({lemma: surface, pos, source: 'number'})];
+  const [, digits, ordinalSuffix, ending] = NUMBER.exec(surface);
+  return [
+    createAnalysis({
+      lemma: digits,
+      pos: isOrdinal || ordinalSuffix ? 'ordinal' : 'numeral',
+      formCode: findSingularCode(ending),
+      source: 'number',
+    }),
+  ];
 }
 
 /**
@@ -18,15 +25,10 @@ function analyzeNumber({surface, isOrdinal}) {
  * looked up. Addresses and words in other scripts never leave the device.
  */
 export function analyzeLocally(word) {
-  const {surface, kind} = word;
-  if (kind === 'number') return analyzeNumber(word);
+  const {surface} = word;
+  if (NUMBER.test(surface)) return analyzeNumber(word);
   if (ADDRESS.test(surface)) {
-    return [
-      createAnalysis({lemma: surface, pos: 'properNoun', source: 'name'}),
-    ];
-  }
-  if (NUMBER_WITH_ENDING.test(surface)) {
-    return guessFromEnding(surface, {pos: 'numeral', source: 'number'});
+    return [createAnalysis({lemma: surface, ...NAME_PROPERTIES})];
   }
   if (surface.length > MAX_WORD_LENGTH || !LATIN_WORD.test(surface)) return [];
   const analyses = findFunctionWords(surface.toLowerCase());

@@ -46,12 +46,24 @@ const isActivePredicate = reading =>
   reading.voice === 'personal' &&
   !isImperative(reading);
 
-/** "läks poodi" (went to the shop): a verb of motion takes a destination. */
+/** "läks poodi" (went to the shop), "viis lapse kooli" (took the child to school). */
 export function selectDestination(reading, word) {
+  const hasOtherObject = word.clause.some(
+    other =>
+      other !== word &&
+      !isAttribute(other) &&
+      (canBe(other, isPartitive) ||
+        (followsPredicate(other) &&
+          canBe(other, r => isGenitive(r) || isNominative(r)))),
+  );
   return (
     reading.case === 'shortIllative' &&
+    // "läheb aega" is "it takes time".
     reading.lemma !== 'aeg' &&
-    hasInClause(word, verb => isMotionVerb(verb) || isTransferVerb(verb))
+    hasInClause(
+      word,
+      verb => isMotionVerb(verb) || (isTransferVerb(verb) && hasOtherObject),
+    )
   );
 }
 
@@ -100,6 +112,7 @@ export function selectTotalObject(reading, word) {
     isNoun(reading) &&
     followsPredicate(word) &&
     hasInClause(word, isTransitive) &&
+    !hasInClause(word, isImperative) &&
     hasInClause(word, verb => isActivePredicate(verb) && !verb.isNegative) &&
     (hasInClause(word, isResult) || !canBe(word, isPartitive))
   );
@@ -119,4 +132,44 @@ export function selectPartitiveObject(reading, word) {
 /** "Head päeva!" (have a good day): a genitive needs a noun or verb to govern it. */
 export function rejectUngovernedGenitive(reading) {
   return !isGenitive(reading);
+}
+
+/** "Homme läheb ema poodi": "ema" (mother) is the subject, not "mother's shop". */
+export function selectInvertedSubject(reading, word) {
+  const needsSubject = verb =>
+    verb.person === 3 && verb.number === reading.number && !isCopula(verb);
+  return (
+    isNounSubject(reading) &&
+    isLikely(word.previous, needsSubject) &&
+    !word.clause.some(other => other !== word && canBe(other, isNounSubject))
+  );
+}
+
+/** "Joon kohvi piimaga": "kohvi" is the object, not "with coffee's milk". */
+export function selectOnlyObject(reading, word) {
+  const isAdverbial = other =>
+    isNoun(other) &&
+    !isNominative(other) &&
+    !isGenitive(other) &&
+    !isPartitive(other);
+  return (
+    isPartitive(reading) &&
+    isNoun(reading) &&
+    isLikely(
+      word.previous,
+      verb => isTransitive(verb) && isActivePredicate(verb),
+    ) &&
+    mustBe(word.next, isAdverbial) &&
+    !word.next.next
+  );
+}
+
+/** "Need on head" (these are good): after "olema", not the partitive "head". */
+export function selectPluralPredicative(reading, word) {
+  const isPlural = other => other.formCode === 'PlN';
+  return (
+    isPlural(reading) &&
+    hasInClause(word, isCopula) &&
+    hasInClause(word, isPlural)
+  );
 }

@@ -1,3 +1,5 @@
+export const NAME_PROPERTIES = {pos: 'properNoun', source: 'name'};
+
 /** Returns an Analysis with null for each property that is not given. */
 export function createAnalysis(properties) {
   return {

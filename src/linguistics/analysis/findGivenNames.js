@@ -1,5 +1,5 @@
 import {declineNominal} from '../function-words/declineNominal.js';
-import {createAnalysis} from './createAnalysis.js';
+import {createAnalysis, NAME_PROPERTIES} from './createAnalysis.js';
 
 // Nominative, genitive and partitive of common given names that are spelled
 // like an ordinary word: "Mari" (berry), "Anna" (give), "Toomas" (bringing).
@@ -36,9 +36,8 @@ export function findGivenNames(surface) {
     ({lemma, code}) =>
       createAnalysis({
         lemma,
-        pos: 'properNoun',
         formCode: code,
-        source: 'name',
+        ...NAME_PROPERTIES,
       }),
   );
 }

@@ -1,11 +1,8 @@
-import {CASE_ENDINGS_BY_CODE} from '../morphCodes.js';
+import {findSingularCode} from '../morphCodes.js';
 import {createAnalysis} from './createAnalysis.js';
 
 // -ni, -na and -ta are omitted: they end many names (Toni, Olena, Anita).
-const GUESSED_CASE_CODES = ['Ill', 'El', 'Abl', 'Tr', 'All', 'Kom', 'In', 'Ad'];
-const ENDING = GUESSED_CASE_CODES.map(code => CASE_ENDINGS_BY_CODE[code]).join(
-  '|',
-);
+const ENDING = 'sse|st|lt|ks|le|ga|s|l';
 
 // NATO-ga, NATOga, Tom'ile and 5-le show where the base form ends.
 const MARKED_ENDING = new RegExp(
@@ -17,12 +14,8 @@ const PLAIN_ENDING = new RegExp(`^(.{2,}[aeiouy])(${ENDING})$`);
 // A foreign word that ends in a consonant adds -i: Tom, Tomi, Tomile.
 const FOREIGN_STEM_VOWEL = /([bcfmqwxz]|[^n]n|ck|[cst]h|[eo]r)i$/;
 
-function getSingularCode(ending) {
-  const caseCode = GUESSED_CASE_CODES.find(
-    code => CASE_ENDINGS_BY_CODE[code] === ending.replace(/^i/, ''),
-  );
-  return `Sg${caseCode ?? 'G'}`;
-}
+const getSingularCode = ending =>
+  findSingularCode(ending.replace(/^i/, '')) ?? 'SgG';
 
 const removeStemVowel = genitive => genitive.replace(FOREIGN_STEM_VOWEL, '$1');
 

@@ -1,4 +1,4 @@
-import {CASE_ENDINGS_BY_CODE, INDECLINABLE_CODE} from '../morphCodes.js';
+import {findSingularCode, INDECLINABLE_CODE} from '../morphCodes.js';
 
 export const isIndeclinablePos = pos =>
   ['adverb', 'adposition', 'conjunction', 'interjection'].includes(pos);
@@ -31,10 +31,6 @@ const VERB_CODES_BY_STEM_ENDING = [
   ['ks', 'KndPrPs'],
 ];
 
-const SINGULAR_CODES_BY_ENDING = Object.entries(CASE_ENDINGS_BY_CODE).map(
-  ([caseCode, ending]) => [ending, `Sg${caseCode}`],
-);
-
 const findCodes = (table, isMatch) =>
   table.find(([ending]) => isMatch(ending))?.slice(1) ?? null;
 
@@ -53,11 +49,11 @@ function inferNominalCodes(form, lemma) {
     return ['SgN'];
   // "maja" + s, "inimese" + le.
   const genitive = lemma.replace(/ne$/, 'se');
-  if (!/[aeiouõäöü]$/.test(genitive)) return null;
-  return findCodes(
-    SINGULAR_CODES_BY_ENDING,
-    ending => form === genitive + ending,
-  );
+  // "väike" and "käsi" end in a vowel, but their genitive has another stem.
+  if (/([^aeiouõäöü]|ke|si)$/.test(genitive)) return null;
+  const code =
+    form.startsWith(genitive) && findSingularCode(form.slice(genitive.length));
+  return code ? [code] : null;
 }
 
 /**

@@ -90,11 +90,13 @@ export function selectPossessivePronoun(reading, word) {
   );
 }
 
-/** "terve konvoi" needs no guess if its modifier has only one reading. */
+/** "sellist asja siin" (such a thing here): "sellist" can only be partitive. */
 export function selectAgreementWithCertainModifier(reading, word) {
+  const {previous} = word;
   return (
-    word.previous?.readings.length === 1 &&
-    word.previous.readings[0].pos !== 'pronoun' &&
+    previous?.readings.length === 1 &&
+    // "see" (this) is as often a subject of its own.
+    previous.form !== 'see' &&
     selectAgreementWithModifier(reading, word)
   );
 }

@@ -34,9 +34,14 @@ const FORM_CODE_ORDER = [
 
 /** Returns the analyses of form, most likely first, ignoring context. */
 export function orderAnalyses(analyses, form) {
+  // "arve" is "bill" rather than the short plural partitive of "arv" (number).
+  const hasCommonSingular = analyses.some(
+    ({cefr, formCode}) => cefr && formCode?.startsWith('Sg'),
+  );
   return sortByKeys(analyses, analysis => [
     analysis.formCode === null,
-    isRareForm(analysis, form),
+    isRareForm(analysis, form) ||
+      (hasCommonSingular && analysis.formCode === 'PlP'),
     analysis.source === 'functionWord' ? 0 : getLevelRank(analysis.cefr),
     Boolean(analysis.clitic),
     FORM_CODE_ORDER.findIndex(code => code.test(analysis.formCode)),

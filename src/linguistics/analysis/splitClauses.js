@@ -3,7 +3,7 @@ import {isLikely, isPredicate} from './readings.js';
 
 const isClauseOpener = reading =>
   reading.pos === 'conjunction' ||
-  ['kes', 'mis'].includes(reading.lemma) ||
+  ['kes', 'mis', 'siis'].includes(reading.lemma) ||
   Object.hasOwn(QUESTION_ADVERBS, reading.lemma);
 
 const hasPredicate = words => words.some(word => isLikely(word, isPredicate));

@@ -15,9 +15,17 @@ export const isTransferVerb = createLemmaTest(
 /** The subject stays in a place: "seisma" (stand), "istuma" (sit). */
 const isPositionVerb = createLemmaTest('asuma istuma seisma lamama magama');
 
+const isTransitiveInUma = createLemmaTest(
+  'kutsuma paluma pakkuma uskuma katsuma tasuma koguma siduma rikkuma suruma',
+);
+
+/** The suffix -u- makes a verb intransitive: "muutma" (change it), "muutuma". */
+const isReflexiveVerb = reading =>
+  /[^u]uma$/.test(reading.lemma) && !isTransitiveInUma(reading);
+
 /** The dictionary does not mark transitivity, so any other verb may have an object. */
 export const isTransitive = reading =>
   isVerb(reading) &&
-  ![isCopula, isMotionVerb, isPositionVerb].some(isInClass =>
+  ![isCopula, isMotionVerb, isPositionVerb, isReflexiveVerb].some(isInClass =>
     isInClass(reading),
   );

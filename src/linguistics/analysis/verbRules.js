@@ -1,6 +1,7 @@
 import {getLevelRank} from '../levels.js';
 import {
   canBe,
+  createLemmaTest,
   getPerson,
   getWordsAfter,
   getWordsBefore,
@@ -22,6 +23,8 @@ const MODAL_HOMONYMS = [
   {lemma: 'pidama', homonymNr: 2, complementCode: 'Sup'},
   {lemma: 'tulema', homonymNr: 2, complementCode: 'Inf'},
 ];
+
+const isModalVerb = createLemmaTest('pidama tulema võima');
 
 // The form that needs "ei" before it. "pole" contains its own negation.
 const isConnegative = reading =>
@@ -98,14 +101,22 @@ export function rejectSecondPersonWithoutPronoun(reading, word) {
 
 /** "Laual on sai" (bread is on the table): "sai" is not a second verb, "got". */
 export function rejectSecondFiniteVerb(reading, word) {
+  // Informal text omits commas, so a second verb is likelier than a rare word.
   const isCommonAlternative = other =>
-    !isFiniteVerb(other) &&
-    other.case !== 'translative' &&
-    (other.cefr || !reading.cefr);
+    !isFiniteVerb(other) && (other.cefr !== null || reading.cefr === null);
   return !(
     isFiniteVerb(reading) &&
     hasOtherPredicate(word) &&
     canBe(word, isCommonAlternative)
+  );
+}
+
+/** "peaks minema" (should go): with an infinitive, "peaks" is not "as a head". */
+export function selectConditionalWithInfinitive(reading, word) {
+  return (
+    reading.mood === 'conditional' &&
+    isModalVerb(reading) &&
+    hasInClause(word, ({formCode}) => ['Inf', 'Sup'].includes(formCode))
   );
 }
 
@@ -117,7 +128,10 @@ export function selectOnlyFiniteVerb(reading, word) {
   const [best] = word.readings;
   const isPlausible =
     isAsCommon(reading, best) ||
-    (reading.cefr !== null && hasMatchingSubject(reading, word));
+    (reading.cefr !== null &&
+      (isVerb(best) ||
+        reading.mood === 'conditional' ||
+        hasMatchingSubject(reading, word)));
   return (
     isFiniteVerb(reading) &&
     isPlausible &&

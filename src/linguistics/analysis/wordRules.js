@@ -25,7 +25,7 @@ export function selectLexicalizedAdverb(reading, word) {
     canBe(next, head => isNoun(head) && isAgreeing(other, head));
   return (
     isAdverbial &&
-    reading.source === 'dictionary' &&
+    (reading.cefr !== null || word.form.endsWith('lt')) &&
     isLikely(word, other => isNominal(other) && other.lemma !== word.form) &&
     !canBe(word, isInNounPhrase)
   );

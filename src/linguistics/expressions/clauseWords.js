@@ -12,6 +12,8 @@ const MAIN_VERB_CODES_BY_AUXILIARY = new Map([
   ['hakkama', /^Sup$/],
 ]);
 
+const PARTICIPLE_ENDING = /(v|va[dt]|[dnt]ud|mata)$/;
+
 export const getBestAnalysis = word => word?.analyses[0] ?? {};
 
 export const getFeatures = word =>
@@ -45,10 +47,10 @@ export function isAuxiliary(word, clause) {
 export function listVerbLemmas(word) {
   if (!['verb', 'adjective'].includes(getBestAnalysis(word).pos)) return [];
   const lemmas = word.analyses
-    .filter(({pos, formCode}) => pos === 'verb' && formCode)
+    .filter(({pos, lemma}) => pos === 'verb' && lemma.endsWith('ma'))
     .filter(
-      ({formCode}) => isVerbWord(word) || /^(Pts|Kvt|SupAb)/.test(formCode),
+      () => isVerbWord(word) || PARTICIPLE_ENDING.test(getPlainForm(word)),
     )
     .map(({lemma}) => lemma);
-  return [...new Set(lemmas)].filter(lemma => lemma.endsWith('ma'));
+  return [...new Set(lemmas)];
 }

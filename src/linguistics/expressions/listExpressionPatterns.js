@@ -17,7 +17,13 @@ const FREE_LEMMAS = new Set(
     ' ',
   ),
 );
-const PHRASE_START_POS = ['noun', 'adjective', 'pronoun', 'interjection'];
+const PHRASE_START_POS = [
+  'noun',
+  'adjective',
+  'pronoun',
+  'numeral',
+  'interjection',
+];
 
 function canBeFixedWord(word) {
   const {source, lemma} = getBestAnalysis(word);

@@ -1,6 +1,6 @@
 import {sortByKeys} from '../search/sortByKeys.js';
 import {getBestAnalysis, getPlainForm, listVerbLemmas} from './clauseWords.js';
-import {getExpressionKind} from './getExpressionKind.js';
+import {getExpressionKind, getVerbIndex} from './getExpressionKind.js';
 import {matchAroundVerb} from './matchAroundVerb.js';
 
 /**
@@ -16,8 +16,7 @@ function matchAdjacentWords(parts, startIndex, clause) {
 
 function listMatches(headword, clause, verbLemmas) {
   const parts = headword.lemma.toLowerCase().split(' ');
-  // The verb is last, except in a simile: "magama nagu nott".
-  const verbIndex = parts[1] === 'nagu' ? 0 : parts.length - 1;
+  const verbIndex = getVerbIndex(parts);
   const fixedParts = parts.filter((_, index) => index !== verbIndex);
   const verbs = clause.filter((_, index) =>
     verbLemmas[index].includes(parts[verbIndex]),

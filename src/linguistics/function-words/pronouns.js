@@ -25,6 +25,14 @@ export const PRONOUNS = {
     Pl: 'meie/me meie/me meid',
     shortPluralStem: 'mei',
   },
+  // Before "teie": "teist" is more often "other" than "about you".
+  teine: {
+    gloss:
+      'other, second | другой, второй | інший, другий | autre, deuxième | anderer, zweiter',
+    Sg: 'teine teise teist',
+    Pl: 'teised teiste teisi',
+    irregularForms: {SgAdt: 'teise'},
+  },
   teie: {
     gloss: 'you | вы | ви | vous | ihr, Sie',
     Pl: 'teie/te teie/te teid',
@@ -135,13 +143,6 @@ export const PRONOUNS = {
     gloss: 'which, what kind of | какой | який | quel | welcher',
     Sg: 'milline millise millist',
     Pl: 'millised milliste milliseid',
-  },
-  teine: {
-    gloss:
-      'other, second | другой, второй | інший, другий | autre, deuxième | anderer, zweiter',
-    Sg: 'teine teise teist',
-    Pl: 'teised teiste teisi',
-    irregularForms: {SgAdt: 'teise'},
   },
   üks: {
     pos: 'numeral',

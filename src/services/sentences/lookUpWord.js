@@ -1,5 +1,10 @@
+import {
+  createAnalysis,
+  NAME_PROPERTIES,
+} from '../../linguistics/analysis/createAnalysis.js';
 import {findGivenNames} from '../../linguistics/analysis/findGivenNames.js';
 import {guessFromEnding} from '../../linguistics/analysis/guessFromEnding.js';
+import {isIndeclinablePos} from '../../linguistics/analysis/inferFormCodes.js';
 import {
   isCapitalized,
   isUpperCase,
@@ -17,8 +22,7 @@ import {lookUpForm} from './lookUpForm.js';
 // "Tamm" in a sentence is a surname, not an oak; "Ülikool" is a university.
 const MAX_SURNAME_LENGTH = 5;
 
-const guessName = surface =>
-  guessFromEnding(surface, {pos: 'properNoun', source: 'name'});
+const guessName = surface => guessFromEnding(surface, NAME_PROPERTIES);
 
 /** Returns the first result of steps that is not empty, or []. */
 async function findFirstResult(steps) {
@@ -57,7 +61,11 @@ async function lookUpWithClitic(form, lookup) {
 
 async function lookUpProperNoun(surface, lookup) {
   const analyses = await lookUpWithClitic(toTitleCase(surface), lookup);
-  return analyses.filter(({lemma}) => isCapitalized(lemma));
+  // "Olena" is a name of its own, not "as Ole".
+  return analyses.filter(
+    ({lemma, formCode}) =>
+      isCapitalized(lemma) && !['SgEs', 'SgAb'].includes(formCode),
+  );
 }
 
 // "sobraga" and "s6braga" are "sõbraga", typed without Estonian letters.
@@ -73,23 +81,30 @@ async function guessRespelling(form, lookup) {
     .filter(({cefr, source}) => cefr || source === 'functionWord');
 }
 
+async function lookUpWordUsedAsName(surface, lookup) {
+  const analyses = await lookUpWithClitic(surface.toLowerCase(), lookup);
+  const commonWords = analyses.filter(({cefr}) => cefr);
+  if (commonWords[0]?.lemma.length > MAX_SURNAME_LENGTH) return analyses;
+  return commonWords
+    .filter(({pos}) => pos === 'noun')
+    .map(({lemma, formCode}) =>
+      createAnalysis({lemma: toTitleCase(lemma), formCode, ...NAME_PROPERTIES}),
+    );
+}
+
 // A capital letter inside a sentence marks a name.
 function lookUpName(surface, lookup) {
   return findFirstResult([
     () => findGivenNames(surface),
     () => lookUpProperNoun(surface, lookup),
-    async () => {
-      if (surface.length <= MAX_SURNAME_LENGTH) return [];
-      const analyses = await lookUpWithClitic(surface.toLowerCase(), lookup);
-      return analyses[0]?.cefr ? analyses : [];
-    },
+    () => lookUpWordUsedAsName(surface, lookup),
     () => guessName(surface),
   ]);
 }
 
 // "eesti" (Estonian) is a common word, but "Eesti" may also be the country.
 const excludesName = ({cefr, pos, formCode}) =>
-  cefr && !(pos === 'adjective' && formCode === INDECLINABLE_CODE);
+  cefr && (formCode !== INDECLINABLE_CODE || isIndeclinablePos(pos));
 
 // At the start of a sentence or in upper case, a capital letter tells nothing.
 async function lookUpCapitalizedWord(surface, lookup) {
