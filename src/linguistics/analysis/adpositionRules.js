@@ -28,7 +28,7 @@ function listPhraseWords(word) {
 
 // A number in digits shows no case.
 const isGovernedBy = adposition => reading =>
-  reading.source === 'number' ||
+  /^\d/.test(reading.lemma) ||
   (isNominal(reading) && reading.case === adposition.governedCase);
 
 /** "üle tee" (across the road): a preposition precedes the case it governs. */

@@ -1,5 +1,6 @@
 import {createAnalysis} from './createAnalysis.js';
 import {isIndeclinablePos} from './inferFormCodes.js';
+import {isCapitalized} from './letterCase.js';
 import {orderAnalyses} from './orderAnalyses.js';
 
 // "teadmised" (knowledge) shares its forms with "teadmine" (knowing).
@@ -28,10 +29,14 @@ const isVerbForm = (form, lemma) =>
   lemma.endsWith('ma') && !form.startsWith(lemma.slice(0, -1));
 
 /**
- * Returns an analysis without formCode for each of the headwords that have
+ * Returns an analysis without formCode for each of allHeadwords, which have
  * form, most common first. levels is the level index, or null.
  */
-export function createCandidates(form, headwords, levels) {
+export function createCandidates(form, allHeadwords, levels) {
+  // Ekilex lists "Eesti" (Estonia) also as a form of "eesti" (Estonian).
+  const headwords = allHeadwords.filter(
+    ({lemma}) => isCapitalized(lemma) || !isCapitalized(form),
+  );
   const levelWords = findLevelWords(headwords, levels);
   const candidates = headwords.map(({wordId, lemma, homonymNr}, index) => {
     const levelWord = levelWords[index];

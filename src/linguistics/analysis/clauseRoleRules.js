@@ -1,4 +1,3 @@
-import {VERB_PARTICLES} from '../function-words/adverbs.js';
 import {
   canBe,
   getWordsBefore,
@@ -13,6 +12,7 @@ import {
   isNoun,
   isPartitive,
   isPredicate,
+  isVerbParticle,
   mustBe,
 } from './readings.js';
 import {isMotionVerb, isTransferVerb, isTransitive} from './verbClasses.js';
@@ -41,29 +41,29 @@ function hasOtherSubject(word) {
   );
 }
 
+const isObjectCase = reading =>
+  isNominative(reading) || isGenitive(reading) || isPartitive(reading);
+
+const hasOtherObject = word =>
+  word.clause.some(
+    other =>
+      other !== word &&
+      !isAttribute(other) &&
+      canBe(other, followsPredicate(other) ? isObjectCase : isPartitive),
+  );
+
 const isActivePredicate = reading =>
   isPredicate(reading) &&
   reading.voice === 'personal' &&
   !isImperative(reading);
 
-/** "läks poodi" (went to the shop), "viis lapse kooli" (took the child to school). */
+/** "läks poodi" (went to the shop), "viis lapse kooli" (took a child to school). */
 export function selectDestination(reading, word) {
-  const hasOtherObject = word.clause.some(
-    other =>
-      other !== word &&
-      !isAttribute(other) &&
-      (canBe(other, isPartitive) ||
-        (followsPredicate(other) &&
-          canBe(other, r => isGenitive(r) || isNominative(r)))),
-  );
+  // "läheb aega" is "it takes time".
+  if (reading.case !== 'shortIllative' || reading.lemma === 'aeg') return false;
   return (
-    reading.case === 'shortIllative' &&
-    // "läheb aega" is "it takes time".
-    reading.lemma !== 'aeg' &&
-    hasInClause(
-      word,
-      verb => isMotionVerb(verb) || (isTransferVerb(verb) && hasOtherObject),
-    )
+    hasInClause(word, isMotionVerb) ||
+    (hasInClause(word, isTransferVerb) && hasOtherObject(word))
   );
 }
 
@@ -105,8 +105,7 @@ export function selectSubject(reading, word) {
 /** "Sõin kala ära" (I ate the fish up): a finished action has a genitive object. */
 export function selectTotalObject(reading, word) {
   const isResult = other =>
-    other.case === 'translative' ||
-    (other.pos === 'adverb' && Object.hasOwn(VERB_PARTICLES, other.lemma));
+    other.case === 'translative' || isVerbParticle(other);
   return (
     isGenitive(reading) &&
     isNoun(reading) &&
@@ -147,11 +146,7 @@ export function selectInvertedSubject(reading, word) {
 
 /** "Joon kohvi piimaga": "kohvi" is the object, not "with coffee's milk". */
 export function selectOnlyObject(reading, word) {
-  const isAdverbial = other =>
-    isNoun(other) &&
-    !isNominative(other) &&
-    !isGenitive(other) &&
-    !isPartitive(other);
+  const isAdverbial = other => isNoun(other) && !isObjectCase(other);
   return (
     isPartitive(reading) &&
     isNoun(reading) &&

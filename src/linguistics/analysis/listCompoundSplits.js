@@ -5,6 +5,7 @@ const MIN_PART_LENGTH = 3;
 const EXPLICIT_SPLIT = /^(?:(.+)-|([^\p{L}]+))(\p{L}.*)$/u;
 // An Estonian word starts with at most one consonant, or a cluster from loans.
 const WORD_START = /^([^aeiouõäöü]?|[bfgkp][lr]|[dt]r|s[kpt]r?|kv)[aeiouõäöü]/;
+const VOWEL_AND_CONSONANT = /[aeiou][^aeiouõäöü]/;
 // A suffix with a case ending can be spelled like a word: the "mise" + "ga" of
 // "lugemisega", or "laste", which is also "of children".
 const SUFFIX = '([dlmnt][aeu]|s[et]|ja|va|ka|mis[et]?|l[ai]s[et]e?)';
@@ -43,5 +44,7 @@ export function listCompoundSplits(form, levels) {
   );
   return sortByKeys(splits, ({modifier, head}) => [
     -measureCommonStem(modifier, levels) - measureCommonStem(head, levels),
+    // Most modifiers are genitives, which end in a vowel.
+    !VOWEL_AND_CONSONANT.test(modifier.at(-1) + head[0]),
   ]);
 }

@@ -13,18 +13,16 @@ const SEGMENT_RULES = [
   verbRules.selectProhibitive,
   verbRules.selectImperativeAfterProhibitive,
   verbRules.rejectLateImperative,
-  verbRules.selectConditionalWithInfinitive,
   verbRules.rejectSecondPersonWithoutPronoun,
   verbRules.rejectVerbAfterAdjective,
 ];
 
 // More reliable rules come first.
 const CLAUSE_RULES = [
-  verbRules.rejectSecondFiniteVerb,
   verbRules.selectOnlyFiniteVerb,
   verbRules.rejectSecondFiniteVerb,
   verbRules.selectParticipleInCompoundTense,
-  verbRules.selectModalHomonym,
+  wordRules.selectHomonymByCue,
   wordRules.selectLexicalizedAdverb,
   wordRules.rejectDanglingConjunction,
   wordRules.selectDemonstrativeForThings,
@@ -34,8 +32,8 @@ const CLAUSE_RULES = [
   nounPhraseRules.selectQuantifierBeforePartitive,
   nounPhraseRules.rejectNumeralAfterAmount,
   nounPhraseRules.selectPartitiveAfterQuantifier,
-  nounPhraseRules.selectAgreementWithCertainModifier,
   nounPhraseRules.selectAgreementWithHead,
+  nounPhraseRules.selectAgreementWithCertainModifier,
   wordRules.selectBestWord,
   nounPhraseRules.selectPossessivePronoun,
   clauseRoleRules.selectInvertedSubject,
@@ -43,7 +41,6 @@ const CLAUSE_RULES = [
   nounPhraseRules.selectGenitiveAttribute,
   nounPhraseRules.selectAgreementWithModifier,
   nounPhraseRules.selectCaseOfConjunct,
-
   clauseRoleRules.selectDestination,
   clauseRoleRules.selectPartitiveOfAbsence,
   clauseRoleRules.selectSubject,

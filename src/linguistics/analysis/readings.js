@@ -1,3 +1,5 @@
+import {VERB_PARTICLES} from '../function-words/adverbs.js';
+
 /**
  * The vocabulary of the grammar rules. A reading is an analysis with the
  * features of its morph code. A word is {form, readings, previous, next,
@@ -63,6 +65,9 @@ export const isPastParticiple = reading =>
 /** A finite verb, or the participle of a negated past: "ei tulnud". */
 export const isPredicate = reading =>
   isFiniteVerb(reading) || reading.isNegative;
+
+export const isVerbParticle = reading =>
+  reading.pos === 'adverb' && Object.hasOwn(VERB_PARTICLES, reading.lemma);
 
 export const isCoordinator = reading =>
   reading.pos === 'conjunction' && isCoordinatorLemma(reading);

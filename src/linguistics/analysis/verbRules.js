@@ -1,7 +1,6 @@
 import {getLevelRank} from '../levels.js';
 import {
   canBe,
-  createLemmaTest,
   getPerson,
   getWordsAfter,
   getWordsBefore,
@@ -17,14 +16,6 @@ import {
   isVerb,
   mustBe,
 } from './readings.js';
-
-// Ekilex lists the sense "must" of these verbs as a separate homonym.
-const MODAL_HOMONYMS = [
-  {lemma: 'pidama', homonymNr: 2, complementCode: 'Sup'},
-  {lemma: 'tulema', homonymNr: 2, complementCode: 'Inf'},
-];
-
-const isModalVerb = createLemmaTest('pidama tulema võima');
 
 // The form that needs "ei" before it. "pole" contains its own negation.
 const isConnegative = reading =>
@@ -111,18 +102,10 @@ export function rejectSecondFiniteVerb(reading, word) {
   );
 }
 
-/** "peaks minema" (should go): with an infinitive, "peaks" is not "as a head". */
-export function selectConditionalWithInfinitive(reading, word) {
-  return (
-    reading.mood === 'conditional' &&
-    isModalVerb(reading) &&
-    hasInClause(word, ({formCode}) => ['Inf', 'Sup'].includes(formCode))
-  );
-}
-
 /**
  * "Tee uks lahti" (open the door): a clause needs a verb, so "tee" is "do".
- * A verb less common than the other reading also needs a matching subject.
+ * It displaces a more common noun only with a matching subject or in the
+ * conditional, which is more frequent than the translative case in -ks.
  */
 export function selectOnlyFiniteVerb(reading, word) {
   const [best] = word.readings;
@@ -136,7 +119,7 @@ export function selectOnlyFiniteVerb(reading, word) {
     isFiniteVerb(reading) &&
     isPlausible &&
     best.wordClass !== 'indeclinable' &&
-    word.clause.length > 1 &&
+    hasInClause(word, ({pos}) => pos !== 'conjunction') &&
     !hasOtherPredicate(word)
   );
 }
@@ -160,15 +143,4 @@ export function selectParticipleInCompoundTense(reading, word) {
 /** "sa tulid" is "you came", whereas "nad tulid" is "they came". */
 export function selectPersonOfSubject(reading, word) {
   return mustBe(word, isVerb) && hasMatchingSubject(reading, word);
-}
-
-/** "peab maksma" is "must pay", whereas "peab sünnipäeva" is "holds a party". */
-export function selectModalHomonym(reading, word) {
-  const modal = MODAL_HOMONYMS.find(({lemma}) => lemma === reading.lemma);
-  if (!modal) return true;
-  const hasComplement = hasInClause(
-    word,
-    ({formCode}) => formCode === modal.complementCode,
-  );
-  return hasComplement === (reading.homonymNr === modal.homonymNr);
 }

@@ -1,5 +1,7 @@
 import {
   canBe,
+  createLemmaTest,
+  hasInClause,
   isAgreeing,
   isCoordinator,
   isFiniteVerb,
@@ -10,6 +12,21 @@ import {
   isNoun,
   mustBe,
 } from './readings.js';
+
+const hasFormCode = code => reading => reading.formCode === code;
+
+// Common homonyms with the same forms, and the word that signals the second one.
+const HOMONYM_CUES = new Map([
+  ['pidama', hasFormCode('Sup')], // 1 hold, 2 must
+  ['tulema', hasFormCode('Inf')], // 1 come, 2 have to
+  ['tee', createLemmaTest('jooma keetma kohv tass suhkur sidrun kuum')], // 1 road, 2 tea
+]);
+
+/** "peab maksma" is "must pay", whereas "peab sünnipäeva" is "holds a party". */
+export function selectHomonymByCue(reading, word) {
+  const isCue = HOMONYM_CUES.get(reading.lemma);
+  return !isCue || hasInClause(word, isCue) === (reading.homonymNr === 2);
+}
 
 /**
  * A case form that has become an adverb is that adverb, unless it agrees with a

@@ -19,6 +19,11 @@ export const getBestAnalysis = word => word?.analyses[0] ?? {};
 export const getFeatures = word =>
   parseMorphCode(getBestAnalysis(word).formCode);
 
+export const hasCase = (word, ...cases) =>
+  cases.includes(getFeatures(word).case);
+
+export const isNounWord = word => getBestAnalysis(word).pos === 'noun';
+
 export const isVerbWord = word => getBestAnalysis(word).pos === 'verb';
 
 /** Returns the spelling of word in lower case and without -gi or -ki. */

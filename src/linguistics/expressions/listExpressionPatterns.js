@@ -1,4 +1,9 @@
 import {
+  createLemmaTest,
+  isCopula,
+  isVerbParticle,
+} from '../analysis/readings.js';
+import {
   getBestAnalysis,
   getFeatures,
   getPlainForm,
@@ -12,10 +17,8 @@ const MIN_STEM_LENGTH = 3;
 const MAX_FORMULA_WORD_COUNT = 3;
 
 // Words that are never one of the fixed words of an expression.
-const FREE_LEMMAS = new Set(
-  'mina sina tema meie teie nemad see need kes mis ei ja aga et kas ka väga'.split(
-    ' ',
-  ),
+const isFreeWord = createLemmaTest(
+  'mina sina tema meie teie nemad see need kes mis ei ja aga et kas ka väga',
 );
 const PHRASE_START_POS = [
   'noun',
@@ -26,11 +29,18 @@ const PHRASE_START_POS = [
 ];
 
 function canBeFixedWord(word) {
-  const {source, lemma} = getBestAnalysis(word);
+  const analysis = getBestAnalysis(word);
   return (
-    ['dictionary', 'functionWord'].includes(source) && !FREE_LEMMAS.has(lemma)
+    ['dictionary', 'functionWord'].includes(analysis.source) &&
+    !isFreeWord(analysis)
   );
 }
+
+// Function words alone form an expression only with a particle or these states.
+const isLexicalWord = word =>
+  getBestAnalysis(word).source === 'dictionary' ||
+  isVerbParticle(getBestAnalysis(word)) ||
+  ['vaja', 'olemas'].includes(getPlainForm(word));
 
 /** "* võtma" lists "jalgu selga võtma"; "magama nagu *" lists similes. */
 function listVerbPatterns(word, clause) {
@@ -38,7 +48,7 @@ function listVerbPatterns(word, clause) {
     other => other !== word && canBeFixedWord(other),
   );
   const isTenseAuxiliary =
-    getBestAnalysis(word).lemma === 'olema' && isAuxiliary(word, clause);
+    isCopula(getBestAnalysis(word)) && isAuxiliary(word, clause);
   if (!canBeFixedWord(word) || !hasPartner || isTenseAuxiliary) return [];
   const hasSimile = clause
     .slice(1)
@@ -54,9 +64,11 @@ function canStartPhrase(word, next) {
   if (first.lemma === 'nagu' || first.position === 'preposition') {
     return second.pos === 'noun';
   }
-  if (!PHRASE_START_POS.includes(first.pos) || first.lemma === 'oma')
-    return false;
-  return second.pos === 'noun' || second.position === 'postposition';
+  return (
+    PHRASE_START_POS.includes(first.pos) &&
+    first.lemma !== 'oma' &&
+    (second.pos === 'noun' || second.position === 'postposition')
+  );
 }
 
 /** "hea me*" lists "hea meelega" (gladly); "must* sõ*" lists "must sõstar". */
@@ -89,6 +101,7 @@ function listPhrasePatterns(word, index, clause) {
  * contain a wildcard that the user typed.
  */
 export function listExpressionPatterns(clause) {
+  if (!clause.some(isLexicalWord)) return [];
   return [
     ...new Set([
       ...clause.flatMap(word => listVerbPatterns(word, clause)),

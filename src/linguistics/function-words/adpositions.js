@@ -78,7 +78,7 @@ export const PREPOSITIONS_BY_CASE = {
     vastu: 'against | о | об | contre | gegen',
   },
   allative: {tänu: 'thanks to | благодаря | завдяки | grâce à | dank'},
-  elative: {alates: 'since | начиная с | починаючи з | à partir de | ab'},
+  elative: {alates: 'from, since | начиная с | починаючи з | à partir de | ab'},
   terminative: {kuni: "until | до | до | jusqu'à | bis"},
   abessive: {ilma: 'without | без | без | sans | ohne'},
   comitative: {koos: 'with | вместе с | разом із | avec | mit'},

@@ -13,6 +13,7 @@ export const QUESTION_ADVERBS = {
 export const VERB_PARTICLES = {
   all: 'below | внизу | внизу | en bas | unten',
   alla: 'down | вниз | вниз | en bas | hinunter',
+  alles: 'only, still | только, ещё | лише, ще | seulement | erst',
   alt: "from below | снизу | знизу | d'en bas | von unten",
   edasi: 'forward | дальше | далі | en avant | weiter',
   ees: 'ahead | впереди | попереду | devant | vorn',
@@ -57,7 +58,6 @@ export const VERB_PARTICLES = {
 export const OTHER_ADVERBS = {
   ainult: 'only | только | тільки | seulement | nur',
   alati: 'always | всегда | завжди | toujours | immer',
-  alles: 'only, still | только, ещё | лише, ще | seulement | erst',
   ehk: 'perhaps, or | может быть, или | можливо, або | peut-être, ou | vielleicht, oder',
   ei: 'not, no | не, нет | не, ні | ne pas, non | nicht, nein',
   eile: 'yesterday | вчера | учора | hier | gestern',

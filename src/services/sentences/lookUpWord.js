@@ -22,6 +22,8 @@ import {lookUpForm} from './lookUpForm.js';
 // "Tamm" in a sentence is a surname, not an oak; "Ülikool" is a university.
 const MAX_SURNAME_LENGTH = 5;
 
+const isAdverb = analysis => analysis?.pos === 'adverb';
+
 const guessName = surface => guessFromEnding(surface, NAME_PROPERTIES);
 
 /** Returns the first result of steps that is not empty, or []. */
@@ -48,11 +50,7 @@ async function lookUpWithClitic(form, lookup) {
     lookUpAnyForm(host, lookup),
   ]);
   // "kuhugi" (somewhere) is a word of its own, not "kuhu" (where) + gi.
-  if (
-    [analyses[0], hostAnalyses[0]].every(analysis => analysis?.pos === 'adverb')
-  ) {
-    return analyses;
-  }
+  if (isAdverb(analyses[0]) && isAdverb(hostAnalyses[0])) return analyses;
   const cliticAnalyses = hostAnalyses
     .filter(({formCode}) => formCode)
     .map(analysis => ({...analysis, clitic}));
@@ -62,10 +60,7 @@ async function lookUpWithClitic(form, lookup) {
 async function lookUpProperNoun(surface, lookup) {
   const analyses = await lookUpWithClitic(toTitleCase(surface), lookup);
   // "Olena" is a name of its own, not "as Ole".
-  return analyses.filter(
-    ({lemma, formCode}) =>
-      isCapitalized(lemma) && !['SgEs', 'SgAb'].includes(formCode),
-  );
+  return analyses.filter(({formCode}) => !['SgEs', 'SgAb'].includes(formCode));
 }
 
 // "sobraga" and "s6braga" are "sõbraga", typed without Estonian letters.
