@@ -1,3 +1,4 @@
+import {countSenseLanguages} from '../glosses.js';
 import {getGrammar} from './languages/getGrammar.js';
 import {createWords} from './parsing/createWords.js';
 import {parseClauses} from './parsing/parseClauses.js';
@@ -6,15 +7,21 @@ import {renderClause} from './rendering/renderClause.js';
 import {chooseEquivalent} from './senses/chooseEquivalent.js';
 
 /**
+ * "kodus olema" is listed as "to know a subject" but usually means "to be at
+ * home". Such a minor sense is translated into only one language.
+ */
+const isUsuallyLiteral = ({lemma, senses}) =>
+  lemma.endsWith(' olema') &&
+  senses.every(sense => countSenseLanguages(sense) <= 1);
+
+/**
  * An expression replaces its words if it has a translation in lang. A phrasal
  * verb also does in English, since its words rarely add up to its meaning.
  */
 function replacesItsWords(expression, lang) {
   const equivalent = chooseEquivalent(expression, lang);
-  return (
-    Boolean(equivalent) &&
-    (equivalent.lang === lang || expression.kind === 'phrasalVerb')
-  );
+  if (!equivalent || isUsuallyLiteral(expression)) return false;
+  return equivalent.lang === lang || expression.kind === 'phrasalVerb';
 }
 
 /** "Ma tean, et..." (I know that...), "Ma tean, kus..." (I know where...). */

@@ -1,4 +1,4 @@
-import {isCoordinator, isCopula} from '../../analysis/readings.js';
+import {isCoordinator, isCopula, isVerb} from '../../analysis/readings.js';
 import {createWordSet} from '../tables.js';
 import {chooseRelation} from './chooseRelation.js';
 import {isNeedWord} from './findConstruction.js';
@@ -15,16 +15,29 @@ const TRANSFER_VERBS = createWordSet(
   'panema viima tooma andma saatma võtma jätma ostma leidma',
 );
 
+/** "Teda ei ole kodus" (He is not at home): the subject is partitive. */
+const isAbsentPerson = (phrase, verb) =>
+  verb?.isNegative &&
+  isCopula(verb.main) &&
+  isPersonalPronoun(phrase.head) &&
+  hasCase(phrase, 'partitive');
+
+/** In "Mees, kes tuli, on arst" the subject of "on" (is) is "Mees" (the man). */
+const resumesAfterRelativeClause = ({previous, words}) =>
+  isVerb(words[0]) &&
+  Boolean(previous?.words[0].antecedent) &&
+  !previous.previous.verb;
+
 function findSubject(clause) {
   const {verb, phrases} = clause;
   const candidates = phrases.filter(
     phrase =>
-      hasCase(phrase, 'nominative') &&
+      (hasCase(phrase, 'nominative') || isAbsentPerson(phrase, verb)) &&
       !isAdjective(phrase.head) &&
       chooseRelation(phrase, clause) !== 'adverbial',
   );
-  if (!verb) return candidates[0];
-  if (verb.isImpersonal) return undefined;
+  if (!verb) return clause.contentVerb ? undefined : candidates[0];
+  if (verb.isImpersonal || resumesAfterRelativeClause(clause)) return undefined;
   const pronoun = candidates.find(({head}) => isPersonalPronoun(head));
   // The object of "Võta raamat" (Take the book) is also nominative.
   if (verb.person === 1 || verb.mood === 'imperative') return pronoun;

@@ -1,4 +1,5 @@
-import {isCoordinator, isVerb} from '../../analysis/readings.js';
+import {isCoordinator, isCopula, isVerb} from '../../analysis/readings.js';
+import {VERB_PARTICLES} from '../../function-words/adverbs.js';
 import {findMatchingRule} from '../tables.js';
 import {listPhraseWords} from './groupPhrases.js';
 import {
@@ -12,7 +13,7 @@ import {
 } from './wordClasses.js';
 
 const isConnective = ({head}) =>
-  ['conjunction', 'interjection'].includes(head.pos) && head.concept !== 'how';
+  ['conjunction', 'interjection'].includes(head.pos) && !isQuestionWord(head);
 
 const isClauseInitial = (phrase, {phrases}) =>
   phrases.slice(0, phrases.indexOf(phrase)).every(isConnective);
@@ -32,7 +33,8 @@ const SLOT_RULES = {
     isClauseInitial(phrase, clause) &&
     precedesVerb(phrase, clause),
   // "kas" opens a yes-or-no question.
-  questionParticle: ({head}) => head.lemma === 'kas',
+  questionParticle: ({head}) =>
+    head.lemma === 'kas' || head.concept === 'questionParticle',
   // kus (where), millise bussiga (by which bus)
   questionWord: isQuestionPhrase,
   subject: (phrase, {construction}) =>
@@ -44,8 +46,10 @@ const SLOT_RULES = {
     phrase.case === 'adessive' &&
     ['object', 'indirectObject'].includes(phrase.relation),
   // On raske õppida. (It is hard to learn.)
-  predicate: (phrase, {construction}) =>
-    (isAdjective(phrase.head) && phrase.case === 'nominative') ||
+  predicate: (phrase, {construction, contentVerb}) =>
+    (isAdjective(phrase.head) &&
+      phrase.case === 'nominative' &&
+      !(isCopula(contentVerb) && contentVerb.nonFinite)) ||
     (phrase === construction?.theme &&
       ['age', 'have', 'exist'].includes(construction.name)),
   // mind (me)
@@ -73,24 +77,21 @@ const SLOT_RULES = {
     head.concept !== 'more' &&
     (isSentenceAdverb(head) ||
       (isDegreeAdverb(head) && Boolean(verb?.auxiliary))),
-  // homme (tomorrow)
-  time: ({head}) => isTimeAdverb(head),
+  // homme (tomorrow), enam (any more)
+  time: ({head}) => isTimeAdverb(head) || head.lemma === 'enam',
+  // välja (out)
+  particle: ({head, isNominal}) =>
+    !isNominal && Object.hasOwn(VERB_PARTICLES, head.lemma),
 };
 
 /** Returns the earlier phrase that phrase must stay next to, if any. */
-function findAnchor(phrase, index, phrases) {
-  const [previous, next] = [phrases[index - 1], phrases[index + 1]];
-  if (!previous || previous.slot === 'opener') return undefined;
+function findAnchor(phrase, previous) {
+  // ema ja isa (mother and father)
+  if (phrase.firstConjunct) return phrase.firstConjunct;
+  // klaas vett (a glass of water), suurem kui maja (bigger than a house)
   const isAttached =
-    // klaas vett (a glass of water)
     phrase.relation === 'measured' ||
-    // ema ja isa (mother and father)
-    phrase.firstConjunct ||
-    next?.firstConjunct ||
-    // süüa ja juua (to eat and drink)
-    (isCoordinator(phrase.head) && isVerb(previous.head)) ||
-    // suurem kui maja (bigger than a house)
-    hasLemma(previous.head, 'kui', 'nagu');
+    (hasLemma(previous?.head, 'kui', 'nagu') && previous.slot !== 'opener');
   return isAttached ? previous : undefined;
 }
 
@@ -99,11 +100,16 @@ function findAnchor(phrase, index, phrases) {
  * slot "rest", which keeps the Estonian order.
  */
 export function assignSlots(clause) {
-  clause.phrases.forEach((phrase, index, phrases) => {
+  const {phrases, contentVerb} = clause;
+  phrases.forEach((phrase, index) => {
+    const previous = phrases[index - 1];
     const slot =
-      clause.contentVerb &&
-      (findAnchor(phrase, index, phrases)?.slot ??
+      contentVerb &&
+      (findAnchor(phrase, previous)?.slot ??
         findMatchingRule(SLOT_RULES, phrase, clause));
     phrase.slot = slot ?? 'rest';
+    // "ja" (and) moves with the phrase after it.
+    if (previous && isCoordinator(previous.head) && index > 1)
+      previous.slot = phrase.slot;
   });
 }

@@ -9,6 +9,7 @@ import {
   isDay,
   isMeasure,
   isMonth,
+  isName,
   isPersonalPronoun,
   isTimeNoun,
   isTimeUnit,
@@ -115,6 +116,8 @@ const RELATION_RULES = {
       Boolean(verb) && !isCopula(verb) && isPersonalPronoun(head),
     // emale (to mother)
     recipient: isAnimatePhrase,
+    // Venemaale (to Russia)
+    into: ({head}) => isName(head),
     // Pane lauale. (Put it on the table.)
     ontoSurface: (phrase, {verb}) =>
       hasLemma(verb, 'panema', 'asetama', 'istuma', 'kukkuma', 'vajutama'),
@@ -134,10 +137,16 @@ const RELATION_RULES = {
     inPeriod: ({head}) => isTimeUnit(head),
     // tööl (at work)
     atEvent: ({head}) => EVENTS.has(head.lemma),
+    // Venemaal (in Russia)
+    in: ({head}) => isName(head) && !isAnimate(head),
     atPerson: isAnimatePhrase,
     on: matchAny,
   },
-  ablative: {fromPerson: isAnimatePhrase, off: matchAny},
+  ablative: {
+    fromPerson: isAnimatePhrase,
+    outOf: ({head}) => isName(head),
+    off: matchAny,
+  },
   translative: {
     // kaheks päevaks (for two days)
     forPeriod: ({head}) => isTimeUnit(head),

@@ -6,6 +6,7 @@ import {
   isAdjective,
   isAnimate,
   isInfinitive,
+  isPersonalPronoun,
   isQuestionWord,
   isTimeNoun,
 } from './wordClasses.js';
@@ -45,7 +46,7 @@ function findTheme({verb, phrases, words}, experiencer) {
     phrase =>
       phrase !== experiencer && hasCase(phrase, 'nominative', 'partitive'),
   );
-  return candidates.find(({head}) => !isAdjective(head)) ?? candidates[0];
+  return candidates.find(({head}) => head.pos === 'noun') ?? candidates[0];
 }
 
 const isLocation = phrase =>
@@ -55,7 +56,13 @@ const isLocation = phrase =>
 
 /** A location comes first, or the theme is partitive: "pole piima". */
 function isExistential({verb, theme, phrases}) {
-  if (!isCopula(verb) || !theme || isQuestionWord(theme.head)) return false;
+  if (
+    !isCopula(verb) ||
+    !theme ||
+    isQuestionWord(theme.head) ||
+    isPersonalPronoun(theme.head)
+  )
+    return false;
   if (phrases.some(({head}) => isAdjective(head))) return false;
   return (
     theme.case === 'partitive' ||
@@ -104,6 +111,11 @@ const MODAL_RULES = {
     !isCopula(context.infinitive),
   // Siin saab maksta. (One can pay here.)
   possible: context => context.isGeneric && isModal(context, 'saama'),
+  // Sa ei pea tulema. (You do not have to come.) "Must not" would forbid.
+  needNot: context =>
+    isModal(context, 'pidama') &&
+    context.isNegative &&
+    context.verb.mood !== 'conditional',
   // Ma pean minema. (I must go.)
   must: context => isModal(context, 'pidama'),
   // Ma saan tulla. (I can come.)
@@ -137,6 +149,7 @@ export function findConstruction(clause) {
     experiencer,
     theme: findTheme(clause, experiencer),
     isGeneric: isGeneric(clause),
+    isNegative: clause.verb.isNegative,
   };
   const name = findMatchingRule(IMPERSONAL_RULES, context);
   if (name) {

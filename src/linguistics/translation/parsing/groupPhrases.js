@@ -52,6 +52,9 @@ const isIndeclinableModifier = word =>
     word.nonFinite === 'participle');
 
 function modifiesHead(word, head) {
+  // "mis kell" (at what time), "pool kaheksa" (half past seven)
+  if (head.concept === 'atWhatTime' || word.concept === 'halfHourBefore')
+    return true;
   if (!takesModifiers(head)) return false;
   // In "Mari Tammele" only the last name is declined.
   if (isName(word))
@@ -62,7 +65,7 @@ function modifiesHead(word, head) {
 
 /** "väga suur" (very big), "kui vana" (how old). */
 const gradesNextWord = (word, next) =>
-  (isDegreeAdverb(word) || word.concept === 'how') &&
+  isDegreeAdverb(word) &&
   (isAdjective(next) || next.pos === 'adverb') &&
   !isTimeAdverb(next);
 
@@ -149,7 +152,11 @@ function takePhrase(words) {
       modifiesHead(word, head)
     ) {
       modifiers.unshift(words.pop());
-    } else if (!phrase.possessor && possessesHead(word, head)) {
+    } else if (
+      !phrase.possessor &&
+      possessesHead(word, head) &&
+      (quantifiers.length === 0 || !isNoun(word))
+    ) {
       phrase.possessor = takePhrase(words);
     } else {
       break;

@@ -1,3 +1,5 @@
+import {isModifier} from '../../analysis/readings.js';
+import {parseMorphCode} from '../../morphCodes.js';
 import {findMatchingRule, getEntry} from '../tables.js';
 import {
   hasLemma,
@@ -22,6 +24,14 @@ const hasAntecedent = ({previous, wordsBefore, clause}) =>
 const followsPossessive = ({previous}) =>
   previous?.case === 'genitive' && isPersonalPronoun(previous);
 
+const isUnmodified = ({previous}) =>
+  !previous ||
+  !(
+    isModifier(previous) ||
+    previous.lemma === 'oma' ||
+    followsPossessive({previous})
+  );
+
 const countsPlural = ({clause}) =>
   clause.words.some(
     word => word.case === 'partitive' && word.number === 'plural',
@@ -34,8 +44,6 @@ const countsPlural = ({clause}) =>
  */
 const CONCEPT_RULES = {
   kui: {
-    // kui palju (how much)
-    omitted: ({next, previous}) => !previous && hasLemma(next, 'palju'),
     // suurem kui (bigger than)
     than: ({wordsBefore, previous, clause}) =>
       (Boolean(previous) || !clause.followsPunctuation) &&
@@ -47,7 +55,7 @@ const CONCEPT_RULES = {
       !previous &&
       Boolean(next) &&
       (isAdjective(next) ||
-        hasLemma(next, 'kaua', 'tihti', 'kaugel', 'kiiresti')),
+        hasLemma(next, 'palju', 'kaua', 'tihti', 'kaugel', 'kiiresti')),
     // kui ma tulin (when I came)
     when: ({clause}) =>
       clause.verb?.tense === 'past' && clause.verb.mood === 'indicative',
@@ -106,8 +114,34 @@ const CONCEPT_RULES = {
   vana: {
     old: ({previous}) => previous?.case === 'partitive' && isTimeUnit(previous),
   },
-  // Ma ei tea, kas ta tuleb. (I do not know whether he comes.)
-  kas: {whether: ({clause}) => !clause.isInQuestion},
+  // Ega sa ei tea? (Do you not know?)
+  ega: {
+    questionParticle: ({previous, clause}) => !previous && clause.isInQuestion,
+  },
+  // pool kaheksa (half past seven)
+  pool: {
+    halfHourBefore: ({next}) =>
+      Boolean(next) && isNumeral(next) && next.case === 'nominative',
+  },
+  // Mis kell sa tuled? (At what time do you come?)
+  kell: {
+    atWhatTime: ({previous, clause}) =>
+      hasLemma(previous, 'mis') && !hasLemma(clause.verb?.main, 'olema'),
+  },
+  // kodus (at home), koju (homewards)
+  kodu: {
+    atHome: context =>
+      context.word.case === 'inessive' && isUnmodified(context),
+    homeward: context =>
+      context.word.case === 'shortIllative' && isUnmodified(context),
+  },
+  // eesti keel (Estonian), where English needs no word for "language"
+  keel: {
+    namedLanguage: ({previous}) =>
+      previous?.wordClass === 'indeclinable' && isAdjective(previous),
+  },
+  // kuni 50% (up to 50%)
+  kuni: {upTo: ({next}) => Boolean(next?.textAfter)},
   // tunni pärast (in an hour)
   pärast: {
     afterPeriod: context =>
@@ -122,6 +156,9 @@ const CONCEPT_RULES = {
   oma: {own: followsPossessive},
   ise: {own: followsPossessive},
 };
+
+// With these concepts a noun is translated as a fixed adverb.
+const ADVERB_CONCEPTS = ['atHome', 'atWhatTime', 'halfHourBefore', 'homeward'];
 
 /** Sets concept on each word of clause that a rule applies to. */
 export function markConcepts(clause) {
@@ -139,8 +176,12 @@ export function markConcepts(clause) {
         ...words.slice(0, index),
       ],
     });
+    if (ADVERB_CONCEPTS.includes(word.concept)) {
+      Object.assign(word, parseMorphCode(null), {pos: 'adverb'});
+    }
     if (['which', 'who'].includes(word.concept)) {
       word.antecedent = clause.previous.words.at(-1);
+      word.antecedent.hasRelativeClause = true;
     }
   });
 }

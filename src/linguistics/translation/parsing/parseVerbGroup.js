@@ -29,6 +29,13 @@ function findFiniteVerb(words, negator) {
   );
 }
 
+/** "on maksnud" (has paid), "on maksmas" (is paying), "on maksmata" (is not paid). */
+const completesCopula = word =>
+  isPastParticiple(word) ||
+  (word.nonFinite === 'supine' &&
+    !isCopula(word) &&
+    ['inessive', 'abessive'].includes(word.case));
+
 /**
  * Returns the predicate of a clause, or null if it has no finite verb. In "ei
  * ole näinud" (has not seen), negator is "ei", auxiliary is "ole" and main is
@@ -39,11 +46,13 @@ export function parseVerbGroup(words) {
   const finite = findFiniteVerb(words, negator);
   if (!finite) return null;
 
-  const participle = isCopula(finite)
-    ? words.find(word => word !== finite && isPastParticiple(word))
+  const complement = isCopula(finite)
+    ? words.find(word => word !== finite && completesCopula(word))
     : undefined;
   const isNotice = !negator && !isPredicate(finite);
-  const isPassive = isNotice || participle?.voice === 'impersonal';
+  const isUndone = complement?.case === 'abessive';
+  const isPassive = isNotice || isUndone || complement?.voice === 'impersonal';
+  const isProgressive = complement?.case === 'inessive';
   // "lähme" (let us go) has the morph code of "läheme" (we go).
   const isCommand =
     negator?.lemma === 'ära' || /^lähme$/i.test(words[0].surface);
@@ -52,15 +61,18 @@ export function parseVerbGroup(words) {
   const isPastConditional = mood === 'conditional' && finite.tense === 'past';
   return {
     negator,
-    auxiliary: participle && finite,
-    main: participle ?? finite,
+    auxiliary: complement && finite,
+    main: complement ?? finite,
     mood: mood ?? 'indicative',
     tense: finite.tense === 'past' && !isNotice ? 'past' : 'present',
     person: finite.person ?? negator?.person ?? null,
     number: finite.number ?? negator?.number ?? null,
-    isNegative: Boolean(negator) || finite.isNegative,
-    isPerfect: (Boolean(participle) && !isPassive) || isPastConditional,
-    isState: STATE_VERBS.has(participle?.lemma),
+    isNegative: (Boolean(negator) || finite.isNegative) !== isUndone,
+    isPerfect:
+      (Boolean(complement) && !isPassive && !isProgressive) ||
+      isPastConditional,
+    isState: STATE_VERBS.has(complement?.lemma),
+    isProgressive,
     isPassive,
     isImpersonal: finite.voice === 'impersonal' && !isNotice,
   };

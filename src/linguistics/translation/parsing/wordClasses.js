@@ -27,8 +27,10 @@ const TIME_UNITS = createWordSet(
   'sekund minut tund päev ööpäev nädal kuu aasta sajand',
 );
 
-// Containers and units: glass, cup, bottle, pack, piece, kilo, gram, litre.
-const MEASURES = createWordSet('klaas tass pudel pakk tükk kilo gramm liiter');
+// glass, cup, bottle, pack, piece, kilo, gram, litre, amount
+const MEASURES = createWordSet(
+  'klaas tass pudel pakk tükk kilo gramm liiter hulk',
+);
 
 // much, little, more, less, a little (twice), enough, several, a couple, half
 const QUANTIFIERS = createWordSet(
@@ -84,7 +86,8 @@ export const isAdjective = word => word.pos === 'adjective';
 export const isQuantifier = word =>
   isNumeral(word) || QUANTIFIERS.has(word.lemma);
 export const isMeasure = word => MEASURES.has(word.lemma);
-export const isDegreeAdverb = word => DEGREE_ADVERBS.has(word.lemma);
+export const isDegreeAdverb = word =>
+  DEGREE_ADVERBS.has(word.lemma) || word.concept === 'how';
 export const isSentenceAdverb = word => SENTENCE_ADVERBS.has(word.lemma);
 
 /** suurem (bigger), rohkem (more), kiiremini (faster) */
@@ -100,7 +103,7 @@ export const isInfinitive = word =>
 export const isQuestionWord = word =>
   Object.hasOwn(QUESTION_ADVERBS, word.lemma) ||
   ['kes', 'mis', 'milline', 'kumb', 'missugune'].includes(word.lemma) ||
-  ['how', 'howMuch', 'howMany'].includes(word.concept);
+  ['how', 'howMany', 'questionParticle'].includes(word.concept);
 
 export const isNegativeWord = word =>
   ['never', 'nobody', 'nothing', 'nowhere'].includes(word.concept);

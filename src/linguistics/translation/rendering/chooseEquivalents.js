@@ -15,6 +15,20 @@ function mergeSuperlatives(words, grammar) {
   });
 }
 
+/** The second word of "kui palju" (how much) carries the whole translation. */
+function mergeTwoWordConcepts(words, grammar) {
+  words.forEach((word, index) => {
+    if (
+      ['howMuch', 'howMany', 'atWhatTime'].includes(words[index + 1]?.concept)
+    ) {
+      word.equivalent = {
+        ...createEquivalent('', grammar),
+        gloss: word.equivalent?.text,
+      };
+    }
+  });
+}
+
 /** Sets equivalent on each word of clause. */
 export function chooseEquivalents(clause, grammar) {
   const {words, verb, construction} = clause;
@@ -35,5 +49,6 @@ export function chooseEquivalents(clause, grammar) {
     word.equivalent.text =
       grammar.laterNegativeWords[word.concept] ?? word.equivalent.text;
   }
+  mergeTwoWordConcepts(words, grammar);
   mergeSuperlatives(words, grammar);
 }

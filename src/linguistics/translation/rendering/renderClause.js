@@ -19,6 +19,7 @@ const isBounded = ({phrases, contentVerb}) =>
   phrases.some(
     phrase =>
       (phrase.relation === 'object' && phrase.case !== 'partitive') ||
+      phrase.head.concept === 'homeward' ||
       ['illative', 'allative', 'translative'].includes(phrase.case),
   );
 
@@ -45,13 +46,16 @@ function renderPhrase(phrase, context) {
   const {head, modifiers} = phrase;
   if (phrase.isNominal) {
     // In "Maja on suur" (the house is big) the adjective describes the subject.
-    const agreement = isAdjective(head)
-      ? {
-          ...subject,
-          isImpersonal:
-            subject.gender === 'neuter' && clause.subject?.head.pos !== 'noun',
-        }
-      : undefined;
+    const agreement =
+      isAdjective(head) &&
+      (phrase.case === 'nominative' || phrase.relation === 'result')
+        ? {
+            ...subject,
+            isImpersonal:
+              subject.gender === 'neuter' &&
+              clause.subject?.head.pos !== 'noun',
+          }
+        : undefined;
     return renderNounPhrase({...phrase, agreement}, context);
   }
   if (isVerb(head)) {
@@ -70,10 +74,10 @@ function renderPhrase(phrase, context) {
   const segments = [...modifiers, head].map(word =>
     createSegment(renderWord(word, grammar), word),
   );
-  if (phrase.slot === 'questionParticle' && clause.type === 'question') {
-    return [{...segments[0], text: grammar.words.questionParticle}];
-  }
-  return segments;
+  if (phrase.slot !== 'questionParticle') return segments;
+  return clause.type === 'question'
+    ? [{...segments[0], text: grammar.words.questionParticle}]
+    : [createSegment(grammar.words.whether, head)];
 }
 
 /** Returns the segments of clause in the word order of the target language. */

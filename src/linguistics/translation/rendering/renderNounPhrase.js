@@ -7,6 +7,7 @@ import {renderWord} from './renderWord.js';
 import {createSegment, joinWords} from './segments.js';
 
 // These postpositions name a destination: "laua alla" (to under the table).
+// "eest" (for) and "kell" (at a time) take the same case.
 const DIRECTIONAL_POSTPOSITIONS = [
   'alla',
   'ette',
@@ -19,6 +20,7 @@ const DIRECTIONAL_POSTPOSITIONS = [
   'vahele',
   'äärde',
   'eest',
+  'kell',
 ];
 
 /** Returns the features that words agreeing with phrase take. */

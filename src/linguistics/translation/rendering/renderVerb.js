@@ -2,7 +2,7 @@ import {getGrammar} from '../languages/getGrammar.js';
 import {markFallback} from './renderWord.js';
 import {createSegment, joinWords} from './segments.js';
 
-/** Returns the kind of English or other form that a non-finite word takes. */
+/** Returns the form of the target language that a non-finite word takes. */
 function getNonFiniteKind({nonFinite, case: supineCase, tense, voice}) {
   if (nonFinite === 'participle') {
     return tense === 'present' && voice === 'personal'
@@ -33,7 +33,7 @@ export function renderNonFiniteVerb(
   );
 }
 
-/** Returns {negationPrefix, finite, negation, main}; any may be absent. */
+/** Returns any of {negationPrefix, finite, negation, reflexive, main}. */
 function conjugate({equivalent, surface}, form, grammar) {
   if (equivalent?.lang === grammar.lang)
     return grammar.conjugate(equivalent, form);
@@ -80,15 +80,14 @@ function listVerbGlosses({negator, auxiliary, main}, form, grammar) {
 
 /** Returns the segments of a verb group by slot name. */
 export function renderVerbGroup(verb, form, grammar) {
-  const {negationPrefix, finite, negation, main} = conjugate(
-    verb.main,
-    form,
-    grammar,
-  );
+  const {main, ...parts} = conjugate(verb.main, form, grammar);
   return {
-    negationPrefix: [createSegment(negationPrefix)],
-    finite: [createSegment(finite)],
-    negation: [createSegment(negation)],
+    ...Object.fromEntries(
+      Object.entries(parts).map(([slot, text]) => [
+        slot,
+        [createSegment(text)],
+      ]),
+    ),
     main: [createSegment(main), ...listVerbGlosses(verb, form, grammar)],
   };
 }

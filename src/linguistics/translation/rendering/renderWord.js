@@ -3,6 +3,7 @@ import {isNoun} from '../../analysis/readings.js';
 import {getGrammar} from '../languages/getGrammar.js';
 import {isName} from '../parsing/wordClasses.js';
 import {chooseEquivalent} from '../senses/chooseEquivalent.js';
+import {findPlaceName} from '../senses/placeNames.js';
 
 export const createEquivalent = (text, {lang}) => ({
   text,
@@ -41,11 +42,19 @@ function translateParts({parts, suffix}, grammar) {
   };
 }
 
-/** A name outside the dictionary is only respelled. */
-const translateName = ({senses, lemma}, grammar) =>
-  senses
-    .flatMap(({translations}) => translations[grammar.lang] ?? [])
-    .find(isCapitalized) ?? grammar.spellName(lemma);
+/** A name that English also leaves unchanged is only respelled. */
+function translateName(word, grammar) {
+  const placeName = findPlaceName(word.lemma, grammar.lang);
+  if (placeName) return createEquivalent(placeName, grammar);
+  const equivalent = chooseEquivalent(word, grammar.lang);
+  const isTranslated =
+    equivalent &&
+    isCapitalized(equivalent.text) &&
+    equivalent.text !== word.lemma;
+  return isTranslated
+    ? equivalent
+    : createEquivalent(grammar.spellName(word.lemma), grammar);
+}
 
 /**
  * Returns {text, values, lang} for word, or null if it has no translation. lang
@@ -53,19 +62,24 @@ const translateName = ({senses, lemma}, grammar) =>
  */
 export function translateWord(word, grammar, hints) {
   const {concept, lemma, pos} = word;
-  if (concept)
-    return createEquivalent(
-      concept === 'omitted' ? '' : grammar.words[concept],
-      grammar,
-    );
+  if (concept) {
+    const text = concept === 'omitted' ? '' : grammar.words[concept];
+    return createEquivalent(text, grammar);
+  }
   if (word.source === 'number') {
     return createEquivalent(
       pos === 'ordinal' ? grammar.formatOrdinal(lemma) : lemma,
       grammar,
     );
   }
-  if (isName(word))
-    return createEquivalent(translateName(word, grammar), grammar);
+  if (isName(word)) return translateName(word, grammar);
+  // "5-aastane" (5-year-old)
+  if (/^\d+-aastane$/.test(lemma)) {
+    return createEquivalent(
+      lemma.replace('-aastane', grammar.words.yearsOldSuffix),
+      grammar,
+    );
+  }
   return (
     chooseEquivalent(word, grammar.lang, hints) ?? translateParts(word, grammar)
   );

@@ -50,9 +50,16 @@ function inferSubject(clause, grammar) {
       text: continuesClause ? '' : getPronounText(earlier, grammar),
     };
   }
-  // "Sajab" (it rains), "Tulen" (I come)
+  // "Sajab" (it rains), "Siit näeb merd" (from here one sees the sea)
   if (!verb.person || (verb.person === 3 && verb.number === 'singular')) {
-    return {...IMPERSONAL_FEATURES, text: grammar.words.dummySubject};
+    const isGeneric =
+      verb.tense === 'present' &&
+      !verb.isPerfect &&
+      clause.phrases.some(({relation}) => relation === 'object');
+    return {
+      ...IMPERSONAL_FEATURES,
+      text: grammar.words[isGeneric ? 'genericSubject' : 'dummySubject'],
+    };
   }
   return {...verbFeatures, text: getPronounText(verbFeatures, grammar)};
 }

@@ -5,7 +5,11 @@ export const joinWords = (...texts) => texts.filter(Boolean).join(' ');
  * Returns one piece of the translation. If it stands for word, gloss is the
  * text of that word's chip.
  */
-export const createSegment = (text, word = null, gloss = text) => ({
+export const createSegment = (
+  text,
+  word = null,
+  gloss = word?.equivalent?.gloss ?? text,
+) => ({
   text,
   word,
   gloss,

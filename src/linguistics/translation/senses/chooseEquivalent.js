@@ -33,7 +33,9 @@ function selectSenses({senses, pos}, hints) {
     Object.values(translations)
       .flat()
       .filter(value => hints.includes(value)).length;
-  const hintedSenses = hints.length > 0 ? senses.filter(countHints) : [];
+  const hintedSenses = senses.filter(({translations}) =>
+    translations.en?.includes(hints[0]),
+  );
   if (hintedSenses.length > 0) {
     return hintedSenses.sort(
       (first, second) => countHints(second) - countHints(first),

@@ -1,10 +1,15 @@
 import {hasCase} from '../parsing/groupPhrases.js';
-import {isAnimate, isInfinitive, isNumeral} from '../parsing/wordClasses.js';
+import {
+  hasLemma,
+  isAnimate,
+  isInfinitive,
+  isNumeral,
+} from '../parsing/wordClasses.js';
 import {findMatchingRule, getEntry} from '../tables.js';
 
-// A hint is an equivalent in any language. It selects the dictionary sense that
-// lists it, and with that sense the equivalents in the other languages. A hint
-// that the dictionary does not list has no effect.
+// The first hint is an English equivalent. It selects the dictionary sense that
+// lists it, for every language. Further hints choose among that sense's synonyms
+// in other languages. A hint that the dictionary does not list has no effect.
 
 /**
  * The dictionary lists the original sense first (laud: board), and synonyms in
@@ -14,17 +19,17 @@ const EVERYDAY_HINTS = {
   esitama: 'submit',
   hammas: 'tooth зуб',
   helistama: 'call',
-  jõudma: 'arrive',
   kaart: 'card карта картка',
   kandma: 'wear',
   kasutama: 'use использовать',
   kena: 'nice',
+  klaas: 'glass стакан склянка',
   koor: 'cream',
+  kõht: 'stomach',
   käima: 'go ходить ходити aller',
   küsimus: 'question вопрос',
   laud: 'table',
   laul: 'song песня',
-  lõuna: 'lunch',
   minut: 'minute минута хвилина',
   mugav: 'comfortable',
   mõtlema: 'think думать',
@@ -36,10 +41,8 @@ const EVERYDAY_HINTS = {
   puhkus: 'holiday отпуск',
   päike: 'sun солнце',
   raha: 'money деньги',
-  ruum: 'room помещение',
   salat: 'salad',
   tablett: 'tablet',
-  tegema: 'do',
   toimuma: 'happen происходить',
   tulema: 'come приходить приходити kommen',
   tõusma: 'rise подниматься monter',
@@ -55,6 +58,22 @@ const withCase =
   (...cases) =>
   ({phrases}) =>
     phrases.some(phrase => hasCase(phrase, ...cases));
+
+const inCase =
+  (...cases) =>
+  (clause, word) =>
+    cases.includes(word.case);
+
+const withProduct = ({phrases}) =>
+  phrases.some(
+    ({relation, head}) =>
+      relation === 'object' &&
+      head.pos === 'noun' &&
+      !head.lemma.endsWith('töö'),
+  );
+
+const withoutObject = ({phrases}) =>
+  phrases.every(({relation}) => relation !== 'object');
 
 const withInfinitive = ({words}, word) =>
   words.some(other => other !== word && isInfinitive(other));
@@ -78,14 +97,27 @@ const CONTEXTUAL_HINTS = {
   // Mis kell on? (What is the time?)
   kell: {
     time: ({words}) =>
-      words.some(word => word.lemma === 'mis' || isNumeral(word)),
+      words.some(word => hasLemma(word, 'mis', 'palju') || isNumeral(word)),
   },
+  // Ma ei jõua tulla (I do not manage to come), but jõuan koju (I arrive home)
+  jõudma: {'manage успевать встигати': withInfinitive, arrive: always},
+  // lõunasse (to the south), but pärast lõunat (after lunch)
+  lõuna: {south: inCase('illative', 'inessive', 'elative'), lunch: always},
+  // paremale (to the right); otherwise "parem" is "better"
+  parem: {right: inCase('allative', 'adessive', 'ablative')},
+  // Siin on ruumi. (There is space here.)
+  ruum: {space: inCase('partitive'), 'room помещение': always},
+  // teen kooki (I make a cake), but teen seda (I do it)
+  tegema: {make: withProduct, do: always},
   // Ta jäi haigeks. (He became ill.)
   jääma: {become: withCase('translative')},
   // Pilet on kallis. (The ticket is expensive.)
   kallis: {expensive: withInanimateSubject},
   // Pilet maksab (the ticket costs), ma maksan (I pay)
-  maksma: {cost: withInanimateSubject, pay: always},
+  maksma: {
+    cost: clause => withInanimateSubject(clause) && !clause.verb?.isPassive,
+    pay: always,
+  },
   // minu mees (my husband), minu naine (my wife)
   mees: {husband: withPossessor},
   naine: {wife: withPossessor},
@@ -95,15 +127,23 @@ const CONTEXTUAL_HINTS = {
   töötama: {'work fonctionner': withInanimateSubject},
   // Ta õpib. (He studies.) Russian and Ukrainian use another verb with no object.
   õppima: {
-    'study учиться учитися': clause =>
-      !withCase('partitive', 'genitive')(clause),
+    'study учиться учитися': withoutObject,
   },
   // Püüan aidata. (I try to help.)
   püüdma: {try: withInfinitive},
   // Raske on õppida. (It is difficult to learn.)
   raske: {difficult: withInfinitive},
   // Ta sai arstiks. (He became a doctor.)
-  saama: {become: withCase('translative')},
+  // Kuidas ma jaama saan? (How do I get to the station?)
+  saama: {
+    become: withCase('translative'),
+    'get попадать потрапляти': withCase('illative'),
+  },
+  // Ma olen terve (I am healthy), but terve päev (the whole day)
+  terve: {
+    healthy: ({phrases}, word) => phrases.some(({head}) => head === word),
+    whole: always,
+  },
   // Ma tunnen teda. (I know him.)
   tundma: {know: withAnimateObject},
   // Ütle mulle. (Tell me.)

@@ -2,11 +2,11 @@ import {getPersonIndex} from '../../persons.js';
 import {joinWords} from '../../rendering/segments.js';
 import {getEntry} from '../../tables.js';
 import {replaceEnding, splitFirstWord} from '../inflection.js';
+import {findAspects, removeReflexive} from './findAspects.js';
 
 const GENDER_COLUMNS = ['masculine', 'feminine', 'neuter', 'plural'];
 const THIRD_PLURAL_COLUMN = 5;
 const IMPERATIVE_COLUMN = 6;
-const MIN_SHARED_STEM_LENGTH = 3;
 
 const getGenderIndex = ({number, gender}) =>
   GENDER_COLUMNS.indexOf(number === 'plural' ? number : gender);
@@ -17,40 +17,13 @@ const getGenderIndex = ({number, gender}) =>
  * A verb that tables does not cover stays in the infinitive.
  */
 export function createVerbInflector(tables) {
-  const irregularImperfectives = Object.fromEntries(
-    Object.entries(tables.irregularPerfectives).map(pair => pair.reverse()),
-  );
-  const removeReflexive = verb => verb.replace(/с[яь]$/, '');
+  const getAspects = equivalent => findAspects(equivalent, tables);
 
-  /** делать / сделать add a prefix, and получать / получить change a suffix. */
-  function isAspectPair(imperfective, perfective) {
-    if (getEntry(tables.irregularPerfectives, imperfective) === perfective)
-      return true;
-    if (imperfective === perfective || perfective.includes(' ')) return false;
-    const [first, second] = [imperfective, perfective].map(removeReflexive);
-    return (
-      perfective.endsWith(imperfective) ||
-      ((first === imperfective) === (second === perfective) &&
-        first.startsWith(second.slice(0, MIN_SHARED_STEM_LENGTH)) &&
-        /[ая]т[ьи]$/.test(first) &&
-        (!/[ая]т[ьи]$/.test(second) || first.length > second.length))
-    );
-  }
-
-  /** The dictionary lists the two aspects of a verb next to each other. */
-  function chooseAspect({text, values}, isPerfective) {
-    const index = values.indexOf(text);
-    const neighbours = [values[index + 1], values[index - 1]].filter(Boolean);
-    const imperfective =
-      neighbours.find(value => isAspectPair(value, text)) ??
-      getEntry(irregularImperfectives, text);
-    if (imperfective) return isPerfective ? text : imperfective;
-    if (!isPerfective) return text;
-    return (
-      getEntry(tables.irregularPerfectives, text) ??
-      neighbours.find(value => isAspectPair(text, value)) ??
-      text
-    );
+  function chooseAspect(equivalent, {isBounded, isPerfect, isNegative, mood}) {
+    const {imperfective, perfective, neutral} = getAspects(equivalent);
+    // "не делай" (do not do), "не видел" (has not seen)
+    if (isNegative && (isPerfect || mood === 'imperative')) return imperfective;
+    return isBounded || isPerfect ? perfective : neutral;
   }
 
   /** Applies inflectStem to the first word of text, without its reflexive -ся. */
@@ -77,6 +50,12 @@ export function createVerbInflector(tables) {
       : singular;
   }
 
+  const toPassiveParticiple = (equivalent, addEnding) =>
+    inflectVerb(removeReflexive(getAspects(equivalent).perfective), verb => {
+      const stem = replaceEnding(verb, tables.passiveStems, 0);
+      return stem && addEnding(stem);
+    });
+
   /** "должен" and "закрыт" are not verbs: "быть" carries their tense. */
   function addCopula(predicate, form) {
     const isPresent = form.tense === 'present' && form.mood !== 'conditional';
@@ -95,19 +74,17 @@ export function createVerbInflector(tables) {
         form,
       );
     if (form.isPassive) {
-      const toParticiple = verb => {
-        const stem = replaceEnding(verb, tables.passiveStems, 0);
-        return stem && stem + tables.passiveEndings[getGenderIndex(form)];
-      };
       return addCopula(
-        inflectVerb(chooseAspect(equivalent, true), toParticiple),
+        toPassiveParticiple(
+          equivalent,
+          stem => stem + tables.passiveEndings[getGenderIndex(form)],
+        ),
         form,
       );
     }
     if (form.mood === 'imperative') {
-      return inflectVerb(
-        chooseAspect(equivalent, form.isBounded && !form.isNegative),
-        verb => toImperative(verb, form),
+      return inflectVerb(chooseAspect(equivalent, form), verb =>
+        toImperative(verb, form),
       );
     }
     if (
@@ -115,14 +92,10 @@ export function createVerbInflector(tables) {
       form.isPerfect ||
       form.mood === 'conditional'
     ) {
-      const isCompleted = form.isBounded || form.isPerfect;
-      return toPast(
-        isCompleted ? chooseAspect(equivalent, true) : equivalent.text,
-        form,
-      );
+      return toPast(chooseAspect(equivalent, form), form);
     }
     // The present tense has no copula: "Я врач" (I am a doctor).
-    const text = chooseAspect(equivalent, false);
+    const text = getAspects(equivalent).imperfective;
     const [verb, rest] = splitFirstWord(text);
     return verb === tables.copula
       ? rest
@@ -158,18 +131,11 @@ export function createVerbInflector(tables) {
 
   function inflectNonFinite(equivalent, {kind, isBounded}) {
     if (kind === 'pastParticiple') {
-      return inflectVerb(
-        removeReflexive(chooseAspect(equivalent, true)),
-        verb => {
-          const stem = replaceEnding(verb, tables.passiveStems, 0);
-          return stem && tables.toLongParticiple(stem);
-        },
-      );
+      return toPassiveParticiple(equivalent, tables.toLongParticiple);
     }
     const derive = tables.fromThirdPlural[kind];
-    if (!derive)
-      return isBounded ? chooseAspect(equivalent, true) : equivalent.text;
-    return inflectVerb(chooseAspect(equivalent, false), verb => {
+    if (!derive) return chooseAspect(equivalent, {isBounded});
+    return inflectVerb(getAspects(equivalent).imperfective, verb => {
       const thirdPlural = toPresent(verb, THIRD_PLURAL_COLUMN);
       return thirdPlural && derive(thirdPlural);
     });

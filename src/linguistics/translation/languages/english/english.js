@@ -20,7 +20,7 @@ function getSlotOrder({type, contentVerb}) {
   const objects = DOUBLE_OBJECT_VERBS.has(contentVerb?.equivalent?.text)
     ? 'indirectObject recipient pronoun object'
     : 'pronoun object indirectObject recipient';
-  const predicate = `negation adverb main causee predicate infinitive ${objects} rest time`;
+  const predicate = `negation adverb main causee predicate infinitive ${objects} particle rest time`;
   return parseSlotOrder(
     type === 'question'
       ? `opener questionParticle questionWord finite subject ${predicate} topic`
@@ -94,10 +94,15 @@ export const ENGLISH = {
     afterPeriod: 'in',
     as: 'as',
     atClockTime: 'at',
+    atHome: 'at home',
+    atWhatTime: 'at what time',
     calendarYear: '',
     dummySubject: 'it',
     everyone: 'all',
     everything: 'everything',
+    genericSubject: 'one',
+    halfHourBefore: 'half an hour before',
+    homeward: 'home',
     how: 'how',
     howMany: 'how many',
     howMuch: 'how much',
@@ -106,6 +111,7 @@ export const ENGLISH = {
     many: 'many',
     more: 'more',
     much: 'much',
+    namedLanguage: '',
     never: 'never',
     no: 'no',
     nobody: 'nobody',
@@ -118,11 +124,13 @@ export const ENGLISH = {
     questionParticle: '',
     soThat: 'that',
     than: 'than',
+    upTo: 'up to',
     when: 'when',
     whether: 'whether',
     which: 'which',
     who: 'who',
     within: 'within',
+    yearsOldSuffix: '-year-old',
     yet: 'yet',
   },
 
@@ -195,6 +203,7 @@ export const ENGLISH = {
     must: {verb: 'must'},
     necessary: {verb: 'must', subject: 'one'},
     need: {verb: 'need', subject: 'one'},
+    needNot: {verb: 'have to'},
     permitted: {verb: 'may', subject: 'one'},
     possible: {verb: 'can', subject: 'one'},
     precipitate: {verb: 'fall', theme: 'subject'},

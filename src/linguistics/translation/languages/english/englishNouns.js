@@ -53,6 +53,7 @@ const hasDeterminer = ({modifiers, quantifiers, possessor}) =>
 
 const takesNoArticle = (phrase, noun) =>
   phrase.head.pos !== 'noun' ||
+  Boolean(phrase.head.concept) ||
   /^\p{Lu}\S*$/u.test(noun) ||
   phrase.possessorStyle === 'attribute' ||
   RELATIONS_WITHOUT_ARTICLE.includes(phrase.relation) ||
@@ -60,18 +61,25 @@ const takesNoArticle = (phrase, noun) =>
   (phrase.head.lemma.endsWith('mine') && noun.endsWith('ing')) ||
   hasDeterminer(phrase);
 
+/** A command is about something at hand: "Close the window". */
+const isObjectOfCommand = ({relation}, {verb, phrases}) =>
+  relation === 'object' &&
+  verb?.mood === 'imperative' &&
+  !phrases.some(other => other.relation === 'indirectObject');
+
 /** New information follows the verb: an object, a predicate, what "there is". */
-const isNewInformation = (phrase, {construction}) =>
+const isNewInformation = (phrase, clause) =>
   !phrase.possessorStyle &&
+  !isObjectOfCommand(phrase, clause) &&
   (INDEFINITE_RELATIONS.includes(phrase.relation) ||
-    phrase.head === construction?.theme?.head);
+    phrase.head === clause.construction?.theme?.head);
 
 /** Estonian has no articles, so the role of phrase in clause decides. */
 export function chooseEnglishArticle(phrase, clause) {
   const noun = phrase.head.equivalent?.text;
   const isHeading =
-    !clause.verb &&
-    !clause.previous &&
+    !clause.contentVerb &&
+    !phrase.head.hasRelativeClause &&
     ['subject', 'object'].includes(phrase.relation);
   if (!noun || isHeading || takesNoArticle(phrase, noun)) return '';
   const isUnique = phrase.modifiers.some(

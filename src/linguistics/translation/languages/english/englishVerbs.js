@@ -1,10 +1,9 @@
-import gerunds from 'english-verbs-gerunds/dist/gerunds.json' with {type: 'json'};
-import {getConjugation, mergeVerbsData} from 'english-verbs-helper';
-import irregularVerbs from 'english-verbs-irregular/dist/verbs.json' with {type: 'json'};
+import {getConjugation} from 'english-verbs-helper';
 import {getPersonIndex} from '../../persons.js';
 import {joinWords} from '../../rendering/segments.js';
 import {getEntry} from '../../tables.js';
 import {splitFirstWord} from '../inflection.js';
+import {loadVerbData} from './loadVerbData.cjs';
 
 // Where a modal verb lacks a form, its paraphrase is conjugated.
 const MODALS = {
@@ -16,7 +15,6 @@ const MODALS = {
   },
   may: {present: 'may', conditional: 'should', paraphrase: 'be allowed to'},
   must: {present: 'must', conditional: 'should', paraphrase: 'have to'},
-  should: {present: 'should', conditional: 'should', paraphrase: 'have to'},
 };
 
 // Built on first use, to keep it out of the app's launch.
@@ -24,7 +22,7 @@ let verbData;
 
 /** Inflects the first word of text: "look for" becomes "looked for". */
 function inflectVerb(text, tense, personIndex = 0) {
-  verbData ??= mergeVerbsData(irregularVerbs, gerunds);
+  verbData ??= loadVerbData();
   const [verb, rest] = splitFirstWord(text);
   return joinWords(getConjugation(verbData, verb, tense, personIndex), rest);
 }
@@ -34,21 +32,19 @@ export const toPresentParticiple = text =>
 const toPastParticiple = text => inflectVerb(text, 'PARTICIPLE_PAST');
 const paraphraseModal = text => getEntry(MODALS, text)?.paraphrase ?? text;
 
-function findModalForm(
-  text,
-  {mood, tense, isPerfect, isNegative, hasNegativeWord, isInverted},
-) {
+function findModalForm(text, {mood, tense, isPerfect, isNegative, isInverted}) {
   const modal = getEntry(MODALS, text);
   if (!modal || isPerfect) return undefined;
   if (mood === 'conditional') return modal.conditional;
-  // "Sa ei pea" is "you do not have to", whereas "must not" forbids.
-  return text === 'must' && (isNegative || hasNegativeWord || isInverted)
+  // "Do I have to?" and "one does not have to"; "must not" would forbid.
+  return text === 'must' && (isNegative || isInverted)
     ? undefined
     : modal[tense];
 }
 
 /** Returns the bare infinitive with its auxiliaries: "have been built". */
-function addAuxiliaries(text, {isPassive, isState, isPerfect}) {
+function addAuxiliaries(text, {isPassive, isState, isProgressive, isPerfect}) {
+  if (isProgressive) return `be ${toPresentParticiple(text)}`;
   if (isPassive || isState)
     return text.startsWith('be ') ? text : `be ${toPastParticiple(text)}`;
   return isPerfect ? `have ${toPastParticiple(text)}` : text;

@@ -7,22 +7,24 @@ import {
   inflectFrenchNonFinite,
 } from './frenchVerbs.js';
 
-const createSlotOrder = verbSlots =>
-  parseSlotOrder(
-    `opener questionParticle questionWord topic subject negationPrefix ${verbSlots} object recipient rest time`,
-  );
-
-// A pronoun precedes its own verb: "je te vois", "je veux te voir".
-const FINITE_ORDER = createSlotOrder(
-  'causee indirectObject pronoun finite negation adverb main predicate infinitive',
-);
-const INFINITIVE_ORDER = createSlotOrder(
-  'causee finite negation adverb main predicate indirectObject pronoun infinitive',
-);
-
-const hasPronounAfterFinite = ({phrases, verb}) =>
-  phrases.some(({slot}) => slot === 'infinitive') ||
-  (verb?.mood === 'imperative' && !verb.isNegative);
+function getSlotOrder({type, verb, phrases}) {
+  const hasSlot = name => phrases.some(({slot}) => slot === name);
+  // A pronoun precedes its own verb: "je te vois", "je veux te voir".
+  const pronouns = 'indirectObject pronoun';
+  const followsFinite =
+    hasSlot('infinitive') || (verb?.mood === 'imperative' && !verb.isNegative);
+  const finite = `negationPrefix causee ${followsFinite ? '' : pronouns} finite negation`;
+  // "Où est la gare?"
+  const isInverted =
+    type === 'question' &&
+    hasSlot('questionWord') &&
+    verb?.main.equivalent?.text === 'être';
+  return parseSlotOrder(`
+    opener questionParticle questionWord topic
+    ${isInverted ? `${finite} subject` : `subject ${finite}`}
+    adverb main predicate ${followsFinite ? pronouns : ''}
+    infinitive object recipient particle rest time`);
+}
 
 const PLURAL_ENDINGS = {
   s: 's',
@@ -40,6 +42,7 @@ const PLURAL_ENDINGS = {
   '^tout': 'tous',
   '^bleu': 'bleus',
   '^œil': 'yeux',
+  '^travail': 'travaux',
   '^qui': 'qui',
 };
 
@@ -68,7 +71,7 @@ const listPostposedModifiers = modifiers =>
   });
 
 const ELISION =
-  /(^| )(j|n|m|t|s|d|l|qu)e (?=[aeiouyàâéèêîôœ]|h[aeiouô][bmuvpi])/g;
+  /(^| )(j|n|m|t|s|d|l|qu)e (?=[aeiouyàâéèêîôœ]|h(ab|eu|is|iv|om|ô|ui|um))/gi;
 
 export const FRENCH = {
   lang: 'fr',
@@ -99,10 +102,15 @@ export const FRENCH = {
     afterPeriod: 'dans',
     as: 'que',
     atClockTime: 'à',
+    atHome: 'à la maison',
+    atWhatTime: 'à quelle heure',
     calendarYear: '',
     dummySubject: 'il',
     everyone: 'tous',
     everything: 'tout',
+    genericSubject: 'on',
+    halfHourBefore: 'une demi-heure avant',
+    homeward: 'à la maison',
     how: 'combien',
     howMany: 'combien de',
     howMuch: 'combien',
@@ -111,6 +119,7 @@ export const FRENCH = {
     many: 'beaucoup de',
     more: 'encore',
     much: 'beaucoup de',
+    namedLanguage: '',
     never: 'jamais',
     no: 'non',
     nobody: 'personne',
@@ -123,11 +132,13 @@ export const FRENCH = {
     questionParticle: 'est-ce que',
     soThat: 'que',
     than: 'que',
+    upTo: "jusqu'à",
     when: 'quand',
     whether: 'si',
     which: 'qui',
     who: 'qui',
     within: 'dans un délai de',
+    yearsOldSuffix: ' ans',
     yet: 'encore',
   },
   relations: {
@@ -178,18 +189,18 @@ export const FRENCH = {
     have: {verb: 'avoir'},
     knowHow: {verb: 'savoir'},
     like: {verb: 'aimer'},
-    may: {verb: 'pouvoir'},
+    may: {verb: 'avoir le droit de'},
     must: {verb: 'devoir'},
     necessary: {verb: 'devoir', subject: 'on'},
     need: {verb: 'avoir besoin de', subject: 'on'},
+    needNot: {verb: 'avoir besoin de'},
     permitted: {verb: 'avoir le droit de', subject: 'on'},
     possible: {verb: 'pouvoir', subject: 'on'},
     precipitate: {verb: 'tomber', theme: 'subject'},
   },
   impersonalSubject: {text: 'on'},
   negation: FRENCH_NEGATION,
-  getSlotOrder: clause =>
-    hasPronounAfterFinite(clause) ? INFINITIVE_ORDER : FINITE_ORDER,
+  getSlotOrder,
   conjugate: conjugateFrenchVerb,
   inflectNonFinite: inflectFrenchNonFinite,
   inflectNoun: inflectNumber,

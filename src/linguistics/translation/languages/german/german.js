@@ -7,7 +7,7 @@ import {
 
 const createSlotOrder = (start, end = '') =>
   parseSlotOrder(
-    `opener questionParticle questionWord ${start} causee pronoun indirectObject time adverb object recipient negation predicate rest infinitive main ${end}`,
+    `opener questionParticle questionWord ${start} reflexive causee pronoun indirectObject time adverb object recipient negation predicate rest particle infinitive main ${end}`,
   );
 
 // The finite verb is second in a statement and last in a subordinate clause.
@@ -64,10 +64,15 @@ export const GERMAN = {
     afterPeriod: 'in',
     as: 'wie',
     atClockTime: 'um',
+    atHome: 'zu Hause',
+    atWhatTime: 'um wie viel Uhr',
     calendarYear: '',
     dummySubject: 'es',
     everyone: 'alle',
     everything: 'alles',
+    genericSubject: 'man',
+    halfHourBefore: 'halb',
+    homeward: 'nach Hause',
     how: 'wie',
     howMany: 'wie viele',
     howMuch: 'wie viel',
@@ -76,6 +81,7 @@ export const GERMAN = {
     many: 'viele',
     more: 'noch',
     much: 'viel',
+    namedLanguage: '',
     never: 'nie',
     no: 'nein',
     nobody: 'niemand',
@@ -88,11 +94,13 @@ export const GERMAN = {
     questionParticle: '',
     soThat: 'dass',
     than: 'als',
+    upTo: 'bis zu',
     when: 'als',
     whether: 'ob',
     which: 'das',
     who: 'der',
     within: 'innerhalb von',
+    yearsOldSuffix: '-jährig',
     yet: 'noch',
   },
   relations: {
@@ -135,6 +143,15 @@ export const GERMAN = {
     with: ['mit', 'dative'],
     without: ['ohne', 'accusative'],
   },
+  verbRelations: {
+    anrufen: {
+      indirectObject: ['', 'accusative'],
+      recipient: ['', 'accusative'],
+    },
+    denken: {about: ['an', 'accusative']},
+    helfen: {object: ['', 'dative']},
+    warten: {object: ['auf', 'accusative']},
+  },
   constructions: {
     age: {verb: 'sein'},
     can: {verb: 'können'},
@@ -147,6 +164,7 @@ export const GERMAN = {
     must: {verb: 'müssen'},
     necessary: {verb: 'müssen', subject: 'man'},
     need: {verb: 'brauchen', subject: 'man'},
+    needNot: {verb: 'müssen'},
     permitted: {verb: 'dürfen', subject: 'man'},
     possible: {verb: 'können', subject: 'man'},
     precipitate: {verb: 'fallen', theme: 'subject'},
@@ -182,5 +200,5 @@ export const GERMAN = {
     },
     'dative',
   ),
-  formatOrdinal: digits => `${digits}.`,
+  formatOrdinal: digits => (/^\d{4}$/.test(digits) ? digits : `${digits}.`),
 };

@@ -42,6 +42,7 @@ const STRONG_VERBS = {
   laufen: 'läuf lief gelaufen',
   lesen: 'lies las gelesen',
   liegen: 'lieg lag gelegen',
+  lügen: 'lüg log gelogen',
   nehmen: 'nimm nahm genommen',
   rufen: 'ruf rief gerufen',
   scheiden: 'scheid schied geschieden',
@@ -73,8 +74,11 @@ const VERBS_WITH_SEIN = createWordSet(
   'sein werden bleiben gehen kommen fahren fliegen laufen fallen steigen sterben',
 );
 
+const REFLEXIVE_PRONOUNS = ['mich', 'dich', 'sich', 'uns', 'sich', 'sich'];
+
+// A separable particle, an inseparable prefix and the root.
 const VERB_PARTS =
-  /^(ab|an(?!twort|geln)|auf|aus|ein|mit|nach|statt|teil|um|vor|weg|weh|zurück|zu)?(be(?=.{5})|ent|er(?=.{5})|ver|unter|über)?(.+n)$/;
+  /^(ab|an(?!twort|geln)|auf|aus|ein|kennen(?=.)|mit|nach|statt|teil|um|vor|weg|weh|zurück|zu)?(be(?=.{5})|ent|er(?=.{5})|ver|unter|über)?(.+n)$/;
 
 export const GERMAN_NEGATION = {negation: 'nicht'};
 
@@ -110,7 +114,7 @@ function getRootForms(root) {
   return {present, past, participle};
 }
 
-/** Splits "sich anziehen" or "verstehen". Returns null for other than a verb. */
+/** Splits "anziehen" or "verstehen". Returns null for other than a verb. */
 function parseVerb(text) {
   const words = text.split(' ');
   const verb = words.pop();
@@ -192,7 +196,10 @@ function splitAuxiliary(text, form) {
 export function conjugateGermanVerb({text}, form) {
   return {
     ...(form.isNegative && !form.hasNegativeWord && GERMAN_NEGATION),
-    ...splitAuxiliary(text, form),
+    ...splitAuxiliary(text.replace(/^sich /, ''), form),
+    reflexive: text.startsWith('sich ')
+      ? REFLEXIVE_PRONOUNS[getPersonIndex(form)]
+      : '',
   };
 }
 

@@ -6,7 +6,7 @@ import {inflectRussianModifier, RUSSIAN_NOUNS} from './russianNominals.js';
 import {RUSSIAN_VERBS} from './russianVerbs.js';
 
 const COMPLEMENTS =
-  'main causee predicate infinitive pronoun indirectObject recipient object rest';
+  'main causee predicate infinitive pronoun indirectObject recipient object particle rest';
 const SLOT_ORDER = parseSlotOrder(
   `opener questionParticle questionWord topic subject time adverb negationPrefix finite ${COMPLEMENTS}`,
 );
@@ -59,10 +59,15 @@ export const RUSSIAN = {
     afterPeriod: 'через',
     as: 'как',
     atClockTime: 'в',
+    atHome: 'дома',
+    atWhatTime: 'во сколько',
     calendarYear: 'год',
     dummySubject: '',
     everyone: 'все',
     everything: 'всё',
+    genericSubject: '',
+    halfHourBefore: 'без получаса',
+    homeward: 'домой',
     how: 'насколько',
     howMany: 'сколько',
     howMuch: 'сколько',
@@ -71,6 +76,7 @@ export const RUSSIAN = {
     many: 'много',
     more: 'ещё',
     much: 'много',
+    namedLanguage: 'язык',
     never: 'никогда',
     no: 'нет',
     nobody: 'никто',
@@ -83,11 +89,13 @@ export const RUSSIAN = {
     questionParticle: '',
     soThat: 'чтобы',
     than: 'чем',
+    upTo: 'до',
     when: 'когда',
     whether: 'ли',
     which: 'который',
     who: 'который',
     within: 'в течение',
+    yearsOldSuffix: '-летний',
     yet: 'ещё',
   },
   relations: {
@@ -141,8 +149,10 @@ export const RUSSIAN = {
     go: 'идти',
     knowHow: 'уметь',
     like: 'нравиться',
+    may: 'иметь право',
     must: 'должен',
     need: 'нужен',
+    obliged: 'обязан',
     possible: 'можно',
   }),
   impersonalSubject: {number: 'plural'},

@@ -11,7 +11,7 @@ import {UKRAINIAN_VERBS} from './ukrainianVerbs.js';
 
 const SLOT_ORDER = parseSlotOrder(`
   opener questionParticle questionWord topic subject time adverb negationPrefix
-  finite main causee predicate infinitive pronoun indirectObject recipient object rest`);
+  finite main causee predicate infinitive pronoun indirectObject recipient object particle rest`);
 
 const PRONOUNS_AFTER_PREPOSITION = {'його/її': 'нього/неї', їх: 'них'};
 
@@ -56,10 +56,15 @@ export const UKRAINIAN = {
     afterPeriod: 'через',
     as: 'як',
     atClockTime: 'о',
+    atHome: 'удома',
+    atWhatTime: 'о котрій',
     calendarYear: 'рік',
     dummySubject: '',
     everyone: 'усі',
     everything: 'усе',
+    genericSubject: '',
+    halfHourBefore: 'за пів години до',
+    homeward: 'додому',
     how: 'наскільки',
     howMany: 'скільки',
     howMuch: 'скільки',
@@ -68,6 +73,7 @@ export const UKRAINIAN = {
     many: 'багато',
     more: 'ще',
     much: 'багато',
+    namedLanguage: 'мова',
     never: 'ніколи',
     no: 'ні',
     nobody: 'ніхто',
@@ -80,11 +86,13 @@ export const UKRAINIAN = {
     questionParticle: 'чи',
     soThat: 'щоб',
     than: 'ніж',
+    upTo: 'до',
     when: 'коли',
     whether: 'чи',
     which: 'який',
     who: 'який',
     within: 'протягом',
+    yearsOldSuffix: '-річний',
     yet: 'ще',
   },
   relations: {
@@ -138,8 +146,10 @@ export const UKRAINIAN = {
     go: 'іти',
     knowHow: 'уміти',
     like: 'подобатися',
+    may: 'мати право',
     must: 'повинен',
     need: 'потрібен',
+    obliged: 'зобовʼязаний',
     possible: 'можна',
   }),
   impersonalSubject: {number: 'plural'},
@@ -156,6 +166,7 @@ export const UKRAINIAN = {
       між: 'instrumental',
       на: 'prepositional accusative',
       над: 'instrumental',
+      о: 'accusative',
       об: 'accusative',
       перед: 'instrumental',
       під: 'instrumental accusative',
