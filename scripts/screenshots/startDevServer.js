@@ -1,23 +1,14 @@
 import {spawn} from 'node:child_process';
-import {createRequire} from 'node:module';
+import {EXPO_CLI_PATH, EXPO_ENVIRONMENT} from '../expoCli.js';
 
 const PORT = 8099;
 
 /** Serves the dev entry for the browser. Resolves to {url, stop} once it listens. */
 export function startDevServer() {
-  const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
   const server = spawn(
     process.execPath,
-    [expoCliPath, 'start', 'dev', '--localhost', '--port', String(PORT)],
-    {
-      env: {
-        ...process.env,
-        CI: '1',
-        EXPO_OFFLINE: '1',
-        EXPO_UNSTABLE_HEADLESS: '1',
-      },
-      stdio: ['ignore', 'pipe', 'inherit'],
-    },
+    [EXPO_CLI_PATH, 'start', 'dev', '--localhost', '--port', String(PORT)],
+    {env: EXPO_ENVIRONMENT, stdio: ['ignore', 'pipe', 'inherit']},
   );
   const url = `http://localhost:${PORT}`;
 
