@@ -1,16 +1,20 @@
 import {createInterface} from 'node:readline';
-import {loadServicesFactory} from './createScriptServices.js';
+import {CACHE_KINDS} from '../../src/services/cache/cacheFormats.js';
+import {createScriptServices} from './createScriptServices.js';
 import {parseLineOptions} from './parseLineOptions.js';
+
+const clearAllButLevelLists = cache =>
+  Promise.all(CACHE_KINDS.filter(kind => kind !== 'level').map(cache.clear));
 
 async function processLines(processLine) {
   const {lang, maxRequestsPerSecond, isColdCache} = parseLineOptions(
     process.argv.slice(2),
   );
-  const createColdServices = await loadServicesFactory({maxRequestsPerSecond});
+  const services = createScriptServices({maxRequestsPerSecond});
+  await services.levelIndex.load();
 
-  let services = null;
   for await (const line of createInterface({input: process.stdin})) {
-    if (!services || isColdCache) services = await createColdServices();
+    if (isColdCache) await clearAllButLevelLists(services.cache);
     console.log(JSON.stringify(await processLine(line, {services, lang})));
   }
 }

@@ -70,6 +70,7 @@ export function createServices({
     learning: createLearningService({...wordSources, network, clock, random}),
     formsTrainer: createFormsTrainerService({...wordSources, network, random}),
     support: supportStore,
+    cache,
     releaseCacheSpace: cache.releaseSpace,
     network,
     storage,

@@ -43,6 +43,11 @@ function requireHeadwords(words) {
 const encodeForms = word => ({...word, forms: word.forms.map(encodeForm)});
 const decodeForms = word => ({...word, forms: word.forms.map(decodeForm)});
 
+function decodeParadigm(paradigm) {
+  paradigm.recordings.forEach(recording => requireString(recording.url));
+  return decodeForms(paradigm);
+}
+
 function decodeEntry(entry) {
   requireString(entry.lemma);
   if (entry.senses.every(sense => sense.translations))
@@ -60,7 +65,7 @@ const DEFAULT_FORMAT = {
 // Increment a version when the shape or the meaning of that kind's value changes.
 const FORMATS_BY_KIND = {
   entry: {version: 1, encode: encodeForms, decode: decodeEntry},
-  paradigm: {version: 1, encode: encodeForms, decode: decodeForms},
+  paradigm: {version: 1, encode: encodeForms, decode: decodeParadigm},
   meanings: {
     version: 1,
     encode: meanings =>
@@ -91,6 +96,8 @@ const FORMATS_BY_KIND = {
   formIndex: {version: 1, isEvictable: false, decode: requireHeadwords},
   translationIndex: {version: 1, isEvictable: false, decode: requireHeadwords},
 };
+
+export const CACHE_KINDS = Object.keys(FORMATS_BY_KIND);
 
 /** Returns {version, isEvictable, encode, decode} for a kind of cached value. */
 export function getCacheFormat(kind) {

@@ -8,6 +8,9 @@ const EVICTION_TARGET_SHARE = 0.9;
 const RELEASED_SHARE = 0.5;
 
 const textEncoder = new TextEncoder();
+// The key is stored twice: with its text and in the journal.
+const countStoredBytes = (key, text) =>
+  textEncoder.encode(key + key + text).length;
 const sumNumbers = numbers => numbers.reduce((sum, value) => sum + value, 0);
 
 /**
@@ -95,7 +98,7 @@ export function createBudgetedStorage({
       .map(([key, text]) => ({
         key,
         text,
-        byteCount: textEncoder.encode(key + text).length,
+        byteCount: countStoredBytes(key, text),
       }))
       .filter(item => item.byteCount <= MAX_VALUE_BYTE_COUNT);
     try {

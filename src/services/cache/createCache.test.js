@@ -38,13 +38,13 @@ test.each([
 test.each([
   ['is cut short', '{"version":1,"stor'],
   ['is null', 'null'],
-  ['has another version', '{"version":0,"storedAt":1,"value":{"forms":[]}}'],
-  ['has no time', '{"version":1,"value":{"forms":[]}}'],
-  ['has another shape', '{"version":1,"storedAt":1,"value":{"forms":[[1]]}}'],
+  ['has another version', '{"version":0,"storedAt":1,"value":[]}'],
+  ['has no time', '{"version":1,"value":[]}'],
+  ['has another shape', '{"version":1,"storedAt":1,"value":[1]}'],
 ])('misses when the stored text %s', async (_, text) => {
-  await storage.setItem('cache:paradigm:1', text);
+  await storage.setItem('cache:form:maja', text);
 
-  expect(await cache.get('paradigm', 1)).toBeNull();
+  expect(await cache.get('form', 'maja')).toBeNull();
 });
 
 test('misses when the read fails', async () => {
@@ -111,6 +111,17 @@ describe('clear', () => {
     await cache.set('form', 'maja', []);
 
     await launchCache().clear('sentence');
+
+    expect(await readStoredText()).not.toContain('Saladus');
+  });
+
+  test('removes an id from the journal segments that it has moved out of', async () => {
+    await cache.set('sentence', 'Saladus', {});
+    for (let id = 0; id < 200; id += 1) await cache.set('form', id, []);
+    await cache.get('sentence', 'Saladus');
+    await cache.set('form', 'maja', []);
+
+    await cache.clear('sentence');
 
     expect(await readStoredText()).not.toContain('Saladus');
   });

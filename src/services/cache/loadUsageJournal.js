@@ -27,29 +27,39 @@ const serializeSegment = segment =>
 /**
  * Loads the size and the order of use of every cached value, without reading
  * the values. The journal is stored in numbered segments of [key, byteCount]
- * pairs. Using a key moves it to the newest segment, so a write changes a few
- * small segments however large the cache is.
+ * pairs. Using a key moves it to the newest segment, so a write stores one
+ * small segment however large the cache is.
  */
 export async function loadUsageJournal(storage) {
   // Ordered from least to most recently used.
   const segmentsByKey = new Map();
   const changedSegments = new Set();
+  // Stored with keys that have since moved. The later segment wins on loading.
+  const outdatedSegments = new Set();
   let newestSegment = createSegment(0);
   let totalByteCount = 0;
 
   const getByteCount = key => segmentsByKey.get(key)?.byteCounts.get(key) ?? 0;
 
-  function deleteKey(key) {
+  function detachKey(key) {
     const segment = segmentsByKey.get(key);
     if (!segment) return;
     totalByteCount -= getByteCount(key);
     segmentsByKey.delete(key);
     segment.byteCounts.delete(key);
-    changedSegments.add(segment);
+    if (segment.byteCounts.size > 0) outdatedSegments.add(segment);
+    else changedSegments.add(segment);
+  }
+
+  // A key can contain the user's text, so no segment may keep a deleted one.
+  function deleteKey(key) {
+    detachKey(key);
+    outdatedSegments.forEach(segment => changedSegments.add(segment));
+    outdatedSegments.clear();
   }
 
   function moveKey(key, byteCount, segment) {
-    deleteKey(key);
+    detachKey(key);
     segmentsByKey.set(key, segment);
     segment.byteCounts.set(key, byteCount);
     totalByteCount += byteCount;
@@ -78,6 +88,7 @@ export async function loadUsageJournal(storage) {
         ]),
       );
     }
+    segments.forEach(segment => outdatedSegments.delete(segment));
     changedSegments.clear();
   }
 
@@ -90,18 +101,18 @@ export async function loadUsageJournal(storage) {
   const valueKeys = new Set(
     cacheKeys.filter(key => !key.startsWith(SEGMENT_KEY_PREFIX)),
   );
-  const segmentTexts = await Promise.all(
-    segmentKeys.map(key => storage.getItem(key).catch(() => null)),
+  const segmentTexts = new Map(
+    await storage.multiGet(segmentKeys).catch(() => []),
   );
 
-  segmentKeys.forEach((segmentKey, index) => {
+  for (const segmentKey of segmentKeys) {
     newestSegment = createSegment(getSegmentNumber(segmentKey));
-    for (const [key, byteCount] of parseSegment(segmentTexts[index])) {
+    for (const [key, byteCount] of parseSegment(segmentTexts.get(segmentKey))) {
       if (valueKeys.has(key)) moveKey(key, byteCount, newestSegment);
       else changedSegments.add(newestSegment);
     }
     if (!newestSegment.byteCounts.size) changedSegments.add(newestSegment);
-  });
+  }
   for (const key of valueKeys) {
     if (!segmentsByKey.has(key)) recordUse(key, UNKNOWN_BYTE_COUNT);
   }

@@ -31,6 +31,11 @@ export function buildEntryGlosses(details) {
   return glosses;
 }
 
+/** Returns the URL of the recording of lemma, or of the first one if lemma is unknown. */
+export function selectAudioUrl(recordings, lemma) {
+  return recordings.find(({value}) => !lemma || value === lemma)?.url ?? null;
+}
+
 // Only paradigm/details says which forms exist and which are questionable.
 function mergeForms(detailForms, paradigmForms) {
   if (paradigmForms.length === 0) return detailForms;
@@ -51,7 +56,7 @@ export function buildEntry(details, paradigm, levelWord) {
     pos: details.pos ?? levelWord?.pos ?? null,
     wordClass: details.wordClass ?? paradigm?.wordClass ?? null,
     forms: mergeForms(details.forms, paradigm?.forms ?? []),
-    audioUrl: paradigm?.audioUrl ?? null,
+    audioUrl: selectAudioUrl(paradigm?.recordings ?? [], details.lemma),
     translations: mergeTranslations(details.senses),
     glosses: buildEntryGlosses(details),
   };

@@ -6,15 +6,24 @@ import {REQUEST_PRIORITY} from '../http/requestPriority.js';
  * Returns lookUp(id, {signal, priority, cacheOnly}) for one kind of value. It
  * answers from cache, and calls fetchValue(id, signal) through queue on a miss.
  * A stale value is returned at once and refreshed in the background.
- * onStore(value, id) runs after each fetched value enters the cache.
+ * A fetched value is cached if shouldStore(value, id), and then passed to onStore.
  */
-export function createCachedLookup({cache, queue, kind, fetchValue, onStore}) {
+export function createCachedLookup({
+  cache,
+  queue,
+  kind,
+  fetchValue,
+  shouldStore = () => true,
+  onStore,
+}) {
   function requestValue(id, options) {
     async function fetchAndStore(signal) {
       const value = await fetchValue(id, signal);
-      // The caller does not wait for storage.
-      cache.set(kind, id, value);
-      onStore?.(value, id);
+      if (shouldStore(value, id)) {
+        // The caller does not wait for storage.
+        cache.set(kind, id, value);
+        onStore?.(value, id);
+      }
       return value;
     }
     return queue.runRequest(buildCacheKey(kind, id), fetchAndStore, options);

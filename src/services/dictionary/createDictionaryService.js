@@ -1,5 +1,10 @@
 import {buildGlosses, pickGloss} from '../../linguistics/glosses.js';
-import {buildEntry, buildEntryGlosses, toLightSenses} from './buildEntry.js';
+import {
+  buildEntry,
+  buildEntryGlosses,
+  selectAudioUrl,
+  toLightSenses,
+} from './buildEntry.js';
 import {
   getWordAddresses,
   hasCachedForms,
@@ -15,9 +20,9 @@ import {extractSenses} from './extractSenses.js';
  * Returns the app's only access to Ekilex. Every lookup takes a last argument
  * {signal, priority, cacheOnly} and rejects with a DictionaryError.
  */
-export function createDictionaryService({levelIndex, ...lookupOptions}) {
-  const {cache} = lookupOptions;
-  const lookups = createLookups(lookupOptions);
+export function createDictionaryService(dependencies) {
+  const {cache, levelIndex} = dependencies;
+  const lookups = createLookups(dependencies);
   const searches = createSearches(lookups);
   const {findHeadword, findReplacementId} = createHeadwordResolver({
     searches,
@@ -35,16 +40,28 @@ export function createDictionaryService({levelIndex, ...lookupOptions}) {
       const details = await getCachedDetails(wordId);
       if (!details || error.kind === 'cancelled') throw error;
       const {wordClass, forms} = details;
-      return {wordClass, forms, audioUrl: null};
+      return {wordClass, forms, recordings: []};
     }
   }
 
-  /** Resolves to {wordClass, forms, audioUrl}, with all paradigms merged. */
-  async function getParadigm(wordId, options) {
+  async function loadCurrentParadigm(wordId, options) {
     const paradigm = await loadParadigm(wordId, options);
     if (paradigm.forms.length > 0) return paradigm;
     const replacementId = await findReplacementId(wordId, options);
     return replacementId ? loadParadigm(replacementId, options) : paradigm;
+  }
+
+  /** Resolves to {wordClass, forms, audioUrl}, with all paradigms merged. */
+  async function getParadigm(wordId, options) {
+    const {recordings, ...paradigm} = await loadCurrentParadigm(
+      wordId,
+      options,
+    );
+    const audioUrl = selectAudioUrl(
+      recordings,
+      levelIndex.peekWord(wordId)?.lemma,
+    );
+    return {...paradigm, audioUrl};
   }
 
   async function searchSenses({wordId, lemma}, options) {
@@ -105,8 +122,7 @@ export function createDictionaryService({levelIndex, ...lookupOptions}) {
     if (error?.kind === 'cancelled') throw error;
     if (details.wordId !== wordId) return getEntry(details.wordId, options);
 
-    const levelWord = levelIndex.getSnapshot()?.getWord(wordId);
-    const entry = buildEntry(details, paradigm, levelWord);
+    const entry = buildEntry(details, paradigm, levelIndex.peekWord(wordId));
     return error && entry.forms.length > 0
       ? {...entry, isPartial: true, errorKind: error.kind}
       : entry;

@@ -69,6 +69,31 @@ test.each(LOOKUPS.filter(([method]) => method !== 'searchForm'))(
   },
 );
 
+describe('an empty result', () => {
+  beforeEach(() => levelIndex.load());
+
+  test('is cached for text that is not a level word', async () => {
+    await dictionary.searchMeanings('xyzzy');
+
+    expect(await dictionary.searchMeanings('xyzzy', {cacheOnly: true})).toEqual(
+      [],
+    );
+  });
+
+  test.each([
+    ['searchMeanings', 'maja'],
+    ['searchWords', 'maja'],
+    ['searchForm', 'maja'],
+    ['getParadigm', HOUSE.wordId],
+  ])('of %s is not cached for a level word', async (method, argument) => {
+    fakeEki.setFault('emptyResult');
+    const emptyResult = await dictionary[method](argument);
+    fakeEki.setFault(null);
+
+    expect(await dictionary[method](argument)).not.toEqual(emptyResult);
+  });
+});
+
 describe('searches', () => {
   test.each(['', '*', '..', '50%', 'a/b', '\\', '😀'])(
     'send no request for %j',

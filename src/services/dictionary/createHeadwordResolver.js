@@ -4,8 +4,6 @@ import {toHeadwordPattern} from '../../linguistics/searchPattern.js';
 
 /** Returns the functions that find the current Ekilex id of a lemma. */
 export function createHeadwordResolver({searches, levelIndex}) {
-  const getLevelWord = wordId => levelIndex.getSnapshot()?.getWord(wordId);
-
   async function findHomonyms(lemma, options) {
     const words = await searches
       .searchWords(toHeadwordPattern(lemma), options)
@@ -20,8 +18,9 @@ export function createHeadwordResolver({searches, levelIndex}) {
   /** Prefers a level word with pos, then the lowest level, then the first homonym. */
   function selectHomonym(words, pos) {
     const hasPos = ({wordId}) =>
-      getLevelWord(wordId)?.posList.includes(pos) ?? false;
-    const getRank = ({wordId}) => getLevelRank(getLevelWord(wordId)?.cefr);
+      levelIndex.peekWord(wordId)?.posList.includes(pos) ?? false;
+    const getRank = ({wordId}) =>
+      getLevelRank(levelIndex.peekWord(wordId)?.cefr);
     const [word] = [...words].sort(
       (a, b) =>
         Number(hasPos(b)) - Number(hasPos(a)) ||
@@ -41,12 +40,14 @@ export function createHeadwordResolver({searches, levelIndex}) {
    * has deleted. Resolves to the id that such a word has now, else to null.
    */
   async function findReplacementId(wordId, options) {
-    const levelWord = getLevelWord(wordId);
+    const levelWord = levelIndex.peekWord(wordId);
     if (!levelWord) return null;
     const words = await findHomonyms(levelWord.lemma, options);
     if (words.some(word => word.wordId === wordId)) return null;
     // A homonym that has its own row in the lists is a different word.
-    const unlistedWords = words.filter(word => !getLevelWord(word.wordId));
+    const unlistedWords = words.filter(
+      word => !levelIndex.peekWord(word.wordId),
+    );
     return selectHomonym(unlistedWords)?.wordId ?? null;
   }
 

@@ -12,7 +12,7 @@ const RECENT_HEADWORD_COUNT = 500;
  * Returns a cached lookup for each Ekilex endpoint, and the two offline indexes
  * that those lookups keep up to date.
  */
-export function createLookups({ekilex, cache, queue, clock}) {
+export function createLookups({ekilex, levelIndex, cache, queue, clock}) {
   const formIndex = createFormIndex(cache);
   const translationIndex = createTranslationIndex(cache);
   // A paradigm does not name its headword, but an earlier result usually did.
@@ -32,10 +32,11 @@ export function createLookups({ekilex, cache, queue, clock}) {
   }
 
   function indexParadigm({forms}, wordId) {
-    const word = recentHeadwords.get(wordId) ?? {
-      wordId,
-      lemma: findCitationForm(forms),
-    };
+    const word = recentHeadwords.get(wordId) ??
+      levelIndex.peekWord(wordId) ?? {
+        wordId,
+        lemma: findCitationForm(forms),
+      };
     if (word.lemma) formIndex.addWord(word, forms);
   }
 
@@ -50,21 +51,48 @@ export function createLookups({ekilex, cache, queue, clock}) {
     return {...details, fetchedAt: new Date(clock.now()).toISOString()};
   }
 
-  const createLookup = (kind, fetchValue, onStore) =>
-    createCachedLookup({cache, queue, kind, fetchValue, onStore});
+  // Nearly every level word is a headword with forms, so an empty result for one
+  // is probably a server fault and must not hide the word for 30 days. Multiword
+  // entries often do lack forms.
+  const isSingleLevelWord = word => Boolean(word) && !word.lemma.includes(' ');
+  const isPlausibleSearch = (rows, text) =>
+    rows.length > 0 ||
+    !isSingleLevelWord(levelIndex.getSnapshot()?.findByLemma(text)[0]);
+  const isPlausibleParadigm = ({forms}, wordId) =>
+    forms.length > 0 || !isSingleLevelWord(levelIndex.peekWord(wordId));
+
+  const createLookup = options =>
+    createCachedLookup({cache, queue, ...options});
 
   return {
-    lookUpMeanings: createLookup(
-      'meanings',
-      ekilex.searchMeanings,
-      indexMeanings,
-    ),
-    lookUpWords: createLookup('words', ekilex.searchWords),
-    lookUpForm: createLookup('form', ekilex.searchForm, words =>
-      words.forEach(recordHeadword),
-    ),
-    lookUpParadigm: createLookup('paradigm', ekilex.getParadigm, indexParadigm),
-    lookUpDetails: createLookup('entry', fetchDetails, indexDetails),
+    lookUpMeanings: createLookup({
+      kind: 'meanings',
+      fetchValue: ekilex.searchMeanings,
+      shouldStore: isPlausibleSearch,
+      onStore: indexMeanings,
+    }),
+    lookUpWords: createLookup({
+      kind: 'words',
+      fetchValue: ekilex.searchWords,
+      shouldStore: isPlausibleSearch,
+    }),
+    lookUpForm: createLookup({
+      kind: 'form',
+      fetchValue: ekilex.searchForm,
+      shouldStore: isPlausibleSearch,
+      onStore: words => words.forEach(recordHeadword),
+    }),
+    lookUpParadigm: createLookup({
+      kind: 'paradigm',
+      fetchValue: ekilex.getParadigm,
+      shouldStore: isPlausibleParadigm,
+      onStore: indexParadigm,
+    }),
+    lookUpDetails: createLookup({
+      kind: 'entry',
+      fetchValue: fetchDetails,
+      onStore: indexDetails,
+    }),
     formIndex,
     translationIndex,
   };

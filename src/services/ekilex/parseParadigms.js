@@ -71,22 +71,28 @@ export function findCitationForm(forms) {
   return citationForm?.value ?? null;
 }
 
+// The body does not say which form is the headword (juuksed, not juus; mina,
+// not ma), so the audio of every possible one is kept.
+function parseRecordings(paradigms, audioBaseUrl) {
+  const rows = getFormRows(paradigms).filter(
+    row => row.audioFile && !row.questionable,
+  );
+  return CITATION_FORM_CODES.flatMap(code =>
+    rows.filter(row => row.morphCode === code),
+  ).map(({value, audioFile}) => ({
+    value,
+    url: `${audioBaseUrl}/${encodeURIComponent(audioFile)}`,
+  }));
+}
+
 /** Parses a paradigm/details body, which is [] for an unknown word id. */
 export function parseParadigmDetails(body, audioBaseUrl) {
   const paradigms = requireList(body, 'the body');
   if (paradigms.length > 0 && paradigms.every(row => !row.paradigmForms)) {
     throw new TypeError('Expected at least one paradigm to have paradigmForms');
   }
-  const {wordClass, forms} = mergeParadigms(paradigms);
-  const lemma = findCitationForm(forms);
-  const audioFile = getFormRows(paradigms).find(
-    row => row.value === lemma && row.audioFile && !row.questionable,
-  )?.audioFile;
   return {
-    wordClass,
-    forms,
-    audioUrl: audioFile
-      ? `${audioBaseUrl}/${encodeURIComponent(audioFile)}`
-      : null,
+    ...mergeParadigms(paradigms),
+    recordings: parseRecordings(paradigms, audioBaseUrl),
   };
 }

@@ -11,7 +11,7 @@ test('returns no forms for an unknown word id', () => {
   expect(parseParadigmDetails([], AUDIO_URL)).toEqual({
     wordClass: null,
     forms: [],
-    audioUrl: null,
+    recordings: [],
   });
 });
 
@@ -71,13 +71,15 @@ test('does not mark a form that another row lists as standard', () => {
 });
 
 test('takes the audio of the standard citation form', () => {
-  const {audioUrl} = parseRows(
+  const {recordings} = parseRows(
     createRow('IndPrSg1', 'laulan', {audioFile: 'present.mp3'}),
     createRow('Sup', 'laulma', {audioFile: 'rare.mp3', questionable: true}),
     createRow('Sup', 'laulma', {audioFile: 'lemma 1.mp3'}),
   );
 
-  expect(audioUrl).toBe(`${AUDIO_URL}/lemma%201.mp3`);
+  expect(recordings).toEqual([
+    {value: 'laulma', url: `${AUDIO_URL}/lemma%201.mp3`},
+  ]);
 });
 
 test('throws when no paradigm has a form list', () => {

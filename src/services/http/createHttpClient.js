@@ -26,6 +26,7 @@ export function createHttpClient({baseUrl, headers, httpAdapter, network}) {
     adapter: httpAdapter,
     timeout: TIMEOUT_MS,
     allowAbsoluteUrls: false,
+    maxRedirects: 0,
   });
 
   /**

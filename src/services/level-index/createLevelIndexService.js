@@ -77,5 +77,11 @@ export function createLevelIndexService({etlex, cache, network}) {
     if (isOnline && hasLoadFailed) load().catch(() => {});
   });
 
-  return {load, getSnapshot: store.getState, subscribe: store.subscribe};
+  return {
+    load,
+    getSnapshot: store.getState,
+    subscribe: store.subscribe,
+    /** Returns the level word, or null if it is unlisted or the index is not loaded. */
+    peekWord: wordId => store.getState()?.getWord(wordId) ?? null,
+  };
 }
