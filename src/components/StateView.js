@@ -3,10 +3,20 @@ import AppText from './AppText.js';
 import Button from './Button.js';
 import Illustration from './Illustration.js';
 
-/** An empty or error state. action holds the props of its Button; children follow it. */
-const StateView = ({icon, title, message, action, children}) => (
+/**
+ * An empty or error state. action holds the props of its Button; children
+ * follow it. isCompact omits the illustration, for the space above a keyboard.
+ */
+const StateView = ({
+  icon,
+  title,
+  message,
+  action,
+  isCompact = false,
+  children,
+}) => (
   <View style={styles.container}>
-    <Illustration icon={icon} />
+    {!isCompact && <Illustration icon={icon} />}
     <View aria-live="polite" style={styles.texts}>
       <AppText role="heading" variant="heading" style={styles.text}>
         {title}
