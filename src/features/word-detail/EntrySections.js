@@ -1,10 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button, StateView} from '../../components/index.js';
+import {Button} from '../../components/index.js';
 import {useTranslationLang} from '../../store/StoresContext.js';
 import {GAP} from '../../theme/index.js';
 import FormsSection from './FormsSection.js';
 import LookupFailure from './LookupFailure.js';
+import RemovedEntryState from './RemovedEntryState.js';
 import RussianExamples from './RussianExamples.js';
 import {selectContent} from './selectContent.js';
 import SenseList from './SenseList.js';
@@ -62,16 +63,10 @@ const EntrySections = ({detail, onOpenWord, onOpenSentence}) => {
         />
       )}
       {status === 'removed' ? (
-        <StateView
-          icon="book-remove-outline"
-          title={t('common:errors.notFound.title')}
-          message={t('removed.message')}
-          action={{
-            label: t('removed.action'),
-            icon: 'magnify',
-            onPress: () =>
-              onOpenWord({wordId: null, lemma: word.lemma, pos: word.pos}),
-          }}
+        <RemovedEntryState
+          word={word}
+          onOpenWord={onOpenWord}
+          onRetry={detail.retry}
         />
       ) : (
         <FormsSection

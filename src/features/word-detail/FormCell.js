@@ -30,6 +30,7 @@ const FormCell = ({cell, lemma, markedCode, caption, style}) => {
   return (
     <View style={style}>
       <View
+        testID="form-cell"
         accessible={hasForms}
         accessibilityLanguage="et"
         aria-selected={isMarked}

@@ -29,6 +29,7 @@ const Background = ({style}) => {
   const colors = useColors();
   return (
     <View
+      testID="sheet-background"
       style={[
         style,
         styles.background,
@@ -99,7 +100,8 @@ const ModalSheet = ({isOpen, onClose, children}) => {
 
 const styles = StyleSheet.create({
   open: {pointerEvents: 'box-none'},
-  closing: {pointerEvents: 'none'},
+  // Absorbs the second tap of a double tap.
+  closing: {pointerEvents: 'box-only'},
   background: {
     marginHorizontal: -1,
     borderWidth: 1,

@@ -18,8 +18,8 @@ function getStatus({entry, isLoading, error}, analysis, tokenStatus) {
   if (isLoading || tokenStatus === 'pending') {
     return 'loading';
   }
-  if (error?.kind === 'notFound') {
-    return analysis.wordId ? 'removed' : 'unlisted';
+  if (error?.kind === 'notFound' && analysis.wordId) {
+    return 'removed';
   }
   return error || tokenStatus === 'failed' ? 'failed' : 'unlisted';
 }

@@ -1,5 +1,10 @@
 import {parseFormList} from '../../../test/support/parseFormList.js';
-import {getFormValues, getPrincipalParts, isPluralOnly} from './forms.js';
+import {
+  findExpressionVerb,
+  getFormValues,
+  getPrincipalParts,
+  isPluralOnly,
+} from './forms.js';
 
 const getPrincipalValues = (lemma, formList) =>
   getPrincipalParts({lemma, forms: parseFormList(formList)}).map(
@@ -67,5 +72,15 @@ describe('getPrincipalParts', () => {
     ],
   ])('handles %s', (_kind, lemma, formList, expected) => {
     expect(getPrincipalValues(lemma, formList)).toEqual(expected);
+  });
+});
+
+describe('findExpressionVerb', () => {
+  test.each([
+    ['jalgu selga võtma', null, 'võtma'],
+    ['noor ema', 'nominal', null],
+    ['võtma', 'verb', null],
+  ])('for "%s" with wordClass %s returns %s', (lemma, wordClass, expected) => {
+    expect(findExpressionVerb({lemma, wordClass, pos: null})).toBe(expected);
   });
 });

@@ -1,7 +1,6 @@
+import {splitClitic} from '../analysis/splitClitic.js';
 import {parseMorphCode} from '../morphCodes.js';
 import {tokenize} from '../tokenize.js';
-
-const CLITIC_PATTERN = /[gk]i$/;
 
 function collectSpellings({lemma, forms}) {
   const values = forms
@@ -17,8 +16,7 @@ function findMatchingTokens(text, word) {
   const tokens = tokenize(text).filter(token => {
     const spelling = token.surface.toLowerCase();
     return (
-      spellings.has(spelling) ||
-      spellings.has(spelling.replace(CLITIC_PATTERN, ''))
+      spellings.has(spelling) || spellings.has(splitClitic(spelling)?.host)
     );
   });
   // Marking only some words of an expression would misrepresent it.
