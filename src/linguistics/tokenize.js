@@ -5,20 +5,20 @@ export const MAX_TEXT_LENGTH = 500;
 // Normalisation only shortens real text, so a bounded prefix is sufficient.
 const MAX_SCANNED_LENGTH = MAX_TEXT_LENGTH * 20;
 
-const ADDRESS =
-  /(?:https?:\/\/|www\.)\S*[\p{L}\d/]|[\w.+-]+@[\w-]+(?:\.[\w-]+)+/u;
+// These are strings because Babel rewrites the source of a /u literal into a
+// form that is invalid with the u flag.
+const WEB_ADDRESS = String.raw`(?:https?://|www\.)\S*[\p{L}\d/]`;
+const EMAIL_ADDRESS = String.raw`[\p{L}\d._+-]+@[\p{L}\d-]+(?:\.[\p{L}\d-]+)+`;
 // 45,60 and 15.01.2027 and 10:30 and 2-3 and 10 000.
-const NUMBER = /(?:\d{1,3}(?: \d{3})+(?!\d)|\d+)(?:[.,:/–-]\d+)*/u;
+const NUMBER = String.raw`(?:\d{1,3}(?: \d{3})+(?!\d)|\d+)(?:[.,:/\u2013-]\d+)*`;
 // e-post and Tom'ile. After a number: 5-aastane and 10ndal.
-const LETTERS = /\p{L}[\p{L}\p{M}\d]*(?:[-'’`´][\p{L}\d][\p{L}\p{M}\d]*)*/u;
-// An ellipsis, or one symbol with the rest of its emoji sequence.
-const SYMBOL =
-  /\.{2,}|[\u{1F1E6}-\u{1F1FF}]{2}|\S(?:[\p{M}\u{1F3FB}-\u{1F3FF}]|\u200D\S)*/u;
+const JOINER = "[-'’`´]";
+const LETTERS = String.raw`\p{L}[\p{L}\p{M}\d]*(?:${JOINER}[\p{L}\d][\p{L}\p{M}\d]*)*`;
+const WORD = `${WEB_ADDRESS}|${EMAIL_ADDRESS}|(?:${NUMBER}-?)?${LETTERS}`;
+// An ellipsis, a flag, or one symbol with the rest of its emoji sequence.
+const SYMBOL = String.raw`\.{2,}|[\u{1F1E6}-\u{1F1FF}]{2}|\S(?:[\p{M}\u{1F3FB}-\u{1F3FF}]|\u200D\S)*`;
 
-const TOKEN = new RegExp(
-  `(${ADDRESS.source}|(?:${NUMBER.source}-?)?${LETTERS.source})|(${NUMBER.source})|${SYMBOL.source}`,
-  'gu',
-);
+const TOKEN = new RegExp(`(${WORD})|(${NUMBER})|${SYMBOL}`, 'gu');
 
 function getTokenKind([, word, number]) {
   if (word) return 'word';

@@ -12,7 +12,7 @@ const MARKED_ENDING = new RegExp(
 // An ending follows the vowel of the genitive: Olena + le.
 const PLAIN_ENDING = new RegExp(`^(.{2,}[aeiouy])(${ENDING})$`);
 // A foreign word that ends in a consonant adds -i: Tom, Tomi, Tomile.
-const FOREIGN_STEM_VOWEL = /([bcfmqwxz]|[^n]n|ck|[cst]h|[eo]r)i$/;
+const FOREIGN_STEM_VOWEL = /([bcfmqwxz]|[^n]n|ck|[cst]h|[eo]r|[eio]v)i$/;
 
 const getSingularCode = ending =>
   findSingularCode(ending.replace(/^i/, '')) ?? 'SgG';

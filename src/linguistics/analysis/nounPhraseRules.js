@@ -26,14 +26,13 @@ const isQuantifier = reading =>
     (reading.pos === 'numeral' && !['üks', '1'].includes(reading.lemma))) &&
   (!isNominal(reading) || isNominative(reading));
 
-/** "kuus last" (six children): before a partitive, "kuus" is not "in a month". */
-export function selectQuantifierBeforePartitive(reading, {next}) {
-  return isQuantifier(reading) && canBe(next, isPartitive);
-}
-
 /** "600 eurot kuus" is "a month": "kuus" (six) would have nothing to count. */
-export function rejectNumeralAfterAmount(reading, {previous}) {
-  return reading.pos !== 'numeral' || !isLikely(previous, isPartitive);
+export function rejectNumeralAfterAmount(reading, {previous, next}) {
+  return (
+    reading.pos !== 'numeral' ||
+    !isLikely(previous, isPartitive) ||
+    canBe(next, isPartitive)
+  );
 }
 
 /** "kaks maja" (two houses), "palju raha" (much money). */
@@ -66,13 +65,26 @@ const canBeHead = reading =>
   reading.source === 'ending' ||
   (reading.pos === 'adposition' && reading.source === 'dictionary');
 
-/** "maja uks" (the door of the house): a noun before a noun is genitive. */
+// Skips adjectives and "kõige" (most).
+function findHead(word) {
+  const isAttribute = ({pos, lemma}) =>
+    ['adjective', 'ordinal'].includes(pos) || lemma === 'kõige';
+  return isLikely(word, isAttribute) ? findHead(word.next) : word;
+}
+
+/**
+ * "maja uus uks" (the new door of the house): a noun before a noun phrase is
+ * genitive, but a title before a name is not: "tädi Maali" (aunt Maali).
+ */
 export function selectGenitiveAttribute(reading, {next}) {
-  const isBeforeNoun =
-    isLikely(next, canBeHead) ||
-    (isLikely(next, ({pos}) => pos === 'adjective') &&
-      isLikely(next.next, isNoun));
-  return isGenitive(reading) && isNoun(reading) && isBeforeNoun;
+  const isTitle =
+    reading.pos === 'noun' && isLikely(next, ({pos}) => pos === 'properNoun');
+  return (
+    isGenitive(reading) &&
+    isNoun(reading) &&
+    !isTitle &&
+    isLikely(findHead(next), canBeHead)
+  );
 }
 
 /** "Meie kodu on siin" (our home is here): "meie" is "our", not "we". */

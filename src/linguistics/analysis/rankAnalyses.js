@@ -13,7 +13,6 @@ const SEGMENT_RULES = [
   verbRules.selectProhibitive,
   verbRules.selectImperativeAfterProhibitive,
   verbRules.rejectLateImperative,
-  verbRules.rejectSecondPersonWithoutPronoun,
   verbRules.rejectVerbAfterAdjective,
 ];
 
@@ -29,7 +28,6 @@ const CLAUSE_RULES = [
   adpositionRules.selectPreposition,
   adpositionRules.selectPostposition,
   adpositionRules.selectGovernedCase,
-  nounPhraseRules.selectQuantifierBeforePartitive,
   nounPhraseRules.rejectNumeralAfterAmount,
   nounPhraseRules.selectPartitiveAfterQuantifier,
   nounPhraseRules.selectAgreementWithHead,
@@ -47,6 +45,7 @@ const CLAUSE_RULES = [
   clauseRoleRules.selectPluralPredicative,
   clauseRoleRules.selectTotalObject,
   clauseRoleRules.selectPartitiveObject,
+  // Again, now that the role of each noun has decided its case.
   nounPhraseRules.selectAgreementWithHead,
   clauseRoleRules.rejectUngovernedGenitive,
   verbRules.selectPersonOfSubject,

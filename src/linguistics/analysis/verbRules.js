@@ -81,15 +81,6 @@ export function rejectLateImperative(reading, {previous}) {
   );
 }
 
-/** "Ostsin leiba ja teed" (I bought bread and tea): "teed" is not "you do". */
-export function rejectSecondPersonWithoutPronoun(reading, word) {
-  return (
-    reading.formCode !== 'IndPrSg2' ||
-    hasInClause(word, other => other.lemma === 'sina' || other.person === 2) ||
-    !hasInClause(word, isPredicate)
-  );
-}
-
 /** "Laual on sai" (bread is on the table): "sai" is not a second verb, "got". */
 export function rejectSecondFiniteVerb(reading, word) {
   // Informal text omits commas, so a second verb is likelier than a rare word.

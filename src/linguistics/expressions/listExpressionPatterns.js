@@ -22,6 +22,7 @@ const isFreeWord = createLemmaTest(
 );
 const PHRASE_START_POS = [
   'noun',
+  'properNoun',
   'adjective',
   'pronoun',
   'numeral',

@@ -5,6 +5,7 @@ import {rankAnalyses} from '../../linguistics/analysis/rankAnalyses.js';
 import {splitSegments} from '../../linguistics/analysis/splitSegments.js';
 import {rankExpressionWords} from '../../linguistics/expressions/rankExpressionWords.js';
 import {tokenize} from '../../linguistics/tokenize.js';
+import {createFrameThrottle} from './createFrameThrottle.js';
 import {createLookupFactory} from './createLookupFactory.js';
 import {createSentenceState} from './createSentenceState.js';
 import {findExpressions} from './findExpressions.js';
@@ -112,10 +113,16 @@ export function createSentenceAnalyzer({dictionary, levelIndex}) {
       lang: definitionFallbackLang,
       onFailure: state.setErrorKind,
     });
-    const reportProgress = () => onProgress?.(state.getSnapshot());
+    const progress = createFrameThrottle(() =>
+      onProgress?.(state.getSnapshot()),
+    );
 
-    reportProgress();
-    await analyzeSegments(segments, {state, createLookup, reportProgress});
+    onProgress?.(state.getSnapshot());
+    await analyzeSegments(segments, {
+      state,
+      createLookup,
+      reportProgress: progress.schedule,
+    }).finally(progress.stop);
     return {...state.getSnapshot(), isRankedByLevel: levels !== null};
   }
 
