@@ -1,48 +1,50 @@
+import {findFunctionWords} from './function-words/functionWords.js';
 import {ESTONIAN} from './languages.js';
+import {createWordSet} from './translation/tables.js';
 
 export const UNKNOWN_LANGUAGE = 'unknown';
 
 const WORD_PATTERN = /[\p{L}\p{M}]+/gu;
 const CYRILLIC_LETTER_PATTERN = /[\u0400-\u04ff]/;
 
-// Matches letters and letter sequences that the other languages of the script
-// lack. A single ä, ö or ü is no evidence: Estonian and German share them.
+// Letters, letter sequences and endings that are rare in the other languages of
+// the script. A single ä, ö or ü is no evidence: German also has them.
 const SPELLING_PATTERNS = {
-  et: /[õšž]|ää|öö|üü|ii|uu/,
+  et: /[õšž]|ää|öö|üü|ii|uu|.ih|..([aeu]b|[aeiu]ga|sid|vad|tud|nud|akse)$/,
   en: /^(th|wh)|ght/,
   fr: /[àâçéèêëîïôùûœ]|eau/,
-  de: /ß|^sch[^o]|(ung|keit|heit|lich)$/,
+  de: /ß|^sch[^o]|...(ung|keit|heit|lich)$/,
   ru: /[ыэёъ]/,
   uk: /[іїєґ]/,
 };
 
-const splitIntoSet = words => new Set(words.trim().split(/\s+/));
-
 const FREQUENT_WORDS = {
-  en: splitIntoSet(`
+  en: createWordSet(`
     the a an i you he she it we they me my your his her our their this that is
     are am was were be been do does did have has had will would can not no to
     of in on at for with from by and or but if what how up out please good`),
-  fr: splitIntoSet(`
+  fr: createWordSet(`
     le la les l un une des du de d je j tu il elle nous vous ils on me te se ma
     ta sa mon ton son ce c est suis es sont ai as a ont ne n pas et ou mais que
     qu qui dans sur pour avec en au oui merci bonjour comment`),
-  de: splitIntoSet(`
+  de: createWordSet(`
     der die das den dem des ein eine einen ich du er sie es wir ihr mein meine
     mir mich ist bin bist sind war habe hat haben nicht kein keine und oder aber
     zu in im an am auf mit von für über wie was wo ja nein bitte danke guten`),
-  ru: splitIntoSet('и что как он она они его нет да с из меня'),
-  uk: splitIntoSet('що як це вона вони ми ви ти його та й з дуже дякую'),
+  ru: createWordSet('и что как он она они его нет да с из меня'),
+  uk: createWordSet('що як це вона вони ми ви ти його та й з дуже дякую'),
 };
 
-/** Returns the words of text in lower case. */
+/** Returns the distinct words of text in lower case. */
 export function extractWords(text) {
-  return text.normalize('NFC').toLowerCase().match(WORD_PATTERN) ?? [];
+  return [...new Set(text.normalize('NFC').toLowerCase().match(WORD_PATTERN))];
 }
 
 function countEvidence(words, lang, isEstonianForm) {
   const isKnownWord = word =>
-    lang === ESTONIAN ? isEstonianForm(word) : FREQUENT_WORDS[lang].has(word);
+    lang === ESTONIAN
+      ? findFunctionWords(word).length > 0 || isEstonianForm(word)
+      : FREQUENT_WORDS[lang].has(word);
   return words.filter(
     word => SPELLING_PATTERNS[lang].test(word) || isKnownWord(word),
   ).length;

@@ -3,21 +3,29 @@ import {getGrammar} from './languages/getGrammar.js';
 import {renderSentence} from './renderSentence.js';
 import {chooseEquivalent} from './senses/chooseEquivalent.js';
 
-/**
- * Returns {text, lang} by token index. The chips of an idiom stay literal, so
- * that a learner sees what it is made of; a phrasal verb shows its meaning.
- */
+// The chips of an expression with a longer meaning keep their own glosses.
+const MAX_CHIP_MEANING_LENGTH = 20;
+
+const fitsChip = (expression, lang) =>
+  chooseEquivalent(expression, lang)?.text.length <= MAX_CHIP_MEANING_LENGTH;
+
+/** Returns {text, lang} by token index. All words of an expression share one. */
 function collectContextGlosses({tokens, expressions}, lang) {
   const {applySoundChanges} = getGrammar(lang);
-  const phrasalVerbs = expressions.filter(({kind}) => kind === 'phrasalVerb');
+  const sentence = {
+    tokens,
+    expressions: expressions.filter(expression => fitsChip(expression, lang)),
+  };
   return new Map(
-    renderSentence({tokens, expressions: phrasalVerbs}, lang)
+    renderSentence(sentence, lang)
       .flatMap(({segments = []}) => segments)
       .filter(({word, gloss}) => word?.equivalent && gloss)
-      .map(({word, gloss}) => [
-        word.index,
-        {text: applySoundChanges(gloss), lang: word.equivalent.lang},
-      ]),
+      .flatMap(({word, gloss}) =>
+        word.tokenIndexes.map(index => [
+          index,
+          {text: applySoundChanges(gloss), lang: word.equivalent.lang},
+        ]),
+      ),
   );
 }
 
@@ -31,6 +39,9 @@ function glossTokens(sentence, lang) {
   function findGloss(token, index) {
     if (token.kind !== 'word') return null;
     const gloss = glosses.get(index);
+    // A name or an address is not repeated under itself.
+    if (token.pos === 'properNoun' && gloss?.text === token.surface)
+      return null;
     const isFallback = gloss && gloss.lang !== lang;
     return (
       (isFallback ? englishGlosses.get(index) : gloss) ??
@@ -62,7 +73,8 @@ function glossExpression(expression, lang) {
 
 /**
  * Adds gloss and glossLang to tokens, and meaning and meaningLang to
- * expressions. gloss is null for numbers, punctuation and untranslated words.
+ * expressions. gloss is null for numbers, punctuation, untranslated words and
+ * names that need no translation.
  */
 export function glossSentence(analyzedSentence, lang) {
   return {

@@ -32,7 +32,7 @@ export function createTranslationService({analyzer, dictionary, levelIndex}) {
     /** Resolves to a language code or 'unknown', without a network request. */
     async detect(text) {
       const sample = text.slice(0, DETECTION_SAMPLE_LENGTH);
-      const words = [...new Set(extractWords(sample))];
+      const words = extractWords(sample);
       const results = await Promise.all(words.map(isKnownEstonianForm));
       return detectLanguage(sample, word => results[words.indexOf(word)]);
     },

@@ -28,6 +28,18 @@ const resumesAfterRelativeClause = ({previous, words}) =>
   Boolean(previous?.words[0].antecedent) &&
   !previous.previous.verb;
 
+/**
+ * In "võttis jalad selga" (took legs on the back) "jalad" is not the subject:
+ * the verb is singular, and the noun continues the verb's idiom.
+ */
+const canBeSubject = (word, verb) =>
+  !(verb.number === 'singular' && word.number === 'plural') &&
+  !(
+    word.isInExpression &&
+    verb.main.isInExpression &&
+    word.index > verb.main.index
+  );
+
 function findSubject(clause) {
   const {verb, phrases} = clause;
   const candidates = phrases.filter(
@@ -42,10 +54,8 @@ function findSubject(clause) {
   // The object of "Võta raamat" (Take the book) is also nominative.
   if (verb.person === 1 || verb.mood === 'imperative') return pronoun;
   const [first, second] = candidates;
-  // A singular verb has no plural subject: "võttis jalad" (took the legs).
-  const agreesWithVerb = ({head}) =>
-    verb.number !== 'singular' || head.number !== 'plural';
-  if (!isCopula(verb.main)) return pronoun ?? candidates.find(agreesWithVerb);
+  if (!isCopula(verb.main))
+    return pronoun ?? candidates.find(({head}) => canBeSubject(head, verb));
   // In "Mis su nimi on?" (What is your name?) the subject is "nimi".
   return second && isQuestionWord(first.head) && !first.head.concept
     ? second

@@ -1,7 +1,7 @@
 import {isCoordinator, isCopula, isVerb} from '../../analysis/readings.js';
 import {VERB_PARTICLES} from '../../function-words/adverbs.js';
 import {findMatchingRule} from '../tables.js';
-import {listPhraseWords} from './groupPhrases.js';
+import {hasCase, listPhraseWords} from './groupPhrases.js';
 import {
   hasLemma,
   isAdjective,
@@ -85,9 +85,15 @@ const SLOT_RULES = {
 };
 
 /** Returns the earlier phrase that phrase must stay next to, if any. */
-function findAnchor(phrase, previous) {
+function findAnchor(phrase, previous, phrases) {
   // ema ja isa (mother and father)
   if (phrase.firstConjunct) return phrase.firstConjunct;
+  // Kui palju sul sõpru on? (How many friends do you have?)
+  const quantity = phrases.find(({head}) =>
+    ['howMany', 'howMuch'].includes(head.concept),
+  );
+  if (quantity && phrase.head.pos === 'noun' && hasCase(phrase, 'partitive'))
+    return quantity;
   // klaas vett (a glass of water), suurem kui maja (bigger than a house)
   const isAttached =
     phrase.relation === 'measured' ||
@@ -105,7 +111,7 @@ export function assignSlots(clause) {
     const previous = phrases[index - 1];
     const slot =
       contentVerb &&
-      (findAnchor(phrase, previous)?.slot ??
+      (findAnchor(phrase, previous, phrases)?.slot ??
         findMatchingRule(SLOT_RULES, phrase, clause));
     phrase.slot = slot ?? 'rest';
     // "ja" (and) moves with the phrase after it.

@@ -76,7 +76,10 @@ const CORE_CASE_RULES = {
   // Ta on arst. (He is a doctor.) suurem kui maja (bigger than a house)
   predicate: (phrase, {verb, previous}) =>
     phrase.case === 'nominative' &&
-    (!verb || isCopula(verb) || hasLemma(previous?.head, 'kui', 'nagu')),
+    (!verb ||
+      isCopula(verb) ||
+      isAdjective(phrase.head) ||
+      hasLemma(previous?.head, 'kui', 'nagu')),
   // Ootasin kaks tundi. (I waited for two hours.)
   duration: phrase => isTimeUnit(phrase.head) && isCounted(phrase),
   object: matchAny,

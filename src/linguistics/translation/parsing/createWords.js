@@ -15,6 +15,8 @@ function createWord(token, index, tokens) {
   return {
     ...parseMorphCode(token.formCode),
     index,
+    tokenIndexes: [index],
+    isInExpression: Boolean(token.mweId),
     surface,
     kind,
     clauseIndex,
@@ -74,7 +76,7 @@ function mergeExpression(words, {tokenIndexes, lemma, senses}) {
     // A fixed form such as "tere hommikust" (good morning) has no live case.
     Object.assign(head, parseMorphCode(null), {pos: 'adverb'});
   }
-  Object.assign(head, {lemma, senses, parts: []});
+  Object.assign(head, {lemma, senses, tokenIndexes, parts: []});
   return members.filter(word => word !== head);
 }
 

@@ -6,6 +6,7 @@ import {
   isAdjective,
   isAnimate,
   isInfinitive,
+  isName,
   isPersonalPronoun,
   isQuestionWord,
   isTimeNoun,
@@ -24,6 +25,16 @@ function findExperiencer({verb, phrases, words}) {
         !isTimeNoun(phrase.head) &&
         !isOld(phrase.head),
     );
+  if (verb.main.lemma === 'saama') {
+    return phrases
+      .slice(0, 1)
+      .find(
+        phrase =>
+          hasCase(phrase, 'elative') &&
+          isAnimate(phrase.head) &&
+          !isName(phrase.head),
+      );
+  }
   if (verb.main.lemma === 'meeldima') {
     return phrases.find(phrase => hasCase(phrase, 'allative'));
   }
@@ -96,6 +107,9 @@ const IMPERSONAL_RULES = {
     (isModal(context, 'tulema') &&
       context.infinitive.nonFinite === 'infinitive') ||
     (isModal(context, 'pidama') && context.isGeneric),
+  // Temast sai arst. (He became a doctor.)
+  become: ({verb, experiencer, theme}) =>
+    verb.lemma === 'saama' && experiencer && theme,
   // Sajab lund. (Snow falls.)
   precipitate: ({verb, theme}) => verb.lemma === 'sadama' && theme,
   // Toas on laud. (There is a table in the room.)

@@ -79,6 +79,13 @@ const CONCEPT_RULES = {
       clause.verb?.mood === 'conditional' &&
       !hasLemma(clause.verb.main, 'pidama', 'võima'),
   },
+  // sama vana kui (as old as)
+  sama: {
+    equally: ({next, clause}) =>
+      Boolean(next) &&
+      isAdjective(next) &&
+      clause.words.some(word => word.lemma === 'kui'),
+  },
   // Ei, aitäh. (No, thank you.)
   ei: {no: ({clause}) => !clause.verb},
   // ei tea mitte midagi (knows nothing at all)
@@ -157,8 +164,14 @@ const CONCEPT_RULES = {
   ise: {own: followsPossessive},
 };
 
-// With these concepts a noun is translated as a fixed adverb.
-const ADVERB_CONCEPTS = ['atHome', 'atWhatTime', 'halfHourBefore', 'homeward'];
+// With these concepts a declinable word is translated as a fixed adverb.
+const ADVERB_CONCEPTS = [
+  'atHome',
+  'atWhatTime',
+  'equally',
+  'halfHourBefore',
+  'homeward',
+];
 
 /** Sets concept on each word of clause that a rule applies to. */
 export function markConcepts(clause) {

@@ -48,6 +48,11 @@ const SENTENCE_ADVERBS = createWordSet(`
   ka samuti ainult vaid isegi peaaegu tõesti tegelikult kindlasti vist ilmselt
   lihtsalt küll`);
 
+// "laua alla" is "to under the table", and "laua all" is "under the table".
+const DESTINATION_ADPOSITIONS = createWordSet(
+  'alla ette juurde kohale kätte kõrvale peale sisse taha vahele äärde',
+);
+
 export const isPersonalPronoun = word =>
   word.pos === 'pronoun' && PERSONAL_PRONOUNS.includes(word.lemma);
 
@@ -84,7 +89,7 @@ export const isTimeAdverb = word =>
 export const isNumeral = word => word.pos === 'numeral';
 export const isAdjective = word => word.pos === 'adjective';
 export const isQuantifier = word =>
-  isNumeral(word) || QUANTIFIERS.has(word.lemma);
+  isNumeral(word) || QUANTIFIERS.has(word.lemma) || word.concept === 'more';
 export const isMeasure = word => MEASURES.has(word.lemma);
 export const isDegreeAdverb = word =>
   DEGREE_ADVERBS.has(word.lemma) || word.concept === 'how';
@@ -104,6 +109,9 @@ export const isQuestionWord = word =>
   Object.hasOwn(QUESTION_ADVERBS, word.lemma) ||
   ['kes', 'mis', 'milline', 'kumb', 'missugune'].includes(word.lemma) ||
   ['how', 'howMany', 'questionParticle'].includes(word.concept);
+
+export const isDestinationAdposition = word =>
+  DESTINATION_ADPOSITIONS.has(word?.lemma);
 
 export const isNegativeWord = word =>
   ['never', 'nobody', 'nothing', 'nowhere'].includes(word.concept);

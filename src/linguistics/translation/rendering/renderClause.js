@@ -1,5 +1,10 @@
 import {isVerb} from '../../analysis/readings.js';
-import {hasLemma, isAdjective, isNegativeWord} from '../parsing/wordClasses.js';
+import {
+  hasLemma,
+  isAdjective,
+  isDestinationAdposition,
+  isNegativeWord,
+} from '../parsing/wordClasses.js';
 import {getPersonalPronoun} from '../persons.js';
 import {getEntry} from '../tables.js';
 import {chooseEquivalents} from './chooseEquivalents.js';
@@ -20,6 +25,7 @@ const isBounded = ({phrases, contentVerb}) =>
     phrase =>
       (phrase.relation === 'object' && phrase.case !== 'partitive') ||
       phrase.head.concept === 'homeward' ||
+      isDestinationAdposition(phrase.adposition) ||
       ['illative', 'allative', 'translative'].includes(phrase.case),
   );
 
@@ -34,6 +40,7 @@ function getVerbForm(clause, {person, number, gender}) {
     // "Who came?" keeps the order of a statement.
     isInverted: type === 'question' && subject?.slot !== 'questionWord',
     isSubordinate: type === 'subordinate',
+    isCondition: words[0].lemma === 'kui' && !words[0].concept,
     isPurpose: words[0].concept === 'soThat',
     isBounded: verb.main === clause.contentVerb && isBounded(clause),
     isExistential: ['have', 'exist'].includes(construction?.name),

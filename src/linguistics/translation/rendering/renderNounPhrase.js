@@ -1,27 +1,15 @@
 import {isVerb} from '../../analysis/readings.js';
 import {isPlural} from '../parsing/groupPhrases.js';
-import {hasLemma, isAnimate, isName} from '../parsing/wordClasses.js';
+import {
+  hasLemma,
+  isAnimate,
+  isDestinationAdposition,
+  isName,
+} from '../parsing/wordClasses.js';
 import {getEntry} from '../tables.js';
 import {renderNonFiniteVerb} from './renderVerb.js';
 import {renderWord} from './renderWord.js';
 import {createSegment, joinWords} from './segments.js';
-
-// These postpositions name a destination: "laua alla" (to under the table).
-// "eest" (for) and "kell" (at a time) take the same case.
-const DIRECTIONAL_POSTPOSITIONS = [
-  'alla',
-  'ette',
-  'kohale',
-  'kätte',
-  'kõrvale',
-  'peale',
-  'sisse',
-  'taha',
-  'vahele',
-  'äärde',
-  'eest',
-  'kell',
-];
 
 /** Returns the features that words agreeing with phrase take. */
 export function getAgreement(phrase, grammar) {
@@ -45,13 +33,10 @@ function getMarking({adposition, relation}, {grammar, verbRelations}) {
       verbRelations?.[relation] ?? grammar.relations[relation ?? 'adverbial']
     );
   const text = renderWord(adposition, grammar);
-  return [
-    text,
-    grammar.getPrepositionCase(
-      text,
-      DIRECTIONAL_POSTPOSITIONS.includes(adposition.lemma),
-    ),
-  ];
+  // "eest" (for) and "kell" (at a time) take the case of a destination.
+  const isDirectional =
+    isDestinationAdposition(adposition) || hasLemma(adposition, 'eest', 'kell');
+  return [text, grammar.getPrepositionCase(text, isDirectional)];
 }
 
 function renderPronoun({head}, agreement, {grammar, subjectPronoun}) {

@@ -50,6 +50,7 @@ const EVERYDAY_HINTS = {
   täitma: 'fill заполнять',
   vaatama: 'watch',
   vana: 'old старый',
+  vastuvõtt: 'reception',
   vorm: 'form',
   ütlema: 'say сказать',
 };

@@ -1,6 +1,7 @@
 /** Returns the constructions of Russian or Ukrainian, given their verbs. */
 export const createConstructions = ({
   be,
+  become,
   can,
   go,
   knowHow,
@@ -12,6 +13,7 @@ export const createConstructions = ({
   possible,
 }) => ({
   age: {verb: be, experiencer: 'recipient', theme: 'adverbial'},
+  become: {verb: become, theme: 'result'},
   can: {verb: can},
   exist: {verb: be, subject: '', theme: 'subject', negatedTheme: 'of'},
   feel: {verb: be, experiencer: 'recipient', theme: 'predicate'},

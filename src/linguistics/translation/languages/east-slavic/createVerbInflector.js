@@ -2,7 +2,11 @@ import {getPersonIndex} from '../../persons.js';
 import {joinWords} from '../../rendering/segments.js';
 import {getEntry} from '../../tables.js';
 import {replaceEnding, splitFirstWord} from '../inflection.js';
-import {findAspects, removeReflexive} from './findAspects.js';
+import {
+  findAspects,
+  looksImperfective,
+  removeReflexive,
+} from './findAspects.js';
 
 const GENDER_COLUMNS = ['masculine', 'feminine', 'neuter', 'plural'];
 const THIRD_PLURAL_COLUMN = 5;
@@ -50,11 +54,29 @@ export function createVerbInflector(tables) {
       : singular;
   }
 
-  const toPassiveParticiple = (equivalent, addEnding) =>
-    inflectVerb(removeReflexive(getAspects(equivalent).perfective), verb => {
-      const stem = replaceEnding(verb, tables.passiveStems, 0);
-      return stem && addEnding(stem);
-    });
+  /** Only a perfective has this participle: "закрыт" from "закрыть". */
+  function toPassiveParticiple(equivalent, addEnding) {
+    const {imperfective, perfective} = getAspects(equivalent);
+    if (imperfective === perfective && looksImperfective(perfective))
+      return undefined;
+    const stem = replaceEnding(
+      removeReflexive(perfective),
+      tables.passiveStems,
+      0,
+    );
+    return stem && addEnding(stem);
+  }
+
+  /** Without a participle the passive is reflexive: "запрещается". */
+  function toPassive(equivalent, form) {
+    const participle = toPassiveParticiple(
+      equivalent,
+      stem => stem + tables.passiveEndings[getGenderIndex(form)],
+    );
+    if (participle) return addCopula(participle, form);
+    const text = equivalent.text.replace(/^(\S+т[ьи])( |$)/, '$1ся$2');
+    return inflectFinite({text, values: [text]}, {...form, isPassive: false});
+  }
 
   /** "должен" and "закрыт" are not verbs: "быть" carries their tense. */
   function addCopula(predicate, form) {
@@ -73,15 +95,7 @@ export function createVerbInflector(tables) {
         predicative[getGenderIndex(form)] ?? predicative[0],
         form,
       );
-    if (form.isPassive) {
-      return addCopula(
-        toPassiveParticiple(
-          equivalent,
-          stem => stem + tables.passiveEndings[getGenderIndex(form)],
-        ),
-        form,
-      );
-    }
+    if (form.isPassive) return toPassive(equivalent, form);
     if (form.mood === 'imperative') {
       return inflectVerb(chooseAspect(equivalent, form), verb =>
         toImperative(verb, form),
@@ -131,7 +145,10 @@ export function createVerbInflector(tables) {
 
   function inflectNonFinite(equivalent, {kind, isBounded}) {
     if (kind === 'pastParticiple') {
-      return toPassiveParticiple(equivalent, tables.toLongParticiple);
+      return (
+        toPassiveParticiple(equivalent, tables.toLongParticiple) ??
+        equivalent.text
+      );
     }
     const derive = tables.fromThirdPlural[kind];
     if (!derive) return chooseAspect(equivalent, {isBounded});

@@ -1,8 +1,9 @@
-const IMPERFECTIVE_SUFFIX = /[ая]т[ьи]$/;
 // The suffix and the last consonant of the root, which may alternate.
 const PERFECTIVE_ENDING = /.(ну|[аеиіыя])?т[ьи]$/;
 
 export const removeReflexive = verb => verb.replace(/с[яь]$/, '');
+
+export const looksImperfective = verb => /[ая]т[ьи]$/.test(verb);
 
 const isReflexive = verb => removeReflexive(verb) !== verb;
 
@@ -21,8 +22,8 @@ function differsBySuffix(imperfective, perfective) {
   const stem = second.replace(PERFECTIVE_ENDING, '');
   return (
     stem.length > 1 &&
-    IMPERFECTIVE_SUFFIX.test(first) &&
-    (!IMPERFECTIVE_SUFFIX.test(second) || first.length > second.length) &&
+    looksImperfective(first) &&
+    (!looksImperfective(second) || first.length > second.length) &&
     first.startsWith(stem)
   );
 }

@@ -29,6 +29,8 @@ const SHARED_LETTERS = {
   ü: 'ю',
   ja: 'я',
   ju: 'ю',
+  jä: 'я',
+  jü: 'ю',
 };
 
 /**
@@ -44,7 +46,7 @@ export function transliterateName(name, letters) {
     .replace(/([aeouõä])i/g, '$1j')
     .replace(/ia$/, 'ija')
     .replace(
-      /j[aeu]|./g,
+      /j[aeuäü]|./g,
       (group, offset) =>
         (offset === 0 && spellings[`^${group}`]) || spellings[group],
     );

@@ -98,6 +98,7 @@ export const ENGLISH = {
     atWhatTime: 'at what time',
     calendarYear: '',
     dummySubject: 'it',
+    equally: 'as',
     everyone: 'all',
     everything: 'everything',
     genericSubject: 'one',
@@ -193,6 +194,7 @@ export const ENGLISH = {
   // to use when it has no experiencer.
   constructions: {
     age: {verb: 'be', theme: 'adverbial'},
+    become: {verb: 'become'},
     can: {verb: 'can'},
     exist: {verb: 'be', subject: 'there', theme: 'subject'},
     feel: {verb: 'be'},

@@ -79,8 +79,11 @@ function splitAuxiliary(text, form) {
 /** finite is the auxiliary, which precedes "not" and the subject of a question. */
 export function conjugateEnglishVerb({text}, form) {
   const isNegative = form.isNegative && !form.hasNegativeWord;
+  // "kui ma teaksin" is "if I knew", not "if I would know".
+  const unrealTense = form.isCondition &&
+    form.mood === 'conditional' && {mood: 'indicative', tense: 'past'};
   return {
-    ...splitAuxiliary(text, {...form, isNegative}),
+    ...splitAuxiliary(text, {...form, ...unrealTense, isNegative}),
     negation: isNegative ? 'not' : '',
   };
 }

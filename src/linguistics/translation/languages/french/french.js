@@ -106,6 +106,7 @@ export const FRENCH = {
     atWhatTime: 'à quelle heure',
     calendarYear: '',
     dummySubject: 'il',
+    equally: 'aussi',
     everyone: 'tous',
     everything: 'tout',
     genericSubject: 'on',
@@ -183,6 +184,7 @@ export const FRENCH = {
   },
   constructions: {
     age: {verb: 'avoir'},
+    become: {verb: 'devenir'},
     can: {verb: 'pouvoir'},
     exist: {verb: 'y avoir', subject: 'il'},
     feel: {verb: 'avoir'},

@@ -68,6 +68,7 @@ export const GERMAN = {
     atWhatTime: 'um wie viel Uhr',
     calendarYear: '',
     dummySubject: 'es',
+    equally: 'so',
     everyone: 'alle',
     everything: 'alles',
     genericSubject: 'man',
@@ -154,6 +155,7 @@ export const GERMAN = {
   },
   constructions: {
     age: {verb: 'sein'},
+    become: {verb: 'werden'},
     can: {verb: 'können'},
     exist: {verb: 'geben', subject: 'es'},
     feel: {verb: 'sein', experiencer: 'indirectObject'},

@@ -63,6 +63,7 @@ export const RUSSIAN = {
     atWhatTime: 'во сколько',
     calendarYear: 'год',
     dummySubject: '',
+    equally: 'настолько же',
     everyone: 'все',
     everything: 'всё',
     genericSubject: '',
@@ -145,6 +146,7 @@ export const RUSSIAN = {
   },
   constructions: createConstructions({
     be: 'быть',
+    become: 'стать',
     can: 'мочь',
     go: 'идти',
     knowHow: 'уметь',

@@ -60,6 +60,7 @@ export const UKRAINIAN = {
     atWhatTime: 'о котрій',
     calendarYear: 'рік',
     dummySubject: '',
+    equally: 'так само',
     everyone: 'усі',
     everything: 'усе',
     genericSubject: '',
@@ -142,6 +143,7 @@ export const UKRAINIAN = {
   },
   constructions: createConstructions({
     be: 'бути',
+    become: 'стати',
     can: 'могти',
     go: 'іти',
     knowHow: 'уміти',
@@ -185,4 +187,5 @@ export const UKRAINIAN = {
   adaptPronounToPreposition: text =>
     getEntry(PRONOUNS_AFTER_PREPOSITION, text) ?? text,
   spellName: name => transliterateName(name, NAME_LETTERS),
+  applySoundChanges: text => text.replace(/(^| )у (?=[аеєіїоуюя])/gi, '$1в '),
 };

@@ -1,0 +1,84 @@
+import {createSampleTranslator} from '../../../test/support/createSampleTranslator.js';
+
+const {getBreakdown} = createSampleTranslator({
+  extraEntries: `
+siil | noun | A1
+  forms: siil, siili, siili, siili, siilide, siile
+  sense: hedgehog
+
+käega lööma | verb
+  conjugation: käega + lööma
+  sense: stop caring about the outcome`,
+});
+
+async function listGlosses(text, lang) {
+  const {tokens} = await getBreakdown(text, lang);
+  return tokens.map(({gloss}) => gloss);
+}
+
+test('shows the tense of a verb and the meaning of a case ending', async () => {
+  expect(await listGlosses('Ta läks poodi')).toEqual([
+    'he/she',
+    'went',
+    'to the shop',
+  ]);
+});
+
+test('inflects glosses in the translation language', async () => {
+  expect(await listGlosses('Mul pole aega', 'ru')).toEqual([
+    'у меня',
+    'нет',
+    'времени',
+  ]);
+});
+
+test('leaves the meaning of a postposition to its own chip', async () => {
+  expect(await listGlosses('laua all')).toEqual(['table', 'under']);
+});
+
+test('leaves the negation to the chip of "ei"', async () => {
+  expect(await listGlosses('Ma ei tea')).toEqual(['I', 'not', 'know']);
+});
+
+test('divides a compound tense between its two words', async () => {
+  expect(await listGlosses('Ta on tulnud')).toEqual(['he/she', 'has', 'come']);
+});
+
+test('gives every word of an expression its meaning', async () => {
+  expect(await listGlosses('Kontsert jääb homme ära')).toEqual([
+    'concert',
+    'is cancelled',
+    'tomorrow',
+    'is cancelled',
+  ]);
+});
+
+test('keeps literal glosses when the meaning is too long for a chip', async () => {
+  expect(await listGlosses('Ta lööb käega')).toEqual([
+    'he/she',
+    'hits',
+    'with a hand',
+  ]);
+});
+
+test('gives numbers, punctuation and unknown words no gloss', async () => {
+  expect(await listGlosses('600 brrxq!')).toEqual([null, null, null]);
+});
+
+test('does not repeat a name or an address as its own gloss', async () => {
+  expect(await listGlosses('info@example.ee')).toEqual([null]);
+});
+
+test('falls back to the English gloss, with its language', async () => {
+  const {tokens} = await getBreakdown('Ma mängin siiliga', 'de');
+
+  expect(tokens[2]).toMatchObject({gloss: 'with a hedgehog', glossLang: 'en'});
+});
+
+test('falls back to the Estonian definition of an untranslated expression', async () => {
+  const {expressions} = await getBreakdown('Ta võttis jalad selga.');
+
+  expect(expressions).toMatchObject([
+    {meaning: expect.any(String), meaningLang: 'et'},
+  ]);
+});
