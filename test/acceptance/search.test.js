@@ -7,6 +7,18 @@ import {
   typeQuery,
 } from '../support/searchActions.js';
 
+// Equally good equivalents are ordered by length, so "täheldama" comes last.
+const SYNONYM_ENTRIES = [
+  'kaema',
+  'tajuma',
+  'hoomama',
+  'märkama',
+  'silmama',
+  'täheldama',
+]
+  .map(lemma => `${lemma} | verb\n  sense: see`)
+  .join('\n\n');
+
 const getRow = name => screen.getByRole('button', {name});
 const getResultList = () => screen.getByTestId('search-results');
 const listHeadings = () =>
@@ -106,6 +118,16 @@ describe('rows', () => {
     });
   });
 
+  test('beyond the fifth of a section appear after "Show more"', async () => {
+    await launchApp({extraEntries: SYNONYM_ENTRIES});
+    await typeQuery('see');
+    expect(screen.queryByText('täheldama')).not.toBeOnTheScreen();
+
+    await pressControl(/^Show more/);
+
+    expect(await screen.findByText('täheldama')).toBeOnTheScreen();
+  });
+
   test('request a gloss only after scrolling into view', async () => {
     const {fakeEki} = await launchApp();
     await typeQuery('k');
@@ -189,6 +211,14 @@ describe('no entries', () => {
     await pressControl('Try another word');
 
     expect(screen.getByText('Nothing looked up yet')).toBeOnTheScreen();
+  });
+
+  test('quotes template syntax as text', async () => {
+    await launchApp();
+
+    await typeQuery('{{}}');
+
+    expect(screen.getByText("No entries for '{{}}'")).toBeOnTheScreen();
   });
 
   test('still lets the user translate text that looks foreign', async () => {

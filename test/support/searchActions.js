@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 import {advanceTime, pressControl} from './launchApp.js';
 
 export const SEARCH_DEBOUNCE_MS = 300;
@@ -23,8 +23,13 @@ export async function typeQuery(text) {
 /** Searches for query and opens the first row whose headword is lemma. */
 export async function openWord(lemma, query = lemma) {
   await typeQuery(query);
-  const [title] = await screen.findAllByText(new RegExp(`^${lemma}[¹²³]?$`));
-  fireEvent.press(title);
+  const titlePattern = new RegExp(`^${lemma}[¹²³]?$`);
+  const rows = await screen.findAllByTestId('search-result');
+  const row = rows.find(
+    item => within(item).queryAllByText(titlePattern).length > 0,
+  );
+  if (!row) throw new Error(`No row for query "${query}" has lemma "${lemma}"`);
+  fireEvent.press(row);
   await waitForLookups();
 }
 

@@ -1,9 +1,13 @@
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {Pill} from '../../components/index.js';
 import {useTranslationLang} from '../../store/StoresContext.js';
 import {getDirectionLanguages, useDirectionName} from './useDirectionName.js';
 
 const NEXT_DIRECTIONS = {auto: 'et-x', 'et-x': 'x-et', 'x-et': 'auto'};
+
+// On a narrower window the icon would push the letter keys to another row.
+const MIN_WIDTH_FOR_ICON = 390;
 
 const formatLanguageCodes = (direction, lang) =>
   getDirectionLanguages(direction, lang).join('→').toUpperCase();
@@ -13,9 +17,11 @@ const DirectionChip = ({direction, onChange}) => {
   const {t} = useTranslation('search');
   const lang = useTranslationLang();
   const name = useDirectionName()(direction, lang);
+  const {width} = useWindowDimensions();
+  const icon = width >= MIN_WIDTH_FOR_ICON ? 'swap-horizontal' : null;
   const appearance =
     direction === 'auto'
-      ? {variant: 'tonal', icon: 'swap-horizontal', label: name}
+      ? {variant: 'tonal', icon, label: name}
       : {variant: 'primary', label: formatLanguageCodes(direction, lang)};
 
   return (

@@ -8,7 +8,7 @@ import {useOpenLookup} from './useOpenLookup.js';
 const EXAMPLE_WORD = 'sõbraga';
 const EXAMPLE_SENTENCE = 'Ma ei saa sellest aru.';
 
-const EmptyHistory = ({onTryWord}) => {
+const EmptyHistory = ({isCompact, onTryWord}) => {
   const {t} = useTranslation('search');
   const {openSentence} = useOpenLookup();
   const arrow = <Icon name="arrow-right" size={20} color="primary" />;
@@ -18,6 +18,7 @@ const EmptyHistory = ({onTryWord}) => {
       <View>
         <StateView
           icon="text-search"
+          isCompact={isCompact}
           title={t('history.empty.title')}
           message={t('history.empty.message')}
         />

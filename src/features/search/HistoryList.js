@@ -14,7 +14,7 @@ import HistoryRow from './HistoryRow.js';
 // Each swipeable row owns gesture handlers, so few are mounted off screen.
 const WINDOW_SIZE = 5;
 
-const HistoryList = ({onTryWord}) => {
+const HistoryList = ({isCompact, onTryWord}) => {
   const {t} = useTranslation('search');
   const entries = useHistoryStore(state => state.entries);
   const listRef = useRef(null);
@@ -34,7 +34,9 @@ const HistoryList = ({onTryWord}) => {
           <SectionLabel>{t('history.title')}</SectionLabel>
         ) : null
       }
-      ListEmptyComponent={<EmptyHistory onTryWord={onTryWord} />}
+      ListEmptyComponent={
+        <EmptyHistory isCompact={isCompact} onTryWord={onTryWord} />
+      }
       renderItem={({item, index}) => (
         <CardRow index={index} rowCount={entries.length}>
           <HistoryRow entry={item} />

@@ -83,7 +83,7 @@ const ResultNotices = ({
           aria-live="polite"
           variant="title"
           style={styles.noEntries}>
-          {t('noEntries.title', {query: query.term})}
+          {t('noEntries.title', {query: query.typedTerm})}
         </AppText>
       )}
     </>

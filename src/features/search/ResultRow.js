@@ -53,6 +53,7 @@ const ResultRow = ({row, term, sectionKind, lang, showsHomonymNr, isSeen}) => {
 
   return (
     <WordRow
+      testID="search-result"
       title={
         <>
           {row.form ? row.lemma : matchedText}

@@ -8,7 +8,13 @@ import {useSearchResult} from './useSearchResult.js';
 const NO_SECTIONS = [];
 
 /** Everything below the field while it has text. queryText is '' until the debounce ends. */
-const SearchResults = ({queryText, direction, isTruncated, ...actions}) => {
+const SearchResults = ({
+  queryText,
+  direction,
+  isTruncated,
+  isCompact,
+  ...actions
+}) => {
   const {
     data: result,
     error,
@@ -19,7 +25,11 @@ const SearchResults = ({queryText, direction, isTruncated, ...actions}) => {
   if (error && !isFetching) {
     return (
       <ScreenScrollView>
-        <ErrorState errorKind={error.kind} onRetry={refetch} />
+        <ErrorState
+          isCompact={isCompact}
+          errorKind={error.kind}
+          onRetry={refetch}
+        />
       </ScreenScrollView>
     );
   }
@@ -32,6 +42,7 @@ const SearchResults = ({queryText, direction, isTruncated, ...actions}) => {
       <EmptyResult
         result={result}
         direction={direction}
+        isCompact={isCompact}
         onRetry={refetch}
         {...actions}
       />

@@ -17,12 +17,16 @@ import {useSentenceSubmit} from './useSentenceSubmit.js';
 
 // Below this window height, the header and the keyboard leave no room for results.
 const MIN_HEIGHT_FOR_HEADER = 700;
+// In a lower area, as above the keyboard, an illustration would hide its own text.
+const MIN_HEIGHT_FOR_ILLUSTRATION = 400;
 
 const SearchScreen = () => {
   const inputRef = useRef(null);
   const {height} = useWindowDimensions();
   const {openSentence} = useOpenLookup();
   const [direction, setDirection] = useState('auto');
+  const [bodyHeight, setBodyHeight] = useState(height);
+  const isCompact = bodyHeight < MIN_HEIGHT_FOR_ILLUSTRATION;
   const [isEditing, startEditing] = useIsEditing();
   const [queryText, updateQuery] = useDebouncedQuery();
   const {text, isTruncated, inputProps, replaceText, insertText} =
@@ -69,18 +73,23 @@ const SearchScreen = () => {
           )}
         </View>
       </View>
-      {text.trim() ? (
-        <SearchResults
-          queryText={queryText}
-          direction={direction}
-          isTruncated={isTruncated}
-          onTranslate={translateText}
-          onClear={clearField}
-          onResetDirection={() => setDirection('auto')}
-        />
-      ) : (
-        <HistoryList onTryWord={replaceText} />
-      )}
+      <View
+        style={styles.body}
+        onLayout={event => setBodyHeight(event.nativeEvent.layout.height)}>
+        {text.trim() ? (
+          <SearchResults
+            queryText={queryText}
+            direction={direction}
+            isTruncated={isTruncated}
+            isCompact={isCompact}
+            onTranslate={translateText}
+            onClear={clearField}
+            onResetDirection={() => setDirection('auto')}
+          />
+        ) : (
+          <HistoryList isCompact={isCompact} onTryWord={replaceText} />
+        )}
+      </View>
     </Screen>
   );
 };
@@ -92,7 +101,8 @@ const styles = StyleSheet.create({
     paddingBottom: 4,
     paddingHorizontal: SCREEN_MARGIN,
   },
-  tools: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 4},
+  body: {flex: 1},
+  tools: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: 4},
   // The keys wrap to their own row when six touch targets do not fit beside the chip.
   keys: {flexGrow: 1, flexBasis: 6 * MIN_TOUCH_SIZE - 4},
 });

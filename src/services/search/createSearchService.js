@@ -1,5 +1,5 @@
-import {ESTONIAN} from '../../linguistics/languages.js';
 import {UNKNOWN_LANGUAGE} from '../../linguistics/detectLanguage.js';
+import {parseMorphCode} from '../../linguistics/morphCodes.js';
 import {parseQuery} from '../../linguistics/search/parseQuery.js';
 import {REQUEST_PRIORITY} from '../http/requestPriority.js';
 import {createSearchLookups} from './createSearchLookups.js';
@@ -41,15 +41,18 @@ export function createSearchService({
    * Resolves, with no request, to the fields of parseQuery and {detectedLang,
    * isSentence}. isSentence tells whether to offer "Translate sentence".
    */
-  async function classifyQuery(rawText, {direction = 'auto'} = {}) {
+  async function classifyQuery(rawText, {lang, direction = 'auto'}) {
     const query = parseQuery(rawText);
     const detectedLang = await translation
       .detect(query.text)
       .catch(() => UNKNOWN_LANGUAGE);
+    // Evidence of an unselected Latin language is usually chance: "ma" is French too.
+    const isForeign = [lang, 'en', ...CYRILLIC_LANGUAGES].includes(
+      detectedLang,
+    );
     const mayBeEstonian =
       direction === 'auto'
-        ? ESTONIAN_VOWELS.test(query.text) ||
-          [ESTONIAN, UNKNOWN_LANGUAGE].includes(detectedLang)
+        ? ESTONIAN_VOWELS.test(query.text) || !isForeign
         : direction === 'et-x';
     const isSentence =
       mayBeEstonian && query.wordCount >= MIN_SENTENCE_WORD_COUNT;
@@ -121,7 +124,12 @@ export function createSearchService({
       priority,
     });
     const matches = forms.filter(form => form.value === row.form);
-    return [...new Set(matches.map(form => form.code))];
+    const codes = [...new Set(matches.map(form => form.code))];
+    // Without "ei" before it, "tee" is the imperative, not the negative.
+    const positiveCodes = codes.filter(
+      code => !parseMorphCode(code).isNegative,
+    );
+    return positiveCodes.length > 0 ? positiveCodes : codes;
   }
 
   return {searchWords, isSentenceOnly, loadRowGlosses, loadRowFormCodes};

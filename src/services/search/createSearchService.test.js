@@ -24,6 +24,7 @@ describe('"Translate sentence"', () => {
   test.each([
     ['an Estonian sentence', 'Ta läks poodi ja võttis jalad selga.'],
     ['Estonian without its own letters', 'Mul pole aega.'],
+    ['Estonian that has a French word', 'Ma helistan Olenale.'],
     ['a phrase that has an entry', 'aru saama'],
     ['text in an unknown language', 'lorem ipsum'],
   ])('is offered for %s', async (_, text) => {

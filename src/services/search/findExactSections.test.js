@@ -59,6 +59,12 @@ describe('Estonian input', () => {
     expect(await services.search.loadRowFormCodes(row)).toEqual(['IndIpfSg3']);
   });
 
+  test('names "tee" as an imperative and not as a negative', async () => {
+    const row = listResultRows(await searchText('tee')).find(({form}) => form);
+
+    expect(await services.search.loadRowFormCodes(row)).toEqual(['ImpPrSg2']);
+  });
+
   test.each([
     ['an inflected phrasal verb', 'sain aru', 'aru saama'],
     ['a phrasal verb in the other order', 'aru sain', 'aru saama'],
