@@ -50,6 +50,17 @@ describe('isSendablePattern', () => {
     expect(isSendablePattern(pattern)).toBe(false);
   });
 
+  test('accepts only text that encodes to a permitted path segment', () => {
+    const unit = fc.constantFrom(...'aõ.*%/\\\n ', '\ud83d', '\ude00');
+    fc.assert(
+      fc.property(fc.string({unit}).filter(isSendablePattern), pattern => {
+        expect(encodeURIComponent(pattern)).not.toMatch(
+          /%25|%2F|%5C|%0A|^[.*]*$/,
+        );
+      }),
+    );
+  });
+
   test('rejects a pattern that is longer than any headword', () => {
     expect(isSendablePattern('a'.repeat(500))).toBe(false);
   });
