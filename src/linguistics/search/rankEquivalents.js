@@ -60,12 +60,16 @@ export function rankEquivalents(meanings, {lang, pos, getLevelWord}) {
 
   function getRankKeys({word, meaning, meaningCount}) {
     const levelWord = getLevelWord(word);
+    const levelRank = getLevelRank(levelWord?.cefr);
     return [
       !levelWord,
       Boolean(pos) && levelWord?.pos !== pos,
       -meaning.evidenceCount,
-      getLevelRank(levelWord?.cefr),
+      // A1 words have many marginal senses, so they tie with A2 words here:
+      // "turn" is "pöörama" (A2) before "minema" (A1).
+      Math.max(levelRank, getLevelRank('A2')),
       -meaningCount,
+      levelRank,
       // A compound is the narrower word: "nimi" (name) before "eesnimi".
       word.lemma.length,
     ];

@@ -3,6 +3,7 @@ import {rankEquivalents} from './rankEquivalents.js';
 const LEVEL_WORDS = {
   minema: {cefr: 'A1', pos: 'verb'},
   käima: {cefr: 'A1', pos: 'verb'},
+  kõndima: {cefr: 'A2', pos: 'verb'},
   lahkuma: {cefr: 'B1', pos: 'verb'},
   katse: {cefr: 'B1', pos: 'noun'},
 };
@@ -76,6 +77,16 @@ test('ranks words of one level by their number of matching meanings', () => {
   ];
 
   expect(rankLemmas(meanings)).toEqual(['minema', 'käima']);
+});
+
+test('ranks an A2 word with more matching meanings before an A1 word', () => {
+  const meanings = [
+    createMeaning('käima', ['go']),
+    createMeaning('kõndima', ['go']),
+    createMeaning('kõndima', ['go', 'walk']),
+  ];
+
+  expect(rankLemmas(meanings)).toEqual(['kõndima', 'käima']);
 });
 
 test('ranks the requested part of speech first', () => {
