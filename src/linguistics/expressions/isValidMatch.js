@@ -1,4 +1,9 @@
-import {isCoordinator, isCopula, isVerbParticle} from '../analysis/readings.js';
+import {
+  createLemmaTest,
+  isCoordinator,
+  isCopula,
+  isVerbParticle,
+} from '../analysis/readings.js';
 import {isTransitive} from '../analysis/verbClasses.js';
 import {
   getBestAnalysis,
@@ -9,6 +14,9 @@ import {
   isNounWord,
   isVerbWord,
 } from './clauseWords.js';
+
+// Unlike "peale" (onto), these adpositions usually say that an action is finished.
+const marksCompletion = createLemmaTest('läbi üle sisse ümber vastu kätte');
 
 /**
  * "trükkisin nime sisse" is "I typed the name in", not "I typed into the name",
@@ -41,7 +49,12 @@ function isBoundElsewhere(word, {words, verb, clause}) {
   const neighbour = clause[position === 'preposition' ? index + 1 : index - 1];
   if (words.includes(neighbour)) return false;
   if (position === 'preposition' && hasCase(neighbour, 'genitive')) return true;
-  if (position) return !isOnlyObject(neighbour, verb, clause);
+  if (position) {
+    return !(
+      marksCompletion(getBestAnalysis(word)) &&
+      isOnlyObject(neighbour, verb, clause)
+    );
+  }
   return (
     getBestAnalysis(neighbour).pos === 'numeral' && hasCase(word, 'partitive')
   );
@@ -83,28 +96,34 @@ function followsAttribute(word, {verb, clause}) {
 
 /**
  * "olema" (be) forms an expression only with a word of state, such as "rahul"
- * (content). "on kodus" (is at home) is a literal place, and in "on alles laps"
- * (is only a child) "alles" modifies the noun, unlike in "on alles" (remains).
+ * (content). "on kodus" (is at home) and "on kinni" (is closed) are literal.
  */
-function isLiteralWithCopula(word, {words, verb, clause}) {
+function isLiteralWithCopula(word, {words, verb}) {
   if (!isCopula(getBestAnalysis(verb)) || words.length > 2) return false;
   const analysis = getBestAnalysis(word);
-  if (isNounWord(word) && hasCase(word, 'inessive', 'adessive')) {
-    const isAlsoAdverb = word.analyses.some(
-      ({lemma}) => lemma === getPlainForm(word),
-    );
-    return analysis.cefr === 'A1' || !isAlsoAdverb;
-  }
-  const next = clause[clause.indexOf(word) + 1];
-  const modifiesNext =
-    next && next !== verb && getBestAnalysis(next).pos !== 'conjunction';
-  return isVerbParticle(analysis) && modifiesNext;
+  if (!isNounWord(word)) return isVerbParticle(analysis);
+  const isAlsoAdverb = word.analyses.some(
+    ({lemma}) => lemma === getPlainForm(word),
+  );
+  return (
+    hasCase(word, 'inessive', 'adessive') &&
+    (analysis.cefr === 'A1' || !isAlsoAdverb)
+  );
+}
+
+/** A particle before its verb is next to it: "ära minna", "ära ei lähe". */
+function isDetachedParticle(word, {words, verb}) {
+  return (
+    isVerbParticle(getBestAnalysis(word)) &&
+    verb.index - word.index > words.length
+  );
 }
 
 const WORD_EXCLUSIONS = [
   isBoundElsewhere,
   followsAttribute,
   isLiteralWithCopula,
+  isDetachedParticle,
 ];
 
 /**

@@ -9,6 +9,7 @@ const EXTRA_LEMMAS = [
   'magama nagu laps',
   'must leib',
   'selga võtma',
+  'vaja olema',
   'ära pidama',
   'ära sööma',
   'ära andma',
@@ -42,7 +43,7 @@ test.each([
     'Ta sööb toodud kala ära.',
     'ära sööma',
   ],
-  ['with olema', 'Raha on alles.', 'alles olema'],
+  ['with olema', 'Mul on raha vaja.', 'vaja olema'],
   ['that is a simile', 'Ta magas täna nagu laps.', 'magama nagu laps'],
   ['that is a greeting', 'Tere hommikust!', 'tere hommikust'],
   ['with no verb', 'Räägime homme nelja silma all.', 'nelja silma all'],
@@ -68,7 +69,8 @@ test.each([
   ['a word in another clause', 'Kui sa saad, on aru peas.'],
   ['a word beyond another verb', 'Ta andis loa sõita ära.'],
   ['a literal place with olema', 'Ema on kodus.'],
-  ['an adverb that modifies a noun', 'Ta on alles laps.'],
+  ['a particle with olema', 'Ta on alles laps.'],
+  ['a particle far before the verb', 'Tagasi kodus ta enam ei tule.'],
 ])('does not form an expression with %s', async (_, text) => {
   expect(await getExpressionLemmas(text)).toEqual([]);
 });

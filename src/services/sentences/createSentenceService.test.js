@@ -178,11 +178,11 @@ describe('cache', () => {
 });
 
 describe('offline', () => {
-  async function getOfflineBreakdown(cachedLemmas) {
+  async function getOfflineBreakdown(cachedLemmas, text = TEXT) {
     const {sentences, dictionary, network} = await loadSentenceServices();
     await cacheSampleWords(dictionary, cachedLemmas);
     network.setOnline(false);
-    return sentences.getBreakdown(TEXT, ENGLISH);
+    return sentences.getBreakdown(text, ENGLISH);
   }
 
   test('breaks down any form of a cached word', async () => {
@@ -194,6 +194,23 @@ describe('offline', () => {
       null,
       null,
     ]);
+  });
+
+  test.each([
+    ['with a clitic', 'teangi', 'teadma'],
+    ['that ends like a clitic', 'jõgi', 'jõgi'],
+    ['that is capitalised and has no level', 'Tohter', 'tohter'],
+    ['that is a name', 'Tallinnas', 'Tallinn'],
+  ])('finds a cached word %s', async (_, text, lemma) => {
+    const {tokens} = await getOfflineBreakdown([lemma], text);
+
+    expect(tokens[0]).toMatchObject({lemma, wordId: expect.any(Number)});
+  });
+
+  test('does not take an uncached word at the start of a sentence for a name', async () => {
+    const {tokens} = await getOfflineBreakdown([], 'Koer');
+
+    expect(tokens[0].status).toBe('failed');
   });
 
   test('gives no translation when a word is missing', async () => {

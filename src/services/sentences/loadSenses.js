@@ -1,30 +1,34 @@
 import {buildGlosses, pickGloss} from '../../linguistics/glosses.js';
+import {tolerateFailure} from './combineLookups.js';
 import {splitHeadword} from './guessCompound.js';
 
-function loadPartSenses(parts, lookup) {
-  return Promise.all(
-    parts.map(async part =>
-      part.wordId ? {...part, senses: await lookup.getSenses(part)} : part,
-    ),
+// A part that is itself a compound with no translation is replaced by its parts.
+async function loadPartSenses(parts, lookup) {
+  const loadedParts = await Promise.all(
+    parts.map(part => loadSenses(part, lookup)),
   );
+  return loadedParts.flatMap(part => part.parts ?? part);
+}
+
+async function loadHeadwordParts(lemma, lookup) {
+  return loadPartSenses(await splitHeadword(lemma, lookup), lookup);
 }
 
 /**
- * Returns analysis with its senses, or with the senses of its parts. Many
- * compounds are headwords with no translation, so those get parts too.
+ * Returns word, an analysis or a part, with its senses or those of its parts.
+ * Many compounds are headwords with no translation, so those get parts too.
  */
-export async function loadSenses(analysis, lookup) {
-  if (analysis.parts) {
-    return {...analysis, parts: await loadPartSenses(analysis.parts, lookup)};
-  }
-  if (!analysis.wordId) return analysis;
+export async function loadSenses(word, lookup) {
+  if (word.parts)
+    return {...word, parts: await loadPartSenses(word.parts, lookup)};
+  if (!word.wordId) return word;
 
-  const senses = await lookup.getSenses(analysis);
-  if (pickGloss(buildGlosses(senses), lookup.lang))
-    return {...analysis, senses};
+  const senses = await lookup.getSenses(word);
+  if (pickGloss(buildGlosses(senses), lookup.lang)) return {...word, senses};
 
-  const parts = await splitHeadword(analysis.lemma, lookup)
-    .then(result => loadPartSenses(result, lookup))
-    .catch(lookup.recordFailure);
-  return {...analysis, senses, ...(parts?.length > 0 && {parts})};
+  const parts = await tolerateFailure(
+    loadHeadwordParts(word.lemma, lookup),
+    lookup,
+  );
+  return {...word, senses, ...(parts.length > 0 && {parts})};
 }

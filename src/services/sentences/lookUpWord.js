@@ -15,6 +15,11 @@ import {splitClitic} from '../../linguistics/analysis/splitClitic.js';
 import {findFunctionWords} from '../../linguistics/function-words/functionWords.js';
 import {INDECLINABLE_CODE} from '../../linguistics/morphCodes.js';
 import {listRespellings} from '../../linguistics/search/diacritics.js';
+import {
+  findFirstResult,
+  settleAlternatives,
+  tolerateFailure,
+} from './combineLookups.js';
 import {guessCompound} from './guessCompound.js';
 import {guessDerivation} from './guessDerivation.js';
 import {lookUpForm} from './lookUpForm.js';
@@ -26,15 +31,6 @@ const isAdverb = analysis => analysis?.pos === 'adverb';
 
 const guessName = surface => guessFromEnding(surface, NAME_PROPERTIES);
 
-/** Returns the first result of steps that is not empty, or []. */
-async function findFirstResult(steps) {
-  for (const step of steps) {
-    const analyses = await step();
-    if (analyses.length > 0) return analyses;
-  }
-  return [];
-}
-
 const lookUpAnyForm = (form, lookup) =>
   findFirstResult([
     () => findFunctionWords(form),
@@ -45,10 +41,11 @@ const lookUpAnyForm = (form, lookup) =>
 async function lookUpWithClitic(form, lookup) {
   const {host, clitic} = splitClitic(form) ?? {};
   if (!host) return lookUpForm(form, lookup);
-  const [analyses, hostAnalyses] = await Promise.all([
-    lookUpForm(form, lookup),
-    lookUpAnyForm(host, lookup),
-  ]);
+
+  const [analyses, hostAnalyses] = await settleAlternatives(
+    [lookUpForm(form, lookup), lookUpAnyForm(host, lookup)],
+    lookup,
+  );
   // "kuhugi" (somewhere) is a word of its own, not "kuhu" (where) + gi.
   if (isAdverb(analyses[0]) && isAdverb(hostAnalyses[0])) return analyses;
   const cliticAnalyses = hostAnalyses
@@ -91,8 +88,8 @@ async function lookUpWordUsedAsName(surface, lookup) {
 function lookUpName(surface, lookup) {
   return findFirstResult([
     () => findGivenNames(surface),
-    () => lookUpProperNoun(surface, lookup),
-    () => lookUpWordUsedAsName(surface, lookup),
+    () => tolerateFailure(lookUpProperNoun(surface, lookup), lookup),
+    () => tolerateFailure(lookUpWordUsedAsName(surface, lookup), lookup),
     () => guessName(surface),
   ]);
 }
@@ -103,13 +100,14 @@ const excludesName = ({cefr, pos, formCode}) =>
 
 // At the start of a sentence or in upper case, a capital letter tells nothing.
 async function lookUpCapitalizedWord(surface, lookup) {
-  const analyses = await lookUpWithClitic(surface.toLowerCase(), lookup);
-  const names = await findFirstResult([
+  const wordRequest = lookUpWithClitic(surface.toLowerCase(), lookup);
+  const analyses = await tolerateFailure(wordRequest, lookup);
+  const nameRequest = findFirstResult([
     () => findGivenNames(surface),
     () =>
       analyses.some(excludesName) ? [] : lookUpProperNoun(surface, lookup),
   ]);
-  return [...names, ...analyses];
+  return (await settleAlternatives([nameRequest, wordRequest], lookup)).flat();
 }
 
 /** Returns the analyses of a word, most likely first, ignoring context. */

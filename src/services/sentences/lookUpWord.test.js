@@ -59,6 +59,14 @@ describe('compounds', () => {
     });
   });
 
+  test('splits a part that has no translation', async () => {
+    expect(await getPartLemmas('Teen [kooli-kodutööd].')).toEqual([
+      'kool',
+      'kodu',
+      'töö',
+    ]);
+  });
+
   test('gives parts to a headword that has no translation', async () => {
     expect(await getPartLemmas('Teen [kodutööd].')).toEqual(['kodu', 'töö']);
   });
