@@ -40,8 +40,9 @@ function glossTokens(sentence, lang) {
     if (token.kind !== 'word') return null;
     const gloss = glosses.get(index);
     // A name or an address is not repeated under itself.
-    if (token.pos === 'properNoun' && gloss?.text === token.surface)
+    if (token.pos === 'properNoun' && gloss?.text === token.surface) {
       return null;
+    }
     const isFallback = gloss && gloss.lang !== lang;
     return (
       (isFallback ? englishGlosses.get(index) : gloss) ??

@@ -26,8 +26,9 @@ function replacesItsWords(expression, lang) {
 
 /** "Ma tean, et..." (I know that...), "Ma tean, kus..." (I know where...). */
 function isCommaBeforeComplement({punctuation}, next) {
-  if (punctuation?.surface !== ',' || next?.type !== 'subordinate')
+  if (punctuation?.surface !== ',' || next?.type !== 'subordinate') {
     return false;
+  }
   const [opener] = next.words;
   return (
     opener.hasSpaceBefore &&

@@ -23,7 +23,7 @@ const DEFAULT_GRAMMAR = {
   toSuperlative: keepText,
   getGender: () => 'masculine',
   getPrepositionCase: () => 'prepositional',
-  /** 'determiner' (Mari's car), 'attribute' (car door) or 'complement' (of the car). */
+  /** 'determiner' (Mari's), 'attribute' (car door), 'complement' (of a car). */
   getPossessorStyle: () => 'complement',
   /** Returns the agreement of a noun that follows the quantifier. */
   applyQuantifier: agreement => agreement,
@@ -37,10 +37,23 @@ const DEFAULT_GRAMMAR = {
   applySoundChanges: keepText,
 };
 
+/** These relations need no preposition. A table may override them. */
+const CORE_RELATIONS = {
+  subject: ['', 'nominative'],
+  predicate: ['', 'nominative'],
+  object: ['', 'accusative'],
+  indirectObject: ['', 'dative'],
+  adverbial: ['', 'accusative'],
+};
+
 const GRAMMARS = Object.fromEntries(
   [ENGLISH, RUSSIAN, UKRAINIAN, FRENCH, GERMAN].map(table => [
     table.lang,
-    {...DEFAULT_GRAMMAR, ...table},
+    {
+      ...DEFAULT_GRAMMAR,
+      ...table,
+      relations: {...CORE_RELATIONS, ...table.relations},
+    },
   ]),
 );
 

@@ -54,8 +54,9 @@ function findSubject(clause) {
   // The object of "Võta raamat" (Take the book) is also nominative.
   if (verb.person === 1 || verb.mood === 'imperative') return pronoun;
   const [first, second] = candidates;
-  if (!isCopula(verb.main))
+  if (!isCopula(verb.main)) {
     return pronoun ?? candidates.find(({head}) => canBeSubject(head, verb));
+  }
   // In "Mis su nimi on?" (What is your name?) the subject is "nimi".
   return second && isQuestionWord(first.head) && !first.head.concept
     ? second
@@ -101,7 +102,7 @@ function linkConjuncts(phrases) {
 
 function applyConstruction({construction, verb, words}, grammar) {
   const {name, experiencer, theme} = construction;
-  const pattern = grammar.constructions[name];
+  const pattern = grammar.constructionPatterns[name] ?? {};
   if (experiencer) experiencer.relation = pattern.experiencer ?? 'subject';
   if (theme) {
     theme.relation =
@@ -121,7 +122,7 @@ function promoteObjectToSubject({verb, phrases, contentVerb}) {
 
 /** Sets relation on each nominal phrase of clause that has no adposition. */
 export function assignRelations(clause, grammar) {
-  if (clause.construction && 'theme' in clause.construction) {
+  if (clause.construction?.replacesSubject) {
     applyConstruction(clause, grammar);
   } else {
     const subject = findSubject(clause);

@@ -92,8 +92,9 @@ function findAnchor(phrase, previous, phrases) {
   const quantity = phrases.find(({head}) =>
     ['howMany', 'howMuch'].includes(head.concept),
   );
-  if (quantity && phrase.head.pos === 'noun' && hasCase(phrase, 'partitive'))
+  if (quantity && phrase.head.pos === 'noun' && hasCase(phrase, 'partitive')) {
     return quantity;
+  }
   // klaas vett (a glass of water), suurem kui maja (bigger than a house)
   const isAttached =
     phrase.relation === 'measured' ||
@@ -115,7 +116,8 @@ export function assignSlots(clause) {
         findMatchingRule(SLOT_RULES, phrase, clause));
     phrase.slot = slot ?? 'rest';
     // "ja" (and) moves with the phrase after it.
-    if (previous && isCoordinator(previous.head) && index > 1)
+    if (previous && isCoordinator(previous.head) && index > 1) {
       previous.slot = phrase.slot;
+    }
   });
 }

@@ -18,13 +18,14 @@ export const isNeedWord = word => hasLemma(word, 'vaja', 'tarvis');
 
 /** The person in "mul on" (at me is) and "mulle meeldib" (to me pleases). */
 function findExperiencer({verb, phrases, words}) {
-  if (words.some(isOld))
+  if (words.some(isOld)) {
     return phrases.find(
       phrase =>
         hasCase(phrase, 'nominative') &&
         !isTimeNoun(phrase.head) &&
         !isOld(phrase.head),
     );
+  }
   if (verb.main.lemma === 'saama') {
     return phrases
       .slice(0, 1)
@@ -51,8 +52,9 @@ function findTheme({verb, phrases, words}, experiencer) {
   if (
     words.some(isInfinitive) &&
     (!isCopula(verb.main) || words.some(isNeedWord))
-  )
+  ) {
     return undefined;
+  }
   const candidates = phrases.filter(
     phrase =>
       phrase !== experiencer && hasCase(phrase, 'nominative', 'partitive'),
@@ -72,8 +74,9 @@ function isExistential({verb, theme, phrases}) {
     !theme ||
     isQuestionWord(theme.head) ||
     isPersonalPronoun(theme.head)
-  )
+  ) {
     return false;
+  }
   if (phrases.some(({head}) => isAdjective(head))) return false;
   return (
     theme.case === 'partitive' ||
@@ -148,9 +151,9 @@ const isGeneric = ({verb, phrases, previous}) =>
   !phrases.some(phrase => hasCase(phrase, 'nominative'));
 
 /**
- * Returns {name, isModal, experiencer, theme} if clause has a pattern that
- * cannot be translated word by word, else null. name is a key of each
- * language's constructions table.
+ * Returns {name, isModal, replacesSubject, experiencer, theme} if clause has a
+ * pattern that cannot be translated word by word, else null. name is a key of
+ * each language's constructionVerbs table.
  */
 export function findConstruction(clause) {
   if (!clause.verb) return null;
@@ -170,10 +173,17 @@ export function findConstruction(clause) {
     return {
       name,
       isModal: name === 'necessary',
+      replacesSubject: true,
       experiencer,
       theme: context.theme,
     };
   }
   const modalName = findMatchingRule(MODAL_RULES, context);
-  return modalName ? {name: modalName, isModal: true} : null;
+  return modalName
+    ? {
+        name: modalName,
+        isModal: true,
+        replacesSubject: ['permitted', 'possible'].includes(modalName),
+      }
+    : null;
 }

@@ -53,12 +53,14 @@ const isIndeclinableModifier = word =>
 
 function modifiesHead(word, head) {
   // "mis kell" (at what time), "pool kaheksa" (half past seven)
-  if (head.concept === 'atWhatTime' || word.concept === 'halfHourBefore')
+  if (head.concept === 'atWhatTime' || word.concept === 'halfHourBefore') {
     return true;
+  }
   if (!takesModifiers(head)) return false;
   // In "Mari Tammele" only the last name is declined.
-  if (isName(word))
+  if (isName(word)) {
     return isName(head) && [null, 'nominative'].includes(word.case);
+  }
   if (word.concept === 'own' || isIndeclinableModifier(word)) return true;
   return isModifier(word) && !isNumeral(word) && agreesWith(word, head);
 }

@@ -31,9 +31,9 @@ function splitRuns(words) {
 function groupPhrasesAroundVerb({words, verb}) {
   const spans = [[]];
   for (const word of words) {
-    if ([verb?.negator, verb?.auxiliary, verb?.main].includes(word))
+    if ([verb?.negator, verb?.auxiliary, verb?.main].includes(word)) {
       spans.push([]);
-    else spans.at(-1).push(word);
+    } else spans.at(-1).push(word);
   }
   return spans.flatMap(groupPhrases);
 }

@@ -41,7 +41,7 @@ export function chooseEquivalents(clause, grammar) {
   }
   if (construction) {
     verb.main.equivalent = createEquivalent(
-      grammar.constructions[construction.name].verb,
+      grammar.constructionVerbs[construction.name],
       grammar,
     );
   }

@@ -48,36 +48,33 @@ function getVerbForm(clause, {person, number, gender}) {
   };
 }
 
+/** In "Maja on suur" (the house is big) the adjective agrees with the subject. */
+function getPredicateAgreement(phrase, {clause, subject}) {
+  const isPredicate =
+    phrase.case === 'nominative' || phrase.relation === 'result';
+  if (!isPredicate || !isAdjective(phrase.head)) return undefined;
+  const describesNoun = clause.subject?.head.pos === 'noun';
+  return {
+    ...subject,
+    isImpersonal: subject.gender === 'neuter' && !describesNoun,
+  };
+}
+
+function renderVerbPhrase({head}, {grammar, clause}) {
+  const followsModal =
+    clause.construction?.isModal || hasLemma(clause.verb?.main, 'laskma');
+  const form = {followsModal, isBounded: isBounded(clause)};
+  return [createSegment(renderNonFiniteVerb(head, grammar, form), head)];
+}
+
 function renderPhrase(phrase, context) {
-  const {grammar, clause, subject} = context;
+  const {grammar, clause} = context;
   const {head, modifiers} = phrase;
   if (phrase.isNominal) {
-    // In "Maja on suur" (the house is big) the adjective describes the subject.
-    const agreement =
-      isAdjective(head) &&
-      (phrase.case === 'nominative' || phrase.relation === 'result')
-        ? {
-            ...subject,
-            isImpersonal:
-              subject.gender === 'neuter' &&
-              clause.subject?.head.pos !== 'noun',
-          }
-        : undefined;
+    const agreement = getPredicateAgreement(phrase, context);
     return renderNounPhrase({...phrase, agreement}, context);
   }
-  if (isVerb(head)) {
-    const followsModal =
-      clause.construction?.isModal || hasLemma(clause.verb?.main, 'laskma');
-    return [
-      createSegment(
-        renderNonFiniteVerb(head, grammar, {
-          followsModal,
-          isBounded: isBounded(clause),
-        }),
-        head,
-      ),
-    ];
-  }
+  if (isVerb(head)) return renderVerbPhrase(phrase, context);
   const segments = [...modifiers, head].map(word =>
     createSegment(renderWord(word, grammar), word),
   );

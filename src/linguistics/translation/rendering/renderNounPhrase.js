@@ -28,10 +28,11 @@ export function getAgreement(phrase, grammar) {
 
 /** Returns [preposition, case] in the target language. */
 function getMarking({adposition, relation}, {grammar, verbRelations}) {
-  if (!adposition)
+  if (!adposition) {
     return (
       verbRelations?.[relation] ?? grammar.relations[relation ?? 'adverbial']
     );
+  }
   const text = renderWord(adposition, grammar);
   // "eest" (for) and "kell" (at a time) take the case of a destination.
   const isDirectional =
@@ -40,8 +41,9 @@ function getMarking({adposition, relation}, {grammar, verbRelations}) {
 }
 
 function renderPronoun({head}, agreement, {grammar, subjectPronoun}) {
-  if (head.lemma === 'ise' && grammar.reflexives)
+  if (head.lemma === 'ise' && grammar.reflexives) {
     return grammar.reflexives[subjectPronoun];
+  }
   const forms = getEntry(grammar.pronouns, head.concept ?? head.lemma)?.split(
     ' ',
   );
@@ -99,8 +101,9 @@ function renderHead(phrase, agreement, preposition, context) {
   const text =
     renderPronoun(phrase, agreement, context) ??
     renderWord(phrase.head, grammar, agreement);
-  if (phrase.possessorStyle === 'determiner')
+  if (phrase.possessorStyle === 'determiner') {
     return grammar.markPossessor(text);
+  }
   return preposition && phrase.head.pos === 'pronoun'
     ? grammar.adaptPronounToPreposition(text)
     : text;

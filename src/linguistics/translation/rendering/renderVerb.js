@@ -35,8 +35,9 @@ export function renderNonFiniteVerb(
 
 /** Returns any of {negationPrefix, finite, negation, reflexive, main}. */
 function conjugate({equivalent, surface}, form, grammar) {
-  if (equivalent?.lang === grammar.lang)
+  if (equivalent?.lang === grammar.lang) {
     return grammar.conjugate(equivalent, form);
+  }
   const negation = form.isNegative
     ? {...grammar.negation, ...(form.hasNegativeWord && {negation: ''})}
     : {};

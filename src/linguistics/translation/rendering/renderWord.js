@@ -100,8 +100,9 @@ function inflectEquivalent(word, {text, lang, isUninflected}, agreement) {
     isUninflected ||
     word.source === 'number' ||
     word.pos === 'adverb'
-  )
+  ) {
     return text;
+  }
   const {inflectNoun, inflectModifier} = getGrammar(lang);
   return isNoun(word)
     ? inflectNoun(text, agreement)

@@ -29,8 +29,9 @@ const IMPERSONAL_FEATURES = {person: 3, number: 'singular', gender: 'neuter'};
 /** Estonian omits a subject that the verb ending or an earlier clause shows. */
 function inferSubject(clause, grammar) {
   const {verb, type, words} = clause;
-  if (verb.isImpersonal)
+  if (verb.isImpersonal) {
     return {...IMPERSONAL_FEATURES, ...grammar.impersonalSubject};
+  }
 
   const verbFeatures = {
     person: verb.person ?? 2,
@@ -70,12 +71,14 @@ function inferSubject(clause, grammar) {
  */
 export function resolveSubject(clause, grammar) {
   const {subject, construction, verb} = clause;
-  const text =
-    construction && !construction.experiencer
-      ? grammar.constructions[construction.name].subject
-      : undefined;
-  if (subject) return {...describePhrase(subject, grammar), text};
-  if (!verb || construction?.experiencer || text !== undefined)
-    return {...IMPERSONAL_FEATURES, text};
+  const fixedText = grammar.constructionPatterns[construction?.name]?.subject;
+  if (subject) return {...describePhrase(subject, grammar), text: fixedText};
+  if (!verb || construction?.experiencer) return IMPERSONAL_FEATURES;
+  if (construction?.replacesSubject) {
+    return {
+      ...IMPERSONAL_FEATURES,
+      text: fixedText ?? grammar.words.genericSubject,
+    };
+  }
   return inferSubject(clause, grammar);
 }

@@ -57,8 +57,9 @@ export function createVerbInflector(tables) {
   /** Only a perfective has this participle: "закрыт" from "закрыть". */
   function toPassiveParticiple(equivalent, addEnding) {
     const {imperfective, perfective} = getAspects(equivalent);
-    if (imperfective === perfective && looksImperfective(perfective))
+    if (imperfective === perfective && looksImperfective(perfective)) {
       return undefined;
+    }
     const stem = replaceEnding(
       removeReflexive(perfective),
       tables.passiveStems,
@@ -90,11 +91,12 @@ export function createVerbInflector(tables) {
     const predicative = getEntry(tables.predicatives, equivalent.text)?.split(
       ' ',
     );
-    if (predicative)
+    if (predicative) {
       return addCopula(
         predicative[getGenderIndex(form)] ?? predicative[0],
         form,
       );
+    }
     if (form.isPassive) return toPassive(equivalent, form);
     if (form.mood === 'imperative') {
       return inflectVerb(chooseAspect(equivalent, form), verb =>

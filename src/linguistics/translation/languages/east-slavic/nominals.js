@@ -58,8 +58,9 @@ export function createQuantifierRule(agreementAfterFew) {
   return (agreement, quantifierLemma) => {
     const digits = SMALL_NUMBERS[quantifierLemma] ?? quantifierLemma;
     if (/(^|[^1])1$/.test(digits)) return {...agreement, number: 'singular'};
-    if (!['nominative', 'accusative'].includes(agreement.case))
+    if (!['nominative', 'accusative'].includes(agreement.case)) {
       return agreement;
+    }
     return /(^|[^1])[234]$/.test(digits)
       ? {...agreement, ...agreementAfterFew}
       : {...agreement, case: 'genitive'};

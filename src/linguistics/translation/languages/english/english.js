@@ -137,11 +137,8 @@ export const ENGLISH = {
 
   // Relation of chooseRelation.js -> [preposition, case].
   relations: {
-    subject: ['', 'nominative'],
     predicate: NO_PREPOSITION,
-    object: NO_PREPOSITION,
     indirectObject: ['to'],
-    adverbial: NO_PREPOSITION,
     result: NO_PREPOSITION,
     about: ['about'],
     among: ['of'],
@@ -189,26 +186,31 @@ export const ENGLISH = {
     wait: {object: ['for']},
   },
 
-  // Construction of findConstruction.js -> its verb, the relations of its
-  // experiencer (default: subject) and theme (default: object), and the subject
-  // to use when it has no experiencer.
-  constructions: {
-    age: {verb: 'be', theme: 'adverbial'},
-    become: {verb: 'become'},
-    can: {verb: 'can'},
-    exist: {verb: 'be', subject: 'there', theme: 'subject'},
-    feel: {verb: 'be'},
-    have: {verb: 'have'},
-    knowHow: {verb: 'can'},
-    like: {verb: 'like'},
-    may: {verb: 'may'},
-    must: {verb: 'must'},
-    necessary: {verb: 'must', subject: 'one'},
-    need: {verb: 'need', subject: 'one'},
-    needNot: {verb: 'have to'},
-    permitted: {verb: 'may', subject: 'one'},
-    possible: {verb: 'can', subject: 'one'},
-    precipitate: {verb: 'fall', theme: 'subject'},
+  // Construction of findConstruction.js -> its verb.
+  constructionVerbs: {
+    age: 'be',
+    become: 'become',
+    can: 'can',
+    exist: 'be',
+    feel: 'be',
+    have: 'have',
+    knowHow: 'can',
+    like: 'like',
+    may: 'may',
+    must: 'must',
+    necessary: 'must',
+    need: 'need',
+    needNot: 'have to',
+    permitted: 'may',
+    possible: 'can',
+    precipitate: 'fall',
+  },
+  // Construction -> the relations of its experiencer (default: subject) and
+  // theme (default: object), and a fixed subject word.
+  constructionPatterns: {
+    age: {theme: 'adverbial'},
+    exist: {subject: 'there', theme: 'subject'},
+    precipitate: {theme: 'subject'},
   },
 
   impersonalSubject: {text: 'people', number: 'plural'},

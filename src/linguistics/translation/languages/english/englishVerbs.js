@@ -45,8 +45,9 @@ function findModalForm(text, {mood, tense, isPerfect, isNegative, isInverted}) {
 /** Returns the bare infinitive with its auxiliaries: "have been built". */
 function addAuxiliaries(text, {isPassive, isState, isProgressive, isPerfect}) {
   if (isProgressive) return `be ${toPresentParticiple(text)}`;
-  if (isPassive || isState)
+  if (isPassive || isState) {
     return text.startsWith('be ') ? text : `be ${toPastParticiple(text)}`;
+  }
   return isPerfect ? `have ${toPastParticiple(text)}` : text;
 }
 
@@ -69,8 +70,9 @@ function splitAuxiliary(text, form) {
       getPersonIndex(form),
     );
   const [first, rest] = splitFirstWord(infinitive);
-  if (first === 'be' || isPerfect)
+  if (first === 'be' || isPerfect) {
     return {finite: inflectFinite(first), main: rest};
+  }
   return isNegative || isInverted
     ? {finite: inflectFinite('do'), main: infinitive}
     : {main: inflectFinite(infinitive)};
@@ -91,8 +93,9 @@ export function conjugateEnglishVerb({text}, form) {
 export function inflectEnglishNonFinite({text}, {kind, followsModal}) {
   const verb = paraphraseModal(text);
   if (kind === 'infinitive') return followsModal ? verb : `to ${verb}`;
-  if (kind === 'pastParticiple')
+  if (kind === 'pastParticiple') {
     return toPastParticiple(verb).replace(/^been /, '');
+  }
   return joinWords(
     kind === 'negativeGerund' && 'without',
     toPresentParticiple(verb),

@@ -84,8 +84,9 @@ function inflectSimpleTense(verb, form) {
     const stem = getForm(verb, FUTURE_STEM_COLUMN);
     return stem ? stem + IMPERFECT_ENDINGS[personIndex] : verb;
   }
-  if (form.tense === 'past')
+  if (form.tense === 'past') {
     return IMPERFECT_STEMS[verb] + IMPERFECT_ENDINGS[personIndex];
+  }
   const present = getForm(verb, personIndex) ?? verb;
   return form.mood === 'imperative' && form.number === 'singular'
     ? present.replace(/([ae])s$/, '$1')
@@ -124,7 +125,8 @@ export function conjugateFrenchVerb({text}, form) {
 }
 
 export function inflectFrenchNonFinite({text}, {kind}) {
-  if (kind === 'pastParticiple')
+  if (kind === 'pastParticiple') {
     return getForm(text, PARTICIPLE_COLUMN) ?? text;
+  }
   return kind === 'negativeGerund' ? `sans ${text}` : text;
 }

@@ -84,8 +84,9 @@ export const GERMAN_NEGATION = {negation: 'nicht'};
 
 /** Adds an ending that starts with s or t: "arbeit" + "e" + "t", "lies" + "t". */
 function addEnding(stem, ending) {
-  if (/([dt]|[^aeiouäöüylrhmn][mn]|chn)$/.test(stem))
+  if (/([dt]|[^aeiouäöüylrhmn][mn]|chn)$/.test(stem)) {
     return `${stem}e${ending}`;
+  }
   return /[sßz]$/.test(stem) ? stem + ending.replace(/^s/, '') : stem + ending;
 }
 
@@ -154,12 +155,14 @@ function inflectSimpleTense({prefix, present, past, subjunctive}, form) {
   const personIndex = getPersonIndex(
     form.number === 'plural' && form.person === 2 ? {...form, person: 3} : form,
   );
-  if (form.mood === 'conditional')
+  if (form.mood === 'conditional') {
     return prefix + addPastEnding(subjunctive, personIndex);
+  }
   if (form.tense === 'past') return prefix + addPastEnding(past, personIndex);
   if (form.mood !== 'imperative') return prefix + present[personIndex];
-  if (form.number === 'plural')
+  if (form.number === 'plural') {
     return `${prefix}${present[personIndex]} ${form.person === 1 ? 'wir' : 'Sie'}`;
+  }
   // A change from e to i is kept: "gib", but "fahre".
   return (
     prefix +
@@ -184,8 +187,9 @@ function splitAuxiliary(text, form) {
       main: joinWords(verb.complement, verb.participle),
     };
   }
-  if (form.mood === 'conditional' && !verb.subjunctive)
+  if (form.mood === 'conditional' && !verb.subjunctive) {
     return {finite: inflectAuxiliary('werden'), main: text};
+  }
   const finite = inflectSimpleTense(verb, form);
   // "er steht auf", but "dass er aufsteht"
   return form.isSubordinate

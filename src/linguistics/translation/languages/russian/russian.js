@@ -1,4 +1,4 @@
-import {createConstructions} from '../east-slavic/createConstructions.js';
+import {SLAVIC_CONSTRUCTION_PATTERNS} from '../east-slavic/constructionPatterns.js';
 import {createQuantifierRule, SLAVIC_CASES} from '../east-slavic/nominals.js';
 import {transliterateName} from '../east-slavic/transliterateName.js';
 import {createPrepositionRule, parseSlotOrder} from '../inflection.js';
@@ -100,11 +100,6 @@ export const RUSSIAN = {
     yet: 'ещё',
   },
   relations: {
-    subject: ['', 'nominative'],
-    predicate: ['', 'nominative'],
-    object: ['', 'accusative'],
-    indirectObject: ['', 'dative'],
-    adverbial: ['', 'accusative'],
     result: ['', 'instrumental'],
     about: ['о', 'prepositional'],
     among: ['из', 'genitive'],
@@ -144,19 +139,25 @@ export const RUSSIAN = {
     помогать: {object: ['', 'dative']},
     спрашивать: {fromPerson: ['у', 'genitive']},
   },
-  constructions: createConstructions({
-    be: 'быть',
+  constructionVerbs: {
+    age: 'быть',
     become: 'стать',
     can: 'мочь',
-    go: 'идти',
+    exist: 'быть',
+    feel: 'быть',
+    have: 'быть',
     knowHow: 'уметь',
     like: 'нравиться',
     may: 'иметь право',
     must: 'должен',
+    necessary: 'нужен',
     need: 'нужен',
-    obliged: 'обязан',
+    needNot: 'обязан',
+    permitted: 'можно',
     possible: 'можно',
-  }),
+    precipitate: 'идти',
+  },
+  constructionPatterns: SLAVIC_CONSTRUCTION_PATTERNS,
   impersonalSubject: {number: 'plural'},
   negation: {negationPrefix: 'не'},
   getSlotOrder: clause =>

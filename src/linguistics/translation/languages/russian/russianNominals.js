@@ -72,8 +72,9 @@ const UNINFLECTED_WORD = /[^а-яё]$|^[А-Я].*[еиоуыэю]$|[ую]$|ые$/
 let engine;
 
 function declineNoun(noun, {case: caseName, number, gender, isAnimate}) {
-  if (INDECLINABLE_NOUNS.has(noun) || UNINFLECTED_WORD.test(noun))
+  if (INDECLINABLE_NOUNS.has(noun) || UNINFLECTED_WORD.test(noun)) {
     return undefined;
+  }
   engine ??= new RussianNouns.Engine();
   const lemma = RussianNouns.createLemma({
     text: noun,

@@ -1,5 +1,5 @@
 import {getEntry} from '../../tables.js';
-import {createConstructions} from '../east-slavic/createConstructions.js';
+import {SLAVIC_CONSTRUCTION_PATTERNS} from '../east-slavic/constructionPatterns.js';
 import {createQuantifierRule, SLAVIC_CASES} from '../east-slavic/nominals.js';
 import {transliterateName} from '../east-slavic/transliterateName.js';
 import {createPrepositionRule, parseSlotOrder} from '../inflection.js';
@@ -97,11 +97,6 @@ export const UKRAINIAN = {
     yet: 'ще',
   },
   relations: {
-    subject: ['', 'nominative'],
-    predicate: ['', 'nominative'],
-    object: ['', 'accusative'],
-    indirectObject: ['', 'dative'],
-    adverbial: ['', 'accusative'],
     result: ['', 'instrumental'],
     about: ['про', 'accusative'],
     among: ['з', 'genitive'],
@@ -141,19 +136,25 @@ export const UKRAINIAN = {
     дякувати: {object: ['', 'dative']},
     питати: {fromPerson: ['у', 'genitive']},
   },
-  constructions: createConstructions({
-    be: 'бути',
+  constructionVerbs: {
+    age: 'бути',
     become: 'стати',
     can: 'могти',
-    go: 'іти',
+    exist: 'бути',
+    feel: 'бути',
+    have: 'бути',
     knowHow: 'уміти',
     like: 'подобатися',
     may: 'мати право',
     must: 'повинен',
+    necessary: 'потрібен',
     need: 'потрібен',
-    obliged: 'зобовʼязаний',
+    needNot: 'зобовʼязаний',
+    permitted: 'можна',
     possible: 'можна',
-  }),
+    precipitate: 'іти',
+  },
+  constructionPatterns: SLAVIC_CONSTRUCTION_PATTERNS,
   impersonalSubject: {number: 'plural'},
   negation: {negationPrefix: 'не'},
   getSlotOrder: () => SLOT_ORDER,
