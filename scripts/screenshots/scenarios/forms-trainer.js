@@ -84,12 +84,12 @@ export const scenarios = [
   {
     // Chromium draws no keyboard, so the viewport is cut to the area above one.
     name: 'forms-trainer-above-keyboard',
-    seed: seedFirstPrompt('sõber', 'SgG'),
+    seed: seedFirstPrompt('sõitma', 'IndPrPl3', {kind: 'verb'}),
     async prepare(page, t) {
-      await startRound(page, t);
+      await startRound(page, t, 'verb');
       await findField(page, t).fill('s');
       await tapControl(page, t('insertLetter', {letter: 'õ'}));
-      await page.keyboard.type('br');
+      await page.keyboard.type('ida');
       const {width, height} = page.viewportSize();
       await page.setViewportSize({width, height: height - KEYBOARD_HEIGHT});
     },

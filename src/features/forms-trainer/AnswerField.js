@@ -11,7 +11,7 @@ const KEYBOARD_TYPE = Platform.select({
 });
 
 /** cue is a word that precedes the answer, such as "ma". result makes the field read-only. */
-const AnswerField = ({cue, result, style, ...inputProps}) => {
+const AnswerField = ({cue, value, result, ...inputProps}) => {
   const {t} = useTranslation('formsTrainer');
   const {colors, dark} = useTheme();
   const resultColor = result?.isCorrect ? 'success' : 'error';
@@ -19,22 +19,15 @@ const AnswerField = ({cue, result, style, ...inputProps}) => {
 
   return (
     <View
-      style={[
-        styles.field,
-        {backgroundColor: colors.surface, borderColor},
-        style,
-      ]}>
+      style={[styles.field, {backgroundColor: colors.surface, borderColor}]}>
       {cue && (
-        <AppText
-          variant="estonianBody"
-          color="secondaryText"
-          style={styles.cue}>
+        <AppText variant="estonianBody" color="primary" style={styles.cue}>
           {cue}
         </AppText>
       )}
       <TextInput
         aria-label={t('answerLabel')}
-        placeholder={result ? undefined : t('answerLabel')}
+        placeholder={result || cue ? '…' : t('answerLabel')}
         placeholderTextColor={colors.secondaryText}
         selectionColor={colors.brand}
         keyboardAppearance={dark ? 'dark' : 'light'}
@@ -48,7 +41,12 @@ const AnswerField = ({cue, result, style, ...inputProps}) => {
         enterKeyHint="done"
         submitBehavior="submit"
         readOnly={Boolean(result)}
-        style={[styles.input, {color: colors.text}]}
+        style={[
+          styles.input,
+          {color: colors.text},
+          value === '' && styles.placeholder,
+        ]}
+        value={value}
         {...inputProps}
       />
       {result && (
@@ -63,6 +61,7 @@ const AnswerField = ({cue, result, style, ...inputProps}) => {
 
 const styles = StyleSheet.create({
   field: {
+    flex: 1,
     minHeight: BUTTON_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
@@ -80,6 +79,7 @@ const styles = StyleSheet.create({
     fontFamily: FONTS.estonian,
     fontSize: 20,
   },
+  placeholder: {fontFamily: FONTS.regular, fontSize: 17},
 });
 
 export default AnswerField;

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: 24,
     borderTopRightRadius: 24,
   },
-  texts: {paddingHorizontal: 4},
+  texts: {flexGrow: 0, paddingHorizontal: 4},
   note: {marginTop: 4},
 });
 

@@ -10,16 +10,19 @@ import {useFormsRound} from './useFormsRound.js';
 import {useIsLevelUnlocked} from './useIsLevelUnlocked.js';
 
 // A prompt needs this height at full size. A small phone has less above its keyboard.
-const FULL_PROMPT_HEIGHT = 420;
+const FULL_PROMPT_HEIGHT = 400;
 
 const FormsRound = ({kind, level, onStartRound, onClose}) => {
   const round = useFormsRound({kind, level});
   const {fontScale} = useWindowDimensions();
-  const [contentHeight, setContentHeight] = useState(Infinity);
+  // The smallest height so far, so that the layout holds when the keyboard closes.
+  const [minContentHeight, setMinContentHeight] = useState(Infinity);
   const nextLevel = CEFR_LEVELS[getLevelRank(level) + 1];
-  const [wasNextLevelUnlocked] = useState(
-    useIsLevelUnlocked({kind, level: nextLevel}),
-  );
+  const isNextLevelUnlocked = useIsLevelUnlocked({kind, level: nextLevel});
+  const [wasUnlockedAtStart] = useState(isNextLevelUnlocked);
+
+  const handleLayout = ({nativeEvent}) =>
+    setMinContentHeight(Math.min(minContentHeight, nativeEvent.layout.height));
 
   function renderContent() {
     if (round.prompt) {
@@ -27,7 +30,7 @@ const FormsRound = ({kind, level, onStartRound, onClose}) => {
         <PromptView
           key={round.promptIndex}
           round={round}
-          isCompact={contentHeight < FULL_PROMPT_HEIGHT * fontScale}
+          isCompact={minContentHeight < FULL_PROMPT_HEIGHT * fontScale}
         />
       );
     }
@@ -36,7 +39,7 @@ const FormsRound = ({kind, level, onStartRound, onClose}) => {
         <FormsSummary
           kind={kind}
           results={round.results}
-          targetLevel={wasNextLevelUnlocked ? undefined : nextLevel}
+          targetLevel={wasUnlockedAtStart ? undefined : nextLevel}
           onRepeat={() => onStartRound(level)}
           onStartTargetLevel={() => onStartRound(nextLevel)}
           onDone={onClose}
@@ -52,13 +55,11 @@ const FormsRound = ({kind, level, onStartRound, onClose}) => {
   return (
     <>
       <SessionHeader
-        step={Math.min(round.promptIndex + 1, round.promptCount)}
-        stepCount={round.promptCount}
+        step={round.promptIndex + 1}
+        stepCount={round.isFinished ? 0 : round.promptCount}
         onClose={onClose}
       />
-      <View
-        onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
-        style={styles.content}>
+      <View onLayout={handleLayout} style={styles.content}>
         {renderContent()}
       </View>
     </>

@@ -37,7 +37,7 @@ const KindPicker = ({selectedKind, onSelect}) => {
 const styles = StyleSheet.create({
   segments: {flexDirection: 'row', flexWrap: 'wrap', padding: 4},
   segment: {
-    minWidth: '49%',
+    minWidth: '35%',
     minHeight: MIN_TOUCH_SIZE,
     flexGrow: 1,
     alignItems: 'center',

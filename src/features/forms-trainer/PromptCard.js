@@ -44,7 +44,7 @@ const PromptCard = ({prompt, questionWords, isCompact}) => {
 
 const styles = StyleSheet.create({
   card: {gap: GAP, paddingVertical: 20},
-  compactCard: {gap: 2, padding: 4, paddingTop: 2},
+  compactCard: {gap: 4, padding: 8},
   compactWord: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
   },
   form: {alignSelf: 'center', maxWidth: '100%', paddingVertical: 10},
-  compactForm: {padding: 6, borderRadius: 16},
+  compactForm: {padding: 6, borderRadius: 12},
   text: {maxWidth: '100%', textAlign: 'center'},
 });
 

@@ -1,13 +1,13 @@
-import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
-import {Button, LetterKeys} from '../../components/index.js';
+import {LetterKeys} from '../../components/index.js';
 import {getFormCue} from '../../linguistics/paradigm/estonianGrammarTerms.js';
 import {isVerbParadigm} from '../../linguistics/paradigm/forms.js';
-import {GAP, MIN_TOUCH_SIZE, SCREEN_MARGIN} from '../../theme/index.js';
+import {GAP, SCREEN_MARGIN} from '../../theme/index.js';
 import AnswerField from './AnswerField.js';
 import CachedWordsNotice from './CachedWordsNotice.js';
 import FeedbackPanel from './FeedbackPanel.js';
 import PromptCard from './PromptCard.js';
+import SubmitButton from './SubmitButton.js';
 import {useAnswerInput} from './useAnswerInput.js';
 
 /**
@@ -15,13 +15,11 @@ import {useAnswerInput} from './useAnswerInput.js';
  * scrolls, so the field and the buttons always stay above the keyboard.
  */
 const PromptView = ({round, isCompact}) => {
-  const {t} = useTranslation('formsTrainer');
   const {answer, inputProps, insertLetter} = useAnswerInput();
   const {prompt, result} = round;
   const hasAnswer = answer.trim() !== '';
   const cue = getFormCue(prompt.formCode);
   const isVerb = isVerbParadigm(prompt.forms);
-  const spacing = isCompact ? 6 : GAP;
 
   function submitAnswer() {
     if (!result) {
@@ -30,13 +28,21 @@ const PromptView = ({round, isCompact}) => {
     }
   }
 
+  const submitButton = !result && (
+    <SubmitButton
+      hasAnswer={hasAnswer}
+      isCompact={isCompact}
+      onPress={submitAnswer}
+    />
+  );
+
   return (
     <>
       <ScrollView
         keyboardShouldPersistTaps="always"
         alwaysBounceVertical={false}
         style={styles.prompt}
-        contentContainerStyle={[styles.margins, {gap: spacing}]}>
+        contentContainerStyle={styles.promptContent}>
         <PromptCard
           prompt={prompt}
           questionWords={isVerb ? null : cue}
@@ -44,29 +50,18 @@ const PromptView = ({round, isCompact}) => {
         />
         <CachedWordsNotice errorKind={round.fallbackErrorKind} />
       </ScrollView>
-      <View
-        style={[
-          styles.margins,
-          styles.input,
-          {gap: spacing, paddingVertical: spacing},
-        ]}>
-        <AnswerField
-          cue={isVerb ? cue : null}
-          result={result}
-          onSubmitEditing={() => hasAnswer && submitAnswer()}
-          {...inputProps}
-        />
-        {!result && (
-          <>
-            <LetterKeys onLetterPress={insertLetter} />
-            <Button
-              variant={hasAnswer ? 'primary' : 'tonal'}
-              label={t(hasAnswer ? 'check' : 'showAnswer')}
-              onPress={submitAnswer}
-              style={isCompact && styles.compactButton}
-            />
-          </>
-        )}
+      <View style={[styles.controls, isCompact && styles.compactControls]}>
+        <View style={styles.fieldRow}>
+          <AnswerField
+            cue={isVerb ? cue : null}
+            result={result}
+            onSubmitEditing={() => hasAnswer && submitAnswer()}
+            {...inputProps}
+          />
+          {isCompact && submitButton}
+        </View>
+        {!result && <LetterKeys onLetterPress={insertLetter} />}
+        {!isCompact && submitButton}
       </View>
       {result && (
         <FeedbackPanel result={result} onContinue={round.showNextPrompt} />
@@ -77,9 +72,15 @@ const PromptView = ({round, isCompact}) => {
 
 const styles = StyleSheet.create({
   prompt: {flexGrow: 0},
-  margins: {paddingHorizontal: SCREEN_MARGIN},
-  input: {flexGrow: 1},
-  compactButton: {minHeight: MIN_TOUCH_SIZE},
+  promptContent: {gap: GAP, paddingHorizontal: SCREEN_MARGIN},
+  controls: {
+    flexGrow: 1,
+    gap: GAP,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: GAP,
+  },
+  compactControls: {gap: 8, paddingVertical: 8},
+  fieldRow: {flexDirection: 'row', gap: 8},
 });
 
 export default PromptView;
