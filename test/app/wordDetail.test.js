@@ -96,6 +96,19 @@ describe('meanings', () => {
     expect(screen.getByRole('button', {name: chipName})).toBeOnTheScreen();
   });
 
+  test('lists examples that contain the word first', async () => {
+    const extraEntries = `ait | noun
+  sense: granary
+  example: Viljaait.
+  example: See ait on vana.`;
+
+    await launchAndOpen('ait', {extraEntries});
+
+    expect(screen.getAllByText(/ait.*\.$/)[0]).toHaveTextContent(
+      'See ait on vana.',
+    );
+  });
+
   test('shows Russian with stress marks', async () => {
     await launchAndOpen('pood', {translationLang: 'ru'});
 
@@ -146,7 +159,8 @@ describe('forms', () => {
     expectTexts(
       'majja',
       'Comitative',
-      'kaasaütlev · kellega? millega?',
+      'kaasaütlev',
+      'kellega? millega?',
       'majadega',
     );
   });

@@ -105,6 +105,16 @@ describe('a function word', () => {
     expect(screen.getByText('olema · olla · olen')).toBeOnTheScreen();
   });
 
+  test('offers its other uses by part of speech', async () => {
+    await openSheet('Ta läks üle tee.', 'üle');
+
+    await pressAndWait('postposition');
+
+    expect(
+      screen.getByText('Follows a word in the genitive.'),
+    ).toBeOnTheScreen();
+  });
+
   test('shows its built-in gloss and form offline', async () => {
     await openSheet('Meil pole aega.', 'Meil', goOffline);
 

@@ -6,7 +6,7 @@ import {
   tapControl,
   waitForText,
 } from '../actions.js';
-import {openSentence, typeQuery} from '../searchActions.js';
+import {openSentence, openWord} from '../searchActions.js';
 
 const SLOW_LATENCY_MS = 6000;
 const SHEET_OPENING_MS = 700;
@@ -43,9 +43,12 @@ function createSheetScenario(name, text, surface, {before, after} = {}) {
   };
 }
 
+const scrollToForms = (page, t) =>
+  scrollToText(page, new RegExp(`^${t('wordDetail:forms.title')}$`));
+
 const expandForms = labelKey => async (page, t) => {
   await tapControl(page, t(labelKey));
-  await scrollToText(page, new RegExp(`^${t('wordDetail:forms.title')}$`));
+  await scrollToForms(page, t);
 };
 const expandCases = expandForms('wordDetail:forms.allCases');
 const goOffline = page => callFake(page, 'network', 'setOnline', false);
@@ -91,10 +94,16 @@ export const scenarios = [
     glosses: {en: 'telephone'},
   }),
   {
+    name: 'word-marked-form',
+    async prepare(page, t) {
+      await openWord(page, t, 'perearstikeskus', 'perearstikeskusesse');
+      await scrollToForms(page, t);
+    },
+  },
+  {
     name: 'word-inflected-search',
     async prepare(page, t) {
-      await typeQuery(page, t, 'koertega');
-      await tapControl(page, startsWith('koer'));
+      await openWord(page, t, 'koer', 'koertega');
       await waitForText(page, t('wordDetail:occurrence.inSearch'));
     },
   },

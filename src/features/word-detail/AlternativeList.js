@@ -10,7 +10,7 @@ import WrappingRow from './WrappingRow.js';
 /** "Could also be": the other forms and words that share the typed spelling. */
 const AlternativeList = ({analyses, currentIndex, onSelect}) => {
   const {t} = useTranslation('wordDetail');
-  const {getCategoryLabel, getFormLabel} = useGrammarLabels();
+  const {getCategoryLabel, getFormLabel, getPosLabel} = useGrammarLabels();
   const current = analyses[currentIndex];
   const indexes = findAlternativeIndexes(analyses, currentIndex);
 
@@ -27,13 +27,22 @@ const AlternativeList = ({analyses, currentIndex, onSelect}) => {
       : getFormLabel(formCode);
   }
 
+  // Returns null for another headword, which is named by its lemma and gloss.
+  function getGrammarLabel(analysis) {
+    if (isSameWord(analysis, current)) {
+      return getShortFormLabel(analysis.formCode);
+    }
+    const isOtherUse =
+      analysis.source === 'functionWord' && analysis.lemma === current.lemma;
+    return isOtherUse ? getPosLabel(analysis.position ?? analysis.pos) : null;
+  }
+
   function renderAlternative(index) {
     const analysis = analyses[index];
-    const formLabel =
-      isSameWord(analysis, current) && getShortFormLabel(analysis.formCode);
+    const label = getGrammarLabel(analysis);
     const onPress = () => onSelect(index);
-    return formLabel ? (
-      <Pill key={index} label={formLabel} onPress={onPress} />
+    return label ? (
+      <Pill key={index} label={label} onPress={onPress} />
     ) : (
       <WordPill key={index} word={analysis} onPress={onPress} />
     );

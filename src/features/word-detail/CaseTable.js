@@ -6,11 +6,10 @@ import {capitalizeLabel} from './capitalizeLabel.js';
 import ExpandButton from './ExpandButton.js';
 import FormCell from './FormCell.js';
 import FormRowLabel from './FormRowLabel.js';
-import {tableStyles, useTableMetrics} from './tableLayout.js';
+import {MIN_LABEL_WIDTH, tableStyles, useTableMetrics} from './tableLayout.js';
 import {useGrammarLabels} from './useGrammarLabels.js';
 
 const MAIN_CASES = ['nominative', 'genitive', 'partitive'];
-const MIN_LABEL_WIDTH = 96;
 const MAX_LABEL_WIDTH = 146;
 
 // When forms are long or text is large, the label moves above its cells; if

@@ -1,3 +1,4 @@
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/index.js';
@@ -17,7 +18,10 @@ const EntrySections = ({detail, onOpenWord, onOpenSentence}) => {
   const {t} = useTranslation('wordDetail');
   const lang = useTranslationLang();
   const {word, analysis, status} = detail;
-  const {senses, russianExamples} = selectContent(word, lang);
+  const {senses, russianExamples} = useMemo(
+    () => selectContent(word, lang),
+    [word, lang],
+  );
   const exampleWord = {...word, forms: useExampleForms(word)};
   const isLoading = status === 'loading';
   const isLoaded = status === 'loaded';

@@ -4,7 +4,7 @@ import {ESTONIAN_TERMS} from '../../linguistics/paradigm/estonianGrammarTerms.js
 import {capitalizeLabel} from './capitalizeLabel.js';
 import FormCell from './FormCell.js';
 import FormRowLabel from './FormRowLabel.js';
-import {tableStyles, useTableMetrics} from './tableLayout.js';
+import {MIN_LABEL_WIDTH, tableStyles, useTableMetrics} from './tableLayout.js';
 import {useGrammarLabels} from './useGrammarLabels.js';
 import WrappingRow from './WrappingRow.js';
 
@@ -23,26 +23,15 @@ const VerbGroup = ({
   markedCode,
 }) => {
   const {getCategoryLabel, getCategoryExplanation} = useGrammarLabels();
-  const {rowWidth, cellWidth} = useTableMetrics([
-    ...personCells,
-    ...rows.map(row => row.cell),
-  ]);
-  const hasColumns = 2 * cellWidth <= rowWidth;
-  const rowStyle = hasColumns && tableStyles.columns;
-  const columnStyle = hasColumns && tableStyles.column;
-  const personRows = hasColumns
+  const {rowWidth, lineWidth} = useTableMetrics(personCells);
+  const {cellWidth, fontScale} = useTableMetrics(rows.map(row => row.cell));
+  const hasPersonColumns = 2 * lineWidth <= rowWidth;
+  const isLabelBeside =
+    2 * Math.max(cellWidth, MIN_LABEL_WIDTH * fontScale) <= rowWidth;
+  const personRows = hasPersonColumns
     ? pairPersonCells(personCells)
     : personCells.map(cell => [cell]);
-
-  const renderCell = (cell, index) => (
-    <FormCell
-      key={index}
-      cell={cell}
-      lemma={lemma}
-      markedCode={markedCode}
-      style={columnStyle}
-    />
-  );
+  const cellProps = {lemma, markedCode};
 
   return (
     <View style={[tableStyles.row, styles.group]}>
@@ -60,14 +49,30 @@ const VerbGroup = ({
         </AppText>
       </View>
       {personRows.map((cells, rowIndex) => (
-        <View key={rowIndex} style={[rowStyle, hasColumns && styles.personRow]}>
-          {cells.map(renderCell)}
+        <View key={rowIndex} style={styles.personRow}>
+          {cells.map((cell, columnIndex) => (
+            <FormCell
+              key={columnIndex}
+              cell={cell}
+              style={tableStyles.column}
+              {...cellProps}
+            />
+          ))}
         </View>
       ))}
       {rows.map(row => (
-        <View key={row.category} style={[rowStyle, styles.labelledRow]}>
-          <FormRowLabel category={row.category} style={columnStyle} />
-          {renderCell(row.cell)}
+        <View
+          key={row.category}
+          style={[isLabelBeside && tableStyles.columns, styles.labelledRow]}>
+          <FormRowLabel
+            category={row.category}
+            style={isLabelBeside && tableStyles.column}
+          />
+          <FormCell
+            cell={row.cell}
+            style={isLabelBeside && tableStyles.column}
+            {...cellProps}
+          />
         </View>
       ))}
     </View>
@@ -78,7 +83,7 @@ const styles = StyleSheet.create({
   group: {paddingVertical: 12},
   heading: {marginBottom: 4},
   titleRow: {alignItems: 'baseline', rowGap: 0},
-  personRow: {alignItems: 'flex-start'},
+  personRow: {flexDirection: 'row'},
   labelledRow: {marginTop: 6},
 });
 

@@ -1,4 +1,5 @@
 import {listFormCodes} from '../../linguistics/analysis/listFormCodes.js';
+import {findFunctionWords} from '../../linguistics/function-words/functionWords.js';
 
 const MAX_ALTERNATIVE_COUNT = 6;
 
@@ -35,6 +36,14 @@ export const getWordKey = ({wordId, lemma, pos, position}) =>
 export const isSameWord = (first, second) =>
   getWordKey(first) === getWordKey(second);
 
+// A token carries the senses of its best analysis only.
+function addBuiltInSenses(analysis) {
+  const builtInWord = findFunctionWords(analysis.lemma).find(word =>
+    isSameWord(word, analysis),
+  );
+  return builtInWord ? {...analysis, senses: builtInWord.senses} : analysis;
+}
+
 /**
  * Returns the analyses of a selection ({word, occurrence}), the selected word
  * first and merged with everything that the caller knows about it.
@@ -46,7 +55,9 @@ export function listAnalyses({word, occurrence}) {
   );
   return [
     {...selectedAnalysis, ...word},
-    ...analyses.filter(analysis => analysis !== selectedAnalysis),
+    ...analyses
+      .filter(analysis => analysis !== selectedAnalysis)
+      .map(addBuiltInSenses),
   ];
 }
 

@@ -43,7 +43,8 @@ export function mergeWordData({wordId, knownWord, cachedParts, entry}) {
     wordId,
     lemma: findValue('lemma'),
     homonymNr: findValue('homonymNr'),
-    pos: findValue('pos'),
+    // One entry covers every use of "üle"; the sentence shows which one applies.
+    pos: knownWord.source === 'functionWord' ? knownWord.pos : findValue('pos'),
     cefr: findValue('cefr'),
     wordClass: findValue('wordClass'),
     audioUrl: findValue('audioUrl'),

@@ -1,4 +1,5 @@
 import {getFallbackLanguages} from '../../linguistics/glosses.js';
+import {markWordForms} from '../../linguistics/paradigm/markWordForms.js';
 
 const RUSSIAN = 'ru';
 
@@ -7,6 +8,14 @@ function isReadable({definition, examples, translations, nearSynonyms}, lang) {
     code => translations[code]?.length || nearSynonyms[code]?.length,
   );
   return hasEquivalent || Boolean(definition) || examples.length > 0;
+}
+
+// Some examples show only a compound ("Arvutipood." for "pood"); they go last.
+function sortByOccurrence(examples, word) {
+  const matches = examples.filter(text =>
+    markWordForms(text, word).some(segment => segment.isMatch),
+  );
+  return [...new Set([...matches, ...examples])];
 }
 
 /**
@@ -19,11 +28,13 @@ export function selectContent(word, lang) {
       ? word.examples.filter(example => example.lang === RUSSIAN)
       : [];
   const translatedTexts = new Set(russianExamples.map(example => example.et));
+  const selectExamples = examples =>
+    sortByOccurrence(
+      examples.filter(text => !translatedTexts.has(text)),
+      word,
+    );
   const senses = word.senses
-    .map(sense => ({
-      ...sense,
-      examples: sense.examples.filter(text => !translatedTexts.has(text)),
-    }))
+    .map(sense => ({...sense, examples: selectExamples(sense.examples)}))
     .filter(sense => isReadable(sense, lang));
   return {senses, russianExamples};
 }

@@ -42,10 +42,10 @@ function getPrincipalCodes(word) {
  * does not inflect.
  */
 export function getPrincipalParts({lemma, forms}) {
-  const parts = getPrincipalCodes({lemma, forms}).flatMap((code, index) => {
+  const parts = getPrincipalCodes({lemma, forms}).flatMap(code => {
     const values = getFormValues(forms, code);
-    // "mina" and "ma" share a paradigm; the list starts with the headword.
-    const value = index === 0 && values.includes(lemma) ? lemma : values[0];
+    // "mina" and "ma" share a paradigm; prefer the headword's own variant.
+    const value = values.includes(lemma) ? lemma : values[0];
     return value ? [{code, value}] : [];
   });
   return parts.length > 1 ? parts : [];
