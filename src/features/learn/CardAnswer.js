@@ -1,35 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
-import {AppText, Button, GlossText} from '../../components/index.js';
-import {ESTONIAN} from '../../linguistics/languages.js';
-import {useTranslationLang} from '../../store/StoresContext.js';
+import {AppText, Button} from '../../components/index.js';
 import {GAP} from '../../theme/index.js';
 import {ExampleText, GovernmentList} from '../word-detail/index.js';
+import CardMeaning from './CardMeaning.js';
 import RevealView from './RevealView.js';
 
 const CardAnswer = ({card, isRevealed, onReveal}) => {
   const {t} = useTranslation('learn');
   const navigation = useNavigation();
-  const lang = useTranslationLang();
   const {word, gloss, forms, example} = card;
 
   return (
     <View style={styles.container}>
       <RevealView isRevealed={isRevealed} style={styles.answer}>
-        {gloss ? (
-          <GlossText
-            isCentered
-            gloss={gloss}
-            lang={lang}
-            variant={gloss.lang === ESTONIAN ? 'estonianTitle' : 'heading'}
-            color="text"
-          />
-        ) : (
-          <AppText color="secondaryText" style={styles.text}>
-            {t('card.noMeaning')}
-          </AppText>
-        )}
+        <CardMeaning gloss={gloss} otherTranslations={card.otherTranslations} />
         <GovernmentList
           governments={card.governments}
           style={styles.governments}

@@ -1,21 +1,24 @@
 import {useState} from 'react';
 import {SessionHeader} from '../../components/index.js';
+import {useServices} from '../../services/hooks/index.js';
+import {useStores} from '../../store/StoresContext.js';
 import CardFailure from './CardFailure.js';
 import Flashcard from './Flashcard.js';
 import FlashcardSkeleton from './FlashcardSkeleton.js';
 import {playAnswerHaptics} from './playAnswerHaptics.js';
+import {recordAnswer} from './recordAnswer.js';
 import SessionSummary from './SessionSummary.js';
 import {useCardQuery} from './useCardQuery.js';
 import {useLevelProgress} from './useLevelProgress.js';
-import {useRecordAnswer} from './useRecordAnswer.js';
 
 /** Shows the card of each word, then the summary. deckLevel is null for favorites. */
 const FlashcardSession = ({words, deckLevel, onRepeat, onClose}) => {
+  const services = useServices();
+  const stores = useStores();
   const [cardIndex, setCardIndex] = useState(0);
   const [answers, setAnswers] = useState([]);
   const [initialProgress] = useState(useLevelProgress());
   const cardQuery = useCardQuery(words, cardIndex);
-  const recordAnswer = useRecordAnswer();
 
   if (cardIndex === words.length) {
     return (
@@ -38,9 +41,10 @@ const FlashcardSession = ({words, deckLevel, onRepeat, onClose}) => {
   const showSummary = () => setCardIndex(words.length);
 
   function handleAnswer(isKnown) {
+    const answer = {card, isKnown};
     playAnswerHaptics(isKnown);
-    recordAnswer(card, isKnown);
-    setAnswers([...answers, {card, isKnown}]);
+    recordAnswer(answer, services, stores);
+    setAnswers([...answers, answer]);
     showNextCard();
   }
 

@@ -30,7 +30,6 @@ const SessionLoader = ({deck, level, onRepeat, onClose}) => {
     );
   }
 
-  const isLevelOffline = deck === 'level' && error?.kind === 'offline';
   return (
     <>
       <SessionHeader onClose={onClose} />
@@ -42,7 +41,7 @@ const SessionLoader = ({deck, level, onRepeat, onClose}) => {
             <ErrorState
               errorKind={error.kind}
               onRetry={refetch}
-              {...(isLevelOffline && {message: t('noSavedCards')})}
+              {...(error.kind === 'offline' && {message: t('noSavedCards')})}
             />
           ) : (
             <StateView

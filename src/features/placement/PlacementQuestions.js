@@ -50,7 +50,8 @@ const PlacementQuestions = ({items, onFinish}) => {
         stepCount={items.length}
         onClose={() => navigation.goBack()}
       />
-      <ScreenScrollView>
+      {/* The key scrolls each new item back to the top. */}
+      <ScreenScrollView key={item.wordId}>
         <View style={styles.prompt}>
           <CountdownRing
             secondsLeft={secondsLeft}
@@ -64,12 +65,7 @@ const PlacementQuestions = ({items, onFinish}) => {
           </AppText>
           <PromptWord lemma={item.lemma} />
         </View>
-        <OptionList
-          key={item.wordId}
-          item={item}
-          isCompact={isCompact}
-          onAnswer={handleAnswer}
-        />
+        <OptionList item={item} isCompact={isCompact} onAnswer={handleAnswer} />
       </ScreenScrollView>
       <ConfirmDialog
         isVisible={leaveAction !== null}

@@ -50,13 +50,15 @@ const PlacementResult = ({items, answers, onStudy, onDone}) => {
     <View style={[styles.container, {pointerEvents}]}>
       <ScreenScrollView>
         <Card style={styles.recommendation}>
-          <LevelTile level={level} size={72} style={styles.tile} />
-          <AppText role="heading" variant="heading" style={styles.centeredText}>
-            {t('result.recommendation', {level})}
-          </AppText>
-          <AppText color="secondaryText" style={styles.centeredText}>
-            {isExpired ? `${t('result.expired')} · ${score}` : score}
-          </AppText>
+          <LevelTile level={level} size={72} />
+          <View style={styles.texts}>
+            <AppText role="heading" variant="heading">
+              {t('result.recommendation', {level})}
+            </AppText>
+            <AppText color="secondaryText">
+              {isExpired ? `${t('result.expired')} · ${score}` : score}
+            </AppText>
+          </View>
         </Card>
         <SectionLabel>{t('result.title')}</SectionLabel>
         <Card style={styles.estimate}>
@@ -80,9 +82,8 @@ const PlacementResult = ({items, answers, onStudy, onDone}) => {
 
 const styles = StyleSheet.create({
   container: {flex: 1},
-  recommendation: {alignItems: 'center', gap: 4, paddingVertical: 20},
-  tile: {marginBottom: 8},
-  centeredText: {textAlign: 'center'},
+  recommendation: {flexDirection: 'row', alignItems: 'center', gap: 16},
+  texts: {flex: 1, gap: 2},
   estimate: {gap: 16},
 });
 

@@ -13,14 +13,13 @@ import {useStores, useTranslationLang} from '../../store/StoresContext.js';
 import PlacementIntro from './PlacementIntro.js';
 import PlacementQuestions from './PlacementQuestions.js';
 import PlacementResult from './PlacementResult.js';
-import {useRecordPlacement} from './useRecordPlacement.js';
+import {recordPlacement} from './recordPlacement.js';
 
 const PlacementScreen = ({route, navigation}) => {
   const {t} = useTranslation('placement');
-  const {learning} = useServices();
+  const services = useServices();
   const stores = useStores();
   const lang = useTranslationLang();
-  const recordPlacement = useRecordPlacement();
   const [isRunning, setIsRunning] = useState(false);
   const [finalAnswers, setFinalAnswers] = useState(null);
 
@@ -31,13 +30,13 @@ const PlacementScreen = ({route, navigation}) => {
     refetch,
   } = useQuery({
     queryKey: ['placementTest', route.key],
-    queryFn: ({signal}) => learning.loadPlacementTest({lang, signal}),
+    queryFn: ({signal}) => services.learning.loadPlacementTest({lang, signal}),
   });
 
   const closeScreen = () => navigation.goBack();
 
   function finishTest(answers) {
-    recordPlacement(items, answers);
+    recordPlacement({items, answers}, services, stores);
     setFinalAnswers(answers);
     setIsRunning(false);
   }

@@ -35,9 +35,6 @@ export function createLearningService({
         break;
       }
     }
-    if (sessionWords.length === 0) {
-      throw new DictionaryError('offline', 'No card of the deck is cached');
-    }
     return sessionWords;
   }
 
@@ -54,15 +51,21 @@ export function createLearningService({
     return network.isOnline() ? words : dictionary.filterCachedWords(words);
   }
 
+  // Online, real level lists always hold enough words.
+  const createTooFewWordsError = message =>
+    new DictionaryError(network.isOnline() ? 'malformed' : 'offline', message);
+
   return {
     selectSessionWords,
 
     async selectLevelSessionWords(level, options) {
-      const words = (await levelIndex.load()).getLevelWords(level);
-      if (words.length === 0) {
-        throw new DictionaryError('malformed', `The ${level} list is empty`);
+      const index = await levelIndex.load();
+      const words = await filterAvailableWords(index.getLevelWords(level));
+      const sessionWords = await selectSessionWords(words, options);
+      if (sessionWords.length === 0) {
+        throw createTooFewWordsError(`No card of level ${level} is available`);
       }
-      return selectSessionWords(await filterAvailableWords(words), options);
+      return sessionWords;
     },
 
     loadCard: (word, options) => loadCard(word, {...options, dictionary}),
@@ -95,9 +98,7 @@ export function createLearningService({
         random,
       });
       if (!items) {
-        const kind = network.isOnline() ? 'malformed' : 'offline';
-        throw new DictionaryError(
-          kind,
+        throw createTooFewWordsError(
           `Too few level words have a translation for lang "${lang}"`,
         );
       }

@@ -10,6 +10,10 @@ const SPARSE_ENTRIES = `
 valvsalt | adverb | C1
   sense: vigilantly | бди́тельно
 
+hapralt | adverb | C1
+  sense: delicately, frailly | хру́пко | крихко | fragilement
+  sense: precariously
+
 nirult | adverb | C1
   sense: - | пло́хо
   definition: halvasti, viletsalt
@@ -52,6 +56,15 @@ describe('loadCard', () => {
     const card = await loadCard('nirult', 'de');
 
     expect(card.gloss).toEqual({text: 'halvasti, viletsalt', lang: 'et'});
+  });
+
+  test('lists the senses that the gloss leaves out', async () => {
+    const {loadCard} = await createSparseServices();
+
+    expect(await loadCard('hapralt')).toMatchObject({
+      gloss: {text: 'delicately, frailly'},
+      otherTranslations: ['precariously'],
+    });
   });
 
   test('adds the government and an example from a cached entry', async () => {

@@ -1,15 +1,33 @@
 import {pickGloss} from '../../linguistics/glosses.js';
 import {loadOptional} from './loadOptional.js';
 
-function buildCard({word, hasEntry = true, gloss = null, paradigm, sense}) {
+const MAX_OTHER_TRANSLATION_COUNT = 3;
+
+/** Returns one translation for each sense that gloss leaves out: the learner may know that one. */
+function listOtherTranslations(senses, gloss) {
+  const texts = senses
+    .flatMap(({translations}) => translations[gloss.lang]?.[0] ?? [])
+    .filter(text => !gloss.text.includes(text));
+  return [...new Set(texts)].slice(0, MAX_OTHER_TRANSLATION_COUNT);
+}
+
+function buildCard({
+  word,
+  hasEntry = true,
+  gloss = null,
+  senses = [],
+  paradigm,
+  entrySense,
+}) {
   return {
     word,
     hasEntry,
     gloss,
+    otherTranslations: gloss ? listOtherTranslations(senses, gloss) : [],
     forms: paradigm?.forms ?? [],
     audioUrl: paradigm?.audioUrl ?? null,
-    governments: sense?.governments ?? [],
-    example: sense?.examples[0] ?? null,
+    governments: entrySense?.governments ?? [],
+    example: entrySense?.examples[0] ?? null,
   };
 }
 
@@ -47,8 +65,9 @@ async function loadDictionaryCard(word, lang, dictionary, options) {
       definitionFallbackLang: lang,
     });
     const gloss = pickGloss(glosses, lang);
-    const sense = await findCachedSense(word, gloss, dictionary);
-    return buildCard({word, gloss, paradigm, sense});
+    const senses = await dictionary.getSenses(headword, options);
+    const entrySense = await findCachedSense(word, gloss, dictionary);
+    return buildCard({word, gloss, senses, paradigm, entrySense});
   } catch (error) {
     if (error.kind === 'notFound') {
       return buildCard({word, hasEntry: false});
