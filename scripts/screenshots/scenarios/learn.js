@@ -37,8 +37,13 @@ async function studyFavorite(page, t) {
   await tapControl(page, t('learn:card.reveal'));
 }
 
-const seedFavorite = lemma => stores =>
-  stores.favorites.getState().addFavorite(getSampleWord(lemma));
+async function openFavoriteCard(page, t) {
+  await openTab(page, t('tabs.favorites'));
+  await studyFavorite(page, t);
+}
+
+const seedFavorite = word => stores =>
+  stores.favorites.getState().addFavorite(word);
 
 /** Returns a scenario that starts a C1 session after calling a fake. */
 function createFaultScenario(name, fakeCall) {
@@ -52,6 +57,31 @@ function createFaultScenario(name, fakeCall) {
   };
 }
 
+/** Returns a scenario that reveals the card of a favorite that the sample lacks. */
+function createSavedCardScenario(name, lemma, glosses) {
+  return {
+    name,
+    seed: seedFavorite({wordId: 1, lemma, cefr: 'B2', glosses}),
+    prepare: openFavoriteCard,
+  };
+}
+
+/** Restarts the app with an empty cache and every request failing from launch. */
+async function relaunchWithServerError(page) {
+  await page.addInitScript(() => {
+    const {localStorage} = globalThis;
+    Object.keys(localStorage)
+      .filter(key => key.includes('cache:'))
+      .forEach(key => localStorage.removeItem(key));
+    Object.defineProperty(globalThis, 'devControls', {
+      set: ({fakeEki}) => {
+        fakeEki.setFault('serverError');
+      },
+    });
+  });
+  await page.reload();
+}
+
 export const scenarios = [
   {name: 'learn-new', prepare: openLearn},
   {name: 'learn-progress', seed: seedLearningProgress, prepare: openLearn},
@@ -61,6 +91,14 @@ export const scenarios = [
     async prepare(page, t) {
       await openLearn(page, t);
       await callFake(page, 'network', 'setOnline', false);
+    },
+  },
+  {
+    name: 'learn-lists-error',
+    async prepare(page, t) {
+      await relaunchWithServerError(page);
+      await openTab(page, t('tabs.learn'));
+      await waitForText(page, t('learn:notices.listsFailed'));
     },
   },
   {
@@ -77,7 +115,7 @@ export const scenarios = [
   },
   {
     name: 'flashcards-cached-entry',
-    seed: seedFavorite('helistama'),
+    seed: seedFavorite(getSampleWord('helistama')),
     async prepare(page, t) {
       await openTab(page, t('tabs.favorites'));
       await tapControl(page, 'helistama');
@@ -86,6 +124,21 @@ export const scenarios = [
       await studyFavorite(page, t);
     },
   },
+  {
+    ...createSavedCardScenario('flashcards-english-fallback', 'hapralt', {
+      en: 'delicately, frailly',
+    }),
+    translationLang: 'de',
+  },
+  {
+    name: 'flashcards-other-meanings',
+    seed: seedFavorite(getSampleWord('saama')),
+    prepare: openFavoriteCard,
+  },
+  createSavedCardScenario('flashcards-definition', 'keskkonnasõbralik', {
+    et: 'selline, mis hoiab loodust ega tee ümbrusele kahju',
+  }),
+  createSavedCardScenario('flashcards-no-meaning', 'lohakalt', {}),
   {
     name: 'flashcards-summary',
     prepare: (page, t) => playSession(page, t, [1, 4, 8]),

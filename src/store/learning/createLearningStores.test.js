@@ -10,15 +10,13 @@ const REVIEW = [30_000_000, 29_990_000, 8.296, 1, 2];
 const LATER_REVIEW = [30_050_000, 30_000_000, 38.91, 1, 2];
 
 function recordAnswer(store, overrides) {
-  store
-    .getState()
-    .recordAnswer({
-      wordId: 1,
-      isKnown: true,
-      review: REVIEW,
-      totalWords: 700,
-      ...overrides,
-    });
+  store.getState().recordAnswer({
+    wordId: 1,
+    isKnown: true,
+    review: REVIEW,
+    totalWords: 700,
+    ...overrides,
+  });
 }
 
 test('"Knew it" adds a word once', async () => {
