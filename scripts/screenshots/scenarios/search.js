@@ -53,7 +53,13 @@ export const scenarios = [
   createQueryScenario('diacritics', 'sobraga'),
   createQueryScenario('close-spellings', 'ramat'),
   createQueryScenario('compound', 'koeramaja'),
-  createQueryScenario('phrase', 'sain aru'),
+  {
+    name: 'search-phrase',
+    async prepare(page, t) {
+      await typeQuery(page, t, 'sain aru');
+      await page.getByTestId('search-result').waitFor();
+    },
+  },
   createQueryScenario('sentence', SENTENCE),
   createQueryScenario('truncated', `${SENTENCE} `.repeat(20)),
   createQueryScenario('other-language', 'книга'),

@@ -6,8 +6,8 @@ import {getDirectionLanguages, useDirectionName} from './useDirectionName.js';
 
 const NEXT_DIRECTIONS = {auto: 'et-x', 'et-x': 'x-et', 'x-et': 'auto'};
 
-// On a narrower window the icon would push the letter keys to another row.
-const MIN_WIDTH_FOR_ICON = 390;
+// At these window widths the letter keys fit beside the chip only without its icon.
+const omitsIcon = width => width >= 360 && width < 390;
 
 const formatLanguageCodes = (direction, lang) =>
   getDirectionLanguages(direction, lang).join('→').toUpperCase();
@@ -18,7 +18,7 @@ const DirectionChip = ({direction, onChange}) => {
   const lang = useTranslationLang();
   const name = useDirectionName()(direction, lang);
   const {width} = useWindowDimensions();
-  const icon = width >= MIN_WIDTH_FOR_ICON ? 'swap-horizontal' : null;
+  const icon = omitsIcon(width) ? null : 'swap-horizontal';
   const appearance =
     direction === 'auto'
       ? {variant: 'tonal', icon, label: name}

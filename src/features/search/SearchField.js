@@ -6,6 +6,9 @@ import {Icon, IconButton, showToast} from '../../components/index.js';
 import {truncateText} from '../../linguistics/tokenize.js';
 import {CARD_RADIUS, FONTS} from '../../theme/index.js';
 
+// The field has one line, and larger text would clip its placeholder.
+const MAX_FONT_SCALE = 1.6;
+
 const SearchField = ({
   hasText,
   isEditing,
@@ -55,6 +58,7 @@ const SearchField = ({
         autoComplete="off"
         autoCorrect={false}
         spellCheck={false}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         enterKeyHint="search"
         style={[styles.input, {color: colors.text}]}
         {...inputProps}

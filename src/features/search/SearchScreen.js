@@ -22,11 +22,11 @@ const MIN_HEIGHT_FOR_ILLUSTRATION = 400;
 
 const SearchScreen = () => {
   const inputRef = useRef(null);
-  const {height} = useWindowDimensions();
+  const {height, fontScale} = useWindowDimensions();
   const {openSentence} = useOpenLookup();
   const [direction, setDirection] = useState('auto');
   const [bodyHeight, setBodyHeight] = useState(height);
-  const isCompact = bodyHeight < MIN_HEIGHT_FOR_ILLUSTRATION;
+  const isCompact = bodyHeight < MIN_HEIGHT_FOR_ILLUSTRATION * fontScale;
   const [isEditing, startEditing] = useIsEditing();
   const [queryText, updateQuery] = useDebouncedQuery();
   const {text, isTruncated, inputProps, replaceText, insertText} =
