@@ -40,6 +40,14 @@ test('leaves the negation to the chip of "ei"', async () => {
   expect(await listGlosses('Ma ei tea')).toEqual(['I', 'not', 'know']);
 });
 
+test('shows the negation of -mata on its own word', async () => {
+  expect(await listGlosses('Leping on lugemata')).toEqual([
+    'contract',
+    'is',
+    'not read',
+  ]);
+});
+
 test('divides a compound tense between its two words', async () => {
   expect(await listGlosses('Ta on tulnud')).toEqual(['he/she', 'has', 'come']);
 });

@@ -10,7 +10,13 @@ const VERBAL_PARTICLES = {las: 'let', palun: 'please'};
 
 function createWord(token, index, tokens) {
   const {surface, kind, clauseIndex, lemma, pos, senses} = token;
-  const {source, position, parts = [], suffix} = token.analyses[0] ?? {};
+  const {
+    source,
+    position,
+    governedCase,
+    parts = [],
+    suffix,
+  } = token.analyses[0] ?? {};
   const previous = tokens[index - 1];
   return {
     ...parseMorphCode(token.formCode),
@@ -25,6 +31,7 @@ function createWord(token, index, tokens) {
     senses,
     source,
     position,
+    governedCase,
     parts,
     suffix,
     hasSpaceBefore:

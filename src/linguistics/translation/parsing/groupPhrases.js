@@ -78,6 +78,12 @@ const possessesHead = (word, head) =>
   (word.lemma === 'oma' ||
     (word.case === 'genitive' && !isAdjective(word) && !isNumeral(word)));
 
+/** In "üle tee poodi" (across the road to the shop) "tee" belongs to "üle". */
+function endsWithGovernedGenitive(words) {
+  const word = words.findLast(other => other.case !== 'genitive');
+  return word?.position === 'preposition' && word.governedCase === 'genitive';
+}
+
 /** "kaks last" (two children) and "kahele lapsele" (to two children). */
 const countsHead = (word, head) =>
   isQuantifier(word) &&
@@ -157,6 +163,7 @@ function takePhrase(words) {
     } else if (
       !phrase.possessor &&
       possessesHead(word, head) &&
+      (head.case === 'genitive' || !endsWithGovernedGenitive(words)) &&
       (quantifiers.length === 0 || !isNoun(word))
     ) {
       phrase.possessor = takePhrase(words);

@@ -11,6 +11,7 @@ test.each`
   ${'keeps an approximation with its numeral'}               | ${'Pilet maksab umbes kümme eurot.'} | ${'The ticket costs about ten euros.'}
   ${'moves a postposition in front'}                         | ${'Kass magab laua all.'}            | ${'The cat sleeps under the table.'}
   ${'attaches a preposition'}                                | ${'Ta tuli ilma autota.'}            | ${'He/she came without the car.'}
+  ${'keeps a genitive with its preposition'}                 | ${'Ta läks üle tee poodi.'}          | ${'He/she went over the road to the shop.'}
   ${'reads "kell" before a number as a time'}                | ${'Kontsert algab kell 18.00.'}      | ${'The concert begins at 18.00.'}
   ${'moves a participle and its complement behind the noun'} | ${'Raamatut lugev laps istub.'}      | ${'The child reading a book sits.'}
 `('$rule: $text', async ({text, expected}) => {

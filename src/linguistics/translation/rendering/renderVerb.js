@@ -53,30 +53,29 @@ function conjugate({equivalent, surface}, form, grammar) {
   };
 }
 
-/** The chip of "ei" shows the negation, so the chip of its verb does not. */
+/** Only the chip that carries the negation shows it: "ei", "pole" or "-mata". */
 function listVerbGlosses({negator, auxiliary, main}, form, grammar) {
+  const isMainNegative = main.case === 'abessive';
+  const isNegative = isMainNegative || (form.isNegative && !negator);
   const parts = conjugate(
     main,
-    {
-      ...form,
-      isInverted: false,
-      hasNegativeWord: false,
-      isNegative: form.isNegative && !negator,
-    },
+    {...form, isInverted: false, hasNegativeWord: false, isNegative},
     grammar,
   );
-  const auxiliaryText = joinWords(
-    parts.negationPrefix,
-    parts.finite,
-    parts.negation,
-  );
-  if (auxiliary && parts.main) {
+  const addNegation = text =>
+    joinWords(parts.negationPrefix, text, parts.negation);
+  if (!auxiliary || !parts.main) {
     return [
-      createSegment('', auxiliary, auxiliaryText),
-      createSegment('', main, parts.main),
+      createSegment('', main, joinWords(addNegation(parts.finite), parts.main)),
     ];
   }
-  return [createSegment('', main, joinWords(auxiliaryText, parts.main))];
+  const [auxiliaryGloss, mainGloss] = isMainNegative
+    ? [parts.finite, joinWords(parts.negation, parts.main)]
+    : [addNegation(parts.finite), parts.main];
+  return [
+    createSegment('', auxiliary, auxiliaryGloss),
+    createSegment('', main, mainGloss),
+  ];
 }
 
 /** Returns the segments of a verb group by slot name. */
