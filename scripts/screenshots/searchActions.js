@@ -8,7 +8,7 @@ export const typeQuery = (page, t, text) =>
 export async function openWord(page, t, lemma, query = lemma) {
   await typeQuery(page, t, query);
   await page
-    .getByTestId('search-results')
+    .getByTestId('search-result')
     .getByText(new RegExp(`^${lemma}[¹²³]?$`))
     .first()
     .tap();
