@@ -99,6 +99,18 @@ test('a word outside the dictionary is marked as a guess or as not found', async
   expect(getChip('xqzt')).toHaveAccessibleName('xqzt, not found');
 });
 
+test('a word with no German translation falls back to English with a note', async () => {
+  await launchApp({
+    translationLang: 'de',
+    extraEntries: 'rangelt | adverb\n  sense: strictly',
+  });
+
+  await openSentence('Ta räägib rangelt.');
+
+  expect(screen.getByText(/\[strictly\]/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Words in \[brackets\]/)).toBeOnTheScreen();
+});
+
 test('text over 500 characters is cut with a notice', async () => {
   await launchApp();
 

@@ -15,6 +15,9 @@ const TranslationCard = ({result, isLoading}) => {
   const {translation, lang, errorKind, tokens} = result;
   const hasDictionaryFailed =
     errorKind !== 'offline' && tokens.some(({status}) => status === 'failed');
+  const hasEnglishFallback = tokens.some(
+    ({glossLang}) => glossLang && glossLang !== lang,
+  );
 
   const copyTranslation = async () => {
     await setStringAsync(translation);
@@ -42,6 +45,11 @@ const TranslationCard = ({result, isLoading}) => {
           {translation}
         </AppText>
       )}
+      {Boolean(translation) && hasEnglishFallback && (
+        <AppText variant="caption" color="secondaryText" style={styles.legend}>
+          {t('fallbackLegend')}
+        </AppText>
+      )}
       {!translation && isLoading && (
         <LoadingView style={styles.skeletons}>
           <Skeleton height={18} />
@@ -67,6 +75,7 @@ const styles = StyleSheet.create({
     marginBottom: -4,
   },
   label: {flex: 1},
+  legend: {paddingTop: 8},
   skeletons: {gap: 10, paddingVertical: 5},
 });
 
