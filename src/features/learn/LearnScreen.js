@@ -6,7 +6,7 @@ import {
   ScreenTitle,
   SectionLabel,
 } from '../../components/index.js';
-import {useCurrentTime} from '../../services/hooks/useCurrentTime.js';
+import {useCurrentTime} from '../../services/hooks/index.js';
 import {GAP} from '../../theme/index.js';
 import LevelButton from './LevelButton.js';
 import ModeTile from './ModeTile.js';
