@@ -121,7 +121,7 @@ describe('feedback', () => {
     ['majasid', 'maja', 'PlP', 'Correct'],
     ['so\u0303bra', 'sõber', 'SgG', 'Correct'],
     ['sobra', 'sõber', 'SgG', 'Almost: only a diacritic was wrong'],
-    ['-', 'püksid', 'PlIll', 'Not quite'],
+    ['-', 'raamat', 'SgIll', 'Not quite'],
   ])(
     'on "%s" for %s %s is "%s"',
     async (answer, lemma, formCode, expectedTitle) => {

@@ -139,6 +139,7 @@ test.each([
   ['htmlBody', "Dictionary didn't respond."],
   ['emptyBody', "Dictionary didn't respond."],
   ['nullLists', "Dictionary didn't respond."],
+  ['emptyResult', 'No words to practise'],
 ])(
   'explains the fault %s and recovers with Retry',
   async (fault, expectedText) => {

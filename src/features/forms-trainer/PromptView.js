@@ -3,6 +3,7 @@ import {LetterKeys} from '../../components/index.js';
 import {getFormCue} from '../../linguistics/paradigm/estonianGrammarTerms.js';
 import {isVerbParadigm} from '../../linguistics/paradigm/forms.js';
 import {GAP, SCREEN_MARGIN} from '../../theme/index.js';
+import {useGrammarLabels} from '../word-detail/index.js';
 import AnswerField from './AnswerField.js';
 import CachedWordsNotice from './CachedWordsNotice.js';
 import FeedbackPanel from './FeedbackPanel.js';
@@ -15,6 +16,7 @@ import {useAnswerInput} from './useAnswerInput.js';
  * scrolls, so the field and the buttons always stay above the keyboard.
  */
 const PromptView = ({round, isCompact}) => {
+  const {getFormLabel} = useGrammarLabels();
   const {answer, inputProps, insertLetter} = useAnswerInput();
   const {prompt, result} = round;
   const hasAnswer = answer.trim() !== '';
@@ -53,6 +55,7 @@ const PromptView = ({round, isCompact}) => {
       <View style={[styles.controls, isCompact && styles.compactControls]}>
         <View style={styles.fieldRow}>
           <AnswerField
+            accessibilityHint={`${prompt.lemma}, ${getFormLabel(prompt.formCode)}`}
             cue={isVerb ? cue : null}
             result={result}
             onSubmitEditing={() => hasAnswer && submitAnswer()}

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Screen, ScreenScrollView, ScreenTitle} from '../../components/index.js';
-import {useCurrentTime} from '../../services/hooks/useCurrentTime.js';
+import {useCurrentTime} from '../../services/hooks/index.js';
 import {formatLocalDate} from '../../store/createActivityStore.js';
 import {useActivityStore} from '../../store/StoresContext.js';
 import {GAP} from '../../theme/index.js';

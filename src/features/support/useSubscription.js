@@ -1,4 +1,4 @@
-import {useCurrentTime} from '../../services/hooks/useCurrentTime.js';
+import {useCurrentTime} from '../../services/hooks/index.js';
 import {useSupporterStore} from '../../store/StoresContext.js';
 import {getSubscriptionStatus} from './getSubscriptionStatus.js';
 
