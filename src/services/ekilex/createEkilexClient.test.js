@@ -6,13 +6,16 @@ import {createEkilexClient} from './createEkilexClient.js';
 let fakeEki;
 let ekilex;
 
-beforeEach(() => {
-  fakeEki = createFakeEki();
-  ekilex = createEkilexClient({
+const createClient = httpAdapter =>
+  createEkilexClient({
     config: fakeEki.config,
-    httpAdapter: fakeEki.adapter,
+    httpAdapter,
     network: createNetworkState(),
   });
+
+beforeEach(() => {
+  fakeEki = createFakeEki();
+  ekilex = createClient(fakeEki.adapter);
 });
 
 afterEach(() => jest.useRealTimers());
@@ -49,6 +52,15 @@ test('times out after 8 s', async () => {
   await jest.runAllTimersAsync();
 
   expect([await result, Date.now() - startTime]).toEqual(['timeout', 8000]);
+});
+
+test.each([
+  ['timeout', {code: 'ERR_NETWORK', request: {responseText: 'timeout'}}],
+  ['rateLimited', {response: {status: 503}}],
+])('reports %s for the adapter error %j', async (kind, error) => {
+  const {searchForm} = createClient(() => Promise.reject(error));
+
+  await expect(searchForm('maja')).rejects.toMatchObject({kind});
 });
 
 test('keeps the API key out of its errors', async () => {

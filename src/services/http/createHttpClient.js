@@ -7,7 +7,13 @@ const ERROR_KINDS_BY_STATUS = {
   401: 'unauthorized',
   403: 'unauthorized',
   429: 'rateLimited',
+  503: 'rateLimited',
 };
+
+// React Native on Android reports its timeout as a network error, with OkHttp's
+// exception message as the response text.
+const isTimeout = ({code, request}) =>
+  TIMEOUT_ERROR_CODES.includes(code) || request?.responseText === 'timeout';
 
 function getErrorKind(error, network) {
   if (axios.isCancel(error)) return 'cancelled';
@@ -15,7 +21,7 @@ function getErrorKind(error, network) {
     return ERROR_KINDS_BY_STATUS[error.response.status] ?? 'server';
   }
   if (!network.isOnline()) return 'offline';
-  return TIMEOUT_ERROR_CODES.includes(error.code) ? 'timeout' : 'unreachable';
+  return isTimeout(error) ? 'timeout' : 'unreachable';
 }
 
 /** Returns a client for one host. headers are sent to baseUrl only. */

@@ -1,20 +1,15 @@
-import PQueue from 'p-queue';
 import {DictionaryError} from './DictionaryError.js';
 import {REQUEST_PRIORITY} from './requestPriority.js';
 
 // Ekilex refuses requests above about 20 a second.
 const DEFAULT_MAX_REQUESTS_PER_SECOND = 16;
-// One second plus a margin for requests that bunch up in transit.
-const RATE_WINDOW_MS = 1100;
-const BACKGROUND_RATE_SHARE = 0.25;
-
-function createRateLimitedQueue(requestsPerWindow) {
-  return new PQueue({
-    interval: RATE_WINDOW_MS,
-    intervalCap: Math.ceil(requestsPerWindow),
-    strict: Number.isFinite(requestsPerWindow),
-  });
-}
+const BACKGROUND_SLOT_SHARE = 0.25;
+const SLOT_HOLD_AFTER_START_MS = 1100;
+// A request that was delayed in transit reached the server only shortly before
+// its response, so the server's one-second window may have begun that late.
+const SLOT_HOLD_AFTER_RESPONSE_MS = 900;
+// All users share one key's rate, and a suspended app loses its connections.
+const RETRIED_ERROR_KINDS = ['rateLimited', 'unreachable'];
 
 const getPriority = request =>
   Math.max(...[...request.callers].map(caller => caller.priority));
@@ -22,75 +17,80 @@ const getPriority = request =>
 const isBackground = request =>
   getPriority(request) <= REQUEST_PRIORITY.background;
 
+const shouldRetry = (request, error) =>
+  RETRIED_ERROR_KINDS.includes(error.kind) &&
+  !request.isRetry &&
+  !isBackground(request);
+
 /**
- * Returns the queue of one host. It caps the request rate, starts requests in
- * priority order and shares a request among the callers that use the same key.
- * Background requests are admitted at a quarter of the rate, and only while no
- * other request is unfinished.
+ * Returns the queue of one host. It starts requests in priority order and shares
+ * a request among the callers that use the same key.
+ *
+ * A request needs one of maxRequestsPerSecond slots. Timers release the slots;
+ * p-queue's rate limit reads Date.now() and stalls when the clock is set back.
  */
 export function createRequestQueue({
   network,
-  maxRequestsPerSecond = DEFAULT_MAX_REQUESTS_PER_SECOND,
+  maxRequestsPerSecond: slotCount = DEFAULT_MAX_REQUESTS_PER_SECOND,
 }) {
-  const mainQueue = createRateLimitedQueue(maxRequestsPerSecond);
-  const backgroundQueue = createRateLimitedQueue(
-    maxRequestsPerSecond * BACKGROUND_RATE_SHARE,
-  );
   const requestsByKey = new Map();
-  let pendingRebuild = null;
+  let usedSlotCount = 0;
 
   const getRequests = () => [...requestsByKey.values()];
-  const isUnsettled = request => requestsByKey.get(request.key) === request;
 
-  function enqueueRequest(request) {
-    const addToMainQueue = () => {
-      mainQueue.add(() => startRequest(request), {
-        priority: getPriority(request),
-      });
-    };
-    if (isBackground(request)) backgroundQueue.add(addToMainQueue);
-    else addToMainQueue();
-  }
-
-  function updateBackgroundPause() {
-    if (getRequests().every(isBackground)) backgroundQueue.start();
-    else backgroundQueue.pause();
-  }
-
-  // p-queue removes a task only through AbortSignal.throwIfAborted, which React
-  // Native lacks, and a cancelled task that stays queued would use up the rate.
-  function rebuildQueues() {
-    pendingRebuild = null;
-    mainQueue.clear();
-    backgroundQueue.clear();
-    updateBackgroundPause();
-    getRequests()
-      .filter(request => !request.isStarted)
-      .sort((a, b) => getPriority(b) - getPriority(a))
-      .forEach(enqueueRequest);
-  }
-
-  // One abort can cancel hundreds of callers; they share one rebuild.
-  function scheduleRebuild() {
-    pendingRebuild ??= Promise.resolve().then(rebuildQueues);
+  async function holdSlot(durationMs) {
+    if (slotCount === Infinity) return;
+    await new Promise(resolve => setTimeout(resolve, durationMs));
   }
 
   function settleRequest(request, settleCaller) {
-    if (!isUnsettled(request)) return;
+    if (requestsByKey.get(request.key) !== request) return;
     requestsByKey.delete(request.key);
     request.callers.forEach(settleCaller);
   }
 
-  async function startRequest(request) {
-    if (!isUnsettled(request)) return;
-    request.isStarted = true;
+  async function sendRequest(request) {
     try {
       const value = await request.send(request.controller.signal);
       settleRequest(request, caller => caller.resolve(value));
     } catch (error) {
-      settleRequest(request, caller => caller.reject(error));
+      if (shouldRetry(request, error)) {
+        request.isRetry = true;
+      } else {
+        settleRequest(request, caller => caller.reject(error));
+      }
     }
-    updateBackgroundPause();
+  }
+
+  async function sendInSlot(request) {
+    usedSlotCount += 1;
+    request.hasSlot = true;
+    await Promise.all([
+      holdSlot(SLOT_HOLD_AFTER_START_MS),
+      sendRequest(request).then(() => holdSlot(SLOT_HOLD_AFTER_RESPONSE_MS)),
+    ]);
+    usedSlotCount -= 1;
+    // A request that is still unsettled now waits for its retry.
+    request.hasSlot = false;
+    startWaitingRequests();
+  }
+
+  function canStartRequest(request) {
+    if (!isBackground(request)) return usedSlotCount < slotCount;
+    return (
+      usedSlotCount < slotCount * BACKGROUND_SLOT_SHARE &&
+      getRequests().every(isBackground)
+    );
+  }
+
+  function startWaitingRequests() {
+    if (usedSlotCount >= slotCount) return;
+    const waitingRequests = getRequests()
+      .filter(request => !request.hasSlot && canStartRequest(request))
+      .sort((a, b) => getPriority(b) - getPriority(a));
+    for (const request of waitingRequests) {
+      if (canStartRequest(request)) sendInSlot(request);
+    }
   }
 
   function abortRequest(request, errorKind) {
@@ -100,34 +100,24 @@ export function createRequestQueue({
   }
 
   function addCaller(key, send, caller) {
-    const sharedRequest = requestsByKey.get(key);
-    if (sharedRequest) {
-      const isPromoted = caller.priority > getPriority(sharedRequest);
-      sharedRequest.callers.add(caller);
-      if (isPromoted) scheduleRebuild();
-      return sharedRequest;
-    }
-    const request = {
+    const request = requestsByKey.get(key) ?? {
       key,
       send,
-      callers: new Set([caller]),
+      callers: new Set(),
       controller: new AbortController(),
-      isStarted: false,
+      hasSlot: false,
+      isRetry: false,
     };
+    request.callers.add(caller);
     requestsByKey.set(key, request);
-    updateBackgroundPause();
-    enqueueRequest(request);
+    startWaitingRequests();
     return request;
   }
 
   function cancelCaller(request, caller) {
-    if (request.callers.size === 1) {
-      abortRequest(request, 'cancelled');
-    } else {
-      request.callers.delete(caller);
-      caller.reject(new DictionaryError('cancelled'));
-    }
-    scheduleRebuild();
+    request.callers.delete(caller);
+    caller.reject(new DictionaryError('cancelled'));
+    if (request.callers.size === 0) abortRequest(request, 'cancelled');
   }
 
   /**
@@ -149,13 +139,14 @@ export function createRequestQueue({
       });
     } finally {
       signal?.removeEventListener('abort', handleAbort);
+      // Background requests may have been waiting for this caller.
+      startWaitingRequests();
     }
   }
 
   network.subscribe(isOnline => {
     if (isOnline) return;
     getRequests().forEach(request => abortRequest(request, 'offline'));
-    scheduleRebuild();
   });
 
   return {runRequest};

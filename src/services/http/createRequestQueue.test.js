@@ -1,5 +1,6 @@
 import {createNetworkState} from '../network/createNetworkState.js';
 import {createRequestQueue} from './createRequestQueue.js';
+import {DictionaryError} from './DictionaryError.js';
 import {REQUEST_PRIORITY} from './requestPriority.js';
 
 const LATENCY_MS = 150;
@@ -12,11 +13,16 @@ let starts;
 
 const getStartedKeys = () => starts.map(({key}) => key);
 
-/** Resolves to key after LATENCY_MS, or to the kind of the error. */
-function runRequest(key, options) {
-  function send(signal) {
+/** Resolves to key, or to the kind of the error. The first attempts fail with errorKinds. */
+function runRequest(
+  key,
+  {latencyMs = LATENCY_MS, errorKinds = [], ...options} = {},
+) {
+  async function send(signal) {
     starts.push({key, signal, time: Date.now()});
-    return new Promise(resolve => setTimeout(resolve, LATENCY_MS, key));
+    await new Promise(resolve => setTimeout(resolve, latencyMs));
+    if (errorKinds.length > 0) throw new DictionaryError(errorKinds.shift());
+    return key;
   }
   return queue.runRequest(key, send, options).catch(error => error.kind);
 }
@@ -57,6 +63,22 @@ describe('rate limit', () => {
     expect(Math.max(...windowCounts)).toBe(16);
   });
 
+  test('does not start a request just after 16 that were delayed in transit', async () => {
+    runRequests('delayed', 17, {latencyMs: 1000});
+    await jest.runAllTimersAsync();
+
+    expect(starts[16].time - starts[0].time).toBe(1900);
+  });
+
+  test('continues after the clock is set back', async () => {
+    fillRateWindow();
+    jest.setSystemTime(Date.now() - 60 * 60 * 1000);
+    runRequest('maja');
+    await jest.advanceTimersByTimeAsync(WINDOW_MS);
+
+    expect(getStartedKeys()).toEqual(['maja']);
+  });
+
   test('starts waiting requests in priority order', async () => {
     fillRateWindow();
     runRequest('row', {priority: REQUEST_PRIORITY.visible});
@@ -78,6 +100,18 @@ describe('rate limit', () => {
 
     expect(getStartedKeys()).toEqual(['next']);
   });
+});
+
+test.each([
+  [['rateLimited'], 'maja'],
+  [['unreachable'], 'maja'],
+  [['rateLimited', 'rateLimited'], 'rateLimited'],
+  [['timeout'], 'timeout'],
+])('a request that fails with %j ends in %s', async (errorKinds, expected) => {
+  const result = runRequest('maja', {errorKinds});
+  await jest.runAllTimersAsync();
+
+  expect(await result).toBe(expected);
 });
 
 describe('sharing', () => {
@@ -124,10 +158,8 @@ describe('sharing', () => {
   });
 
   test('sends a new request for a key that has failed', async () => {
-    const failure = queue.runRequest('maja', () =>
-      Promise.reject(new Error('500')),
-    );
-    await expect(failure).rejects.toThrow('500');
+    runRequest('maja', {errorKinds: ['server']});
+    await jest.advanceTimersByTimeAsync(LATENCY_MS);
 
     expect(await queue.runRequest('maja', async () => 'house')).toBe('house');
   });
