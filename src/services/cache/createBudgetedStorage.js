@@ -50,11 +50,13 @@ export function createBudgetedStorage({
     keys.forEach(onRemove);
   }
 
-  /** Frees at least byteCount if it can. Resolves to whether it freed anything. */
-  async function evictBytes(byteCount) {
+  const getEvictableKeys = () => filterEvictableKeys(journal.getKeys());
+
+  /** Removes keys, in order, until byteCount is freed. Resolves to whether it removed any. */
+  async function evictBytes(byteCount, keys = getEvictableKeys()) {
     const evictedKeys = [];
     let freedByteCount = 0;
-    for (const key of filterEvictableKeys(journal.getKeys())) {
+    for (const key of keys) {
       if (freedByteCount >= byteCount) break;
       evictedKeys.push(key);
       freedByteCount += journal.getByteCount(key);
@@ -63,8 +65,16 @@ export function createBudgetedStorage({
     return evictedKeys.length > 0;
   }
 
-  const evictShare = () =>
-    evictBytes(journal.getTotalByteCount() * RELEASED_SHARE);
+  const evictShare = keys =>
+    evictBytes(journal.getTotalByteCount() * RELEASED_SHARE, keys);
+
+  // Unlike user data, even a pinned value can be fetched again.
+  async function releaseSpace() {
+    const isReleased =
+      (await evictShare()) || (await evictShare(journal.getKeys()));
+    await journal.saveChanges().catch(() => {});
+    return isReleased;
+  }
 
   async function writeItems(items) {
     const getProjectedByteCount = () =>
@@ -137,7 +147,7 @@ export function createBudgetedStorage({
       });
     },
 
-    releaseSpace: () => runOperation(evictShare, false),
+    releaseSpace: () => runOperation(releaseSpace, false),
 
     /** Resolves to a synchronous test for whether a key is stored. */
     async loadKeyTest() {

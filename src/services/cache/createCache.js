@@ -93,7 +93,7 @@ export function createCache({
     update,
     clear,
     loadMembershipTest,
-    /** Evicts half of the cache. Resolves to whether anything was evictable. */
+    /** Evicts up to half of the cache, pinned values last. Resolves to whether it evicted any. */
     releaseSpace: budgetedStorage.releaseSpace,
     /** getAddresses returns the [kind, id] pairs to keep; eviction calls it. */
     setPinned(getAddresses) {

@@ -1,6 +1,7 @@
 import {setImmediate as flushPromises} from 'node:timers/promises';
 import {getSampleWord} from '../../../dev/sample-dictionary/getSampleWord.js';
 import {createSampleServices} from '../../../test/support/createSampleServices.js';
+import {hasCachedForms} from './cachedWords.js';
 
 const HOUSE = getSampleWord('maja');
 const GO = getSampleWord('minema');
@@ -129,15 +130,15 @@ test.each([
   },
 );
 
-describe('after releaseCacheSpace has freed all that it can', () => {
+describe('after the only unpinned word is evicted', () => {
   let dictionary;
 
   beforeEach(async () => {
     const services = await relaunchWithEntries(HOUSE, GO);
     dictionary = services.dictionary;
     dictionary.setPinnedWords([HOUSE]);
-    let isReleased = true;
-    while (isReleased) isReleased = await services.releaseCacheSpace();
+    const isCached = await services.cache.loadMembershipTest();
+    while (hasCachedForms(isCached, GO)) await services.releaseCacheSpace();
   });
 
   test('a pinned word is still found by its forms', async () => {

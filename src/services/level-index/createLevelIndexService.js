@@ -32,16 +32,12 @@ export function createLevelIndexService({etlex, cache, network}) {
     return index;
   }
 
-  async function loadIndex({cacheOnly}) {
+  async function loadIndex() {
     const records = await mapLevels(level => cache.get('level', level));
-    const cachedRecords = Object.values(records).filter(Boolean);
-    if (cacheOnly && cachedRecords.length < CEFR_LEVELS.length) {
-      throw new DictionaryError('offline', 'The level lists are not cached');
-    }
     const index = publishIndex(
       await mapLevels(level => records[level]?.value ?? fetchList(level)),
     );
-    if (!cacheOnly && cachedRecords.some(record => record.isStale)) {
+    if (Object.values(records).some(record => record?.isStale)) {
       // If the refresh fails, the stale index stays in use.
       mapLevels(fetchList)
         .then(publishIndex)
@@ -50,26 +46,17 @@ export function createLevelIndexService({etlex, cache, network}) {
     return index;
   }
 
-  async function loadSharedIndex() {
-    hasLoadFailed = false;
-    try {
-      return await loadIndex({cacheOnly: false});
-    } catch (error) {
-      hasLoadFailed = true;
-      throw error;
-    } finally {
-      pendingLoad = null;
-    }
-  }
-
   /**
    * Resolves to the index. Callers share one load, which none of them can
    * cancel; after a failure the next call starts again.
    */
-  async function load({cacheOnly = false} = {}) {
+  async function load() {
     if (store.getState()) return store.getState();
-    if (cacheOnly) return loadIndex({cacheOnly});
-    pendingLoad ??= loadSharedIndex();
+    pendingLoad ??= loadIndex().catch(error => {
+      pendingLoad = null;
+      hasLoadFailed = true;
+      throw error;
+    });
     return pendingLoad;
   }
 
