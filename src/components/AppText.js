@@ -1,4 +1,4 @@
-import {Text} from 'react-native';
+import {StyleSheet, Text, useWindowDimensions} from 'react-native';
 import {
   ESTONIAN_TEXT_STYLES,
   MAX_SCALED_FONT_SIZE,
@@ -8,17 +8,36 @@ import {
 
 /**
  * Text in a variant of TEXT_STYLES and a named theme color. The Estonian
- * variants also tell screen readers to pronounce the text as Estonian.
+ * variants also tell VoiceOver to pronounce the text as Estonian.
  */
-const AppText = ({variant = 'body', color = 'text', style, ...props}) => {
+const AppText = ({
+  variant = 'body',
+  color = 'text',
+  maxFontSizeMultiplier,
+  style,
+  ...props
+}) => {
   const colors = useColors();
-  const textStyle = TEXT_STYLES[variant];
+  const {fontScale} = useWindowDimensions();
+  const textStyle = StyleSheet.flatten([
+    TEXT_STYLES[variant],
+    {color: colors[color]},
+    style,
+  ]);
+  const {fontSize, lineHeight} = textStyle;
+  // Android applies Text's own maxFontSizeMultiplier to fontSize but not to lineHeight.
+  const maxScale = maxFontSizeMultiplier ?? MAX_SCALED_FONT_SIZE / fontSize;
+  const isCapped = fontScale > maxScale;
+  const cappedSize = {
+    fontSize: fontSize * maxScale,
+    lineHeight: lineHeight * maxScale,
+  };
 
   return (
     <Text
       accessibilityLanguage={variant in ESTONIAN_TEXT_STYLES ? 'et' : undefined}
-      maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / textStyle.fontSize}
-      style={[textStyle, {color: colors[color]}, style]}
+      allowFontScaling={!isCapped}
+      style={[textStyle, isCapped && cappedSize]}
       {...props}
     />
   );

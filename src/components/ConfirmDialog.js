@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {Dialog, Portal} from 'react-native-paper';
 import AppText from './AppText.js';
 import Button from './Button.js';
@@ -17,8 +17,8 @@ const ConfirmDialog = ({
 
   return (
     <Portal>
-      <Dialog visible={isVisible} onDismiss={onCancel}>
-        <View style={styles.content}>
+      <Dialog visible={isVisible} onDismiss={onCancel} style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.content}>
           <AppText role="heading" variant="heading">
             {title}
           </AppText>
@@ -35,13 +35,14 @@ const ConfirmDialog = ({
             label={t('cancel')}
             onPress={() => onCancel()}
           />
-        </View>
+        </ScrollView>
       </Dialog>
     </Portal>
   );
 };
 
 const styles = StyleSheet.create({
+  dialog: {maxHeight: '90%'},
   content: {gap: 8, paddingHorizontal: 24, paddingBottom: 16},
   message: {marginBottom: 12},
 });

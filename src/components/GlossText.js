@@ -25,7 +25,7 @@ const GlossText = ({
 const styles = StyleSheet.create({
   row: {maxWidth: '100%', flexDirection: 'row', alignItems: 'baseline', gap: 6},
   centeredRow: {justifyContent: 'center'},
-  text: {flexShrink: 1},
+  text: {flexShrink: 1, minWidth: 0},
   centeredText: {textAlign: 'center'},
 });
 

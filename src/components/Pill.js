@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderRadius: 18,
   },
-  label: {flexShrink: 1},
+  label: {flexShrink: 1, minWidth: 0},
 });
 
 export default Pill;

@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Circle} from 'react-native-progress';
-import {useColors} from '../theme/index.js';
+import {StyleSheet} from 'react-native';
 import AppText from './AppText.js';
 import Button from './Button.js';
 import Card from './Card.js';
+import ProgressRing from './ProgressRing.js';
 import ScreenFooter from './ScreenFooter.js';
 import ScreenScrollView from './ScreenScrollView.js';
 
@@ -22,30 +21,20 @@ const RoundSummary = ({
   children,
 }) => {
   const {t} = useTranslation();
-  const colors = useColors();
 
   return (
     <>
       <ScreenScrollView>
         <Card style={styles.scoreCard}>
-          <View accessible aria-label={t('score', {correctCount, totalCount})}>
-            <Circle
-              animated={false}
-              progress={correctCount / totalCount}
-              size={RING_SIZE}
-              thickness={10}
-              borderWidth={0}
-              strokeCap={correctCount > 0 ? 'round' : 'butt'}
-              color={colors.positive}
-              unfilledColor={colors.divider}
-              fill="none"
-            />
-            <View style={[StyleSheet.absoluteFill, styles.score]}>
-              <AppText variant="screenTitle" maxFontSizeMultiplier={1}>
-                {correctCount}/{totalCount}
-              </AppText>
-            </View>
-          </View>
+          <ProgressRing
+            aria-label={t('score', {correctCount, totalCount})}
+            progress={correctCount / totalCount}
+            size={RING_SIZE}
+            color="positive">
+            <AppText variant="screenTitle" maxFontSizeMultiplier={1}>
+              {correctCount}/{totalCount}
+            </AppText>
+          </ProgressRing>
           <AppText role="heading" variant="heading" style={styles.title}>
             {title}
           </AppText>
@@ -67,7 +56,6 @@ const RoundSummary = ({
 
 const styles = StyleSheet.create({
   scoreCard: {alignItems: 'center', paddingVertical: 24},
-  score: {alignItems: 'center', justifyContent: 'center'},
   title: {marginTop: 16, textAlign: 'center'},
   message: {marginTop: 4, textAlign: 'center'},
 });

@@ -6,7 +6,7 @@ import {useColors} from '../theme/index.js';
 
 /**
  * The root of a screen: keeps its content clear of system bars and the keyboard.
- * isCovered hides it from TalkBack, which ignores the modality of a sheet.
+ * isCovered hides it from screen readers while a sheet lies over it.
  */
 const Screen = ({avoidsKeyboard = false, isCovered = false, children}) => {
   const colors = useColors();
@@ -21,7 +21,8 @@ const Screen = ({avoidsKeyboard = false, isCovered = false, children}) => {
 
   return (
     <View
-      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+      collapsable={false}
+      aria-hidden={isCovered}
       style={[
         styles.fill,
         safeAreaPadding,

@@ -1,13 +1,13 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
+import {useScreenActions} from './useScreenActions.js';
 
 /** The header of a pushed screen: Back, an optional title, then children. */
 const ScreenHeader = ({title, children}) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const {closeScreen} = useScreenActions();
 
   return (
     <View style={styles.header}>
@@ -15,7 +15,7 @@ const ScreenHeader = ({title, children}) => {
         icon="chevron-left"
         size={30}
         label={t('back')}
-        onPress={() => navigation.goBack()}
+        onPress={closeScreen}
       />
       <View style={styles.title}>
         {title && (

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import AppText from './AppText.js';
 import Button from './Button.js';
 import Illustration from './Illustration.js';
+import {useAnnouncement} from './useAnnouncement.js';
 
 /**
  * An empty or error state. action holds the props of its Button; children
@@ -14,23 +15,27 @@ const StateView = ({
   action,
   isCompact = false,
   children,
-}) => (
-  <View style={styles.container}>
-    {!isCompact && <Illustration icon={icon} />}
-    <View aria-live="polite" style={styles.texts}>
-      <AppText role="heading" variant="heading" style={styles.text}>
-        {title}
-      </AppText>
-      {message && (
-        <AppText color="secondaryText" style={styles.text}>
-          {message}
+}) => {
+  useAnnouncement(title);
+
+  return (
+    <View style={styles.container}>
+      {!isCompact && <Illustration icon={icon} />}
+      <View style={styles.texts}>
+        <AppText role="heading" variant="heading" style={styles.text}>
+          {title}
         </AppText>
-      )}
+        {message && (
+          <AppText color="secondaryText" style={styles.text}>
+            {message}
+          </AppText>
+        )}
+      </View>
+      {action && <Button style={styles.action} {...action} />}
+      {children}
     </View>
-    {action && <Button style={styles.action} {...action} />}
-    {children}
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   container: {

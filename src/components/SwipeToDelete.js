@@ -5,6 +5,9 @@ import Icon from './Icon.js';
 
 const DELETE_THRESHOLD = 96;
 
+/** The windowSize of a list of these rows. Each owns gesture handlers, so few are mounted. */
+export const SWIPE_LIST_WINDOW_SIZE = 5;
+
 /**
  * Calls onDelete when its row is swiped left. renderRow receives the props
  * that give the row the same action, named label, for screen readers.
@@ -22,7 +25,7 @@ const SwipeToDelete = ({label, onDelete, renderRow}) => {
     <Swipeable
       rightThreshold={DELETE_THRESHOLD}
       renderRightActions={renderDeleteAction}
-      onSwipeableOpen={() => onDelete()}>
+      onSwipeableWillOpen={() => onDelete()}>
       {renderRow({
         accessibilityActions: [{name: 'delete', label}],
         onAccessibilityAction: ({nativeEvent}) => {

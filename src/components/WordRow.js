@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: 6,
   },
-  shrink: {flexShrink: 1},
+  shrink: {flexShrink: 1, minWidth: 0},
   glossSkeleton: {marginVertical: 4},
 });
 

@@ -6,10 +6,12 @@ export {default as CardRow} from './CardRow.js';
 export {default as ConfirmDialog} from './ConfirmDialog.js';
 export {default as Divider} from './Divider.js';
 export {default as ErrorState} from './ErrorState.js';
+export {default as FailureBanner} from './FailureBanner.js';
 export {default as GlossText} from './GlossText.js';
 export {default as Icon} from './Icon.js';
 export {default as IconButton} from './IconButton.js';
 export {default as Illustration} from './Illustration.js';
+export {default as InputDelayView} from './InputDelayView.js';
 export {default as LanguageList} from './LanguageList.js';
 export {default as LanguageTag} from './LanguageTag.js';
 export {default as LetterKeys} from './LetterKeys.js';
@@ -18,6 +20,7 @@ export {default as ListRow} from './ListRow.js';
 export {default as LoadingView} from './LoadingView.js';
 export {default as Logo} from './Logo.js';
 export {default as Pill} from './Pill.js';
+export {default as ProgressRing} from './ProgressRing.js';
 export {default as RoundSummary} from './RoundSummary.js';
 export {default as Screen} from './Screen.js';
 export {default as ScreenFooter} from './ScreenFooter.js';
@@ -29,10 +32,15 @@ export {
 export {default as ScreenTitle} from './ScreenTitle.js';
 export {default as SectionLabel} from './SectionLabel.js';
 export {default as SessionHeader} from './SessionHeader.js';
+export {showToast} from './showToast.js';
 export {default as Skeleton} from './Skeleton.js';
 export {default as StateView} from './StateView.js';
-export {default as SwipeToDelete} from './SwipeToDelete.js';
+export {
+  default as SwipeToDelete,
+  SWIPE_LIST_WINDOW_SIZE,
+} from './SwipeToDelete.js';
 export {default as ToastHost} from './ToastHost.js';
 export {default as Touchable} from './Touchable.js';
+export {useAnnouncement} from './useAnnouncement.js';
+export {useScreenActions} from './useScreenActions.js';
 export {default as WordRow} from './WordRow.js';
-export {showToast} from './showToast.js';

@@ -9,15 +9,18 @@ const ACTION_TOAST_DURATION_MS = 8000;
  * whole toast is the button, because screen readers treat it as one element.
  */
 export function showToast(message, action) {
-  toast.remove();
+  toast.dismiss();
   toast(message, {
     duration: action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
     // The library spells this option so.
     accessabilityMessage: message,
     disableShadow: true,
-    onPress: () => {
-      toast.remove();
-      action?.onPress();
+    // toast.remove() would unmount before onPressOut, which resumes the library's timeouts.
+    onPress: ({id, visible}) => {
+      if (visible) {
+        toast.dismiss(id);
+        action?.onPress();
+      }
     },
     customToast: ({width}) => (
       <ToastContent

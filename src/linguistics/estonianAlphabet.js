@@ -1,3 +1,5 @@
+import {compareCodeUnits} from './compareCodeUnits.js';
+
 // Spelled out because Intl.Collator depends on the locale data of the phone.
 const ALPHABET = ' -abcdefghijklmnopqrsšzžtuvwõäöüxy';
 // Ranks start above the code units of digits and punctuation, which sort first.
@@ -23,6 +25,6 @@ export function sortByEstonianAlphabet(words) {
       word,
       key: Array.from(word.lemma.toLowerCase(), getRank).join(''),
     }))
-    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .sort((a, b) => compareCodeUnits(a.key, b.key))
     .map(({word}) => word);
 }

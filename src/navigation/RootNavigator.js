@@ -17,6 +17,12 @@ const ROOT_SCREENS = {
   FormsRound: FormsRoundScreen,
 };
 
+// From iOS 26, a swipe anywhere on the screen would otherwise close an exercise.
+const ROOT_SCREEN_OPTIONS = {
+  ...SCREEN_OPTIONS,
+  fullScreenGestureEnabled: false,
+};
+
 const createNavigationTheme = ({dark, colors}) => ({
   ...DefaultTheme,
   dark,
@@ -37,7 +43,7 @@ const RootNavigator = () => {
 
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={ROOT_SCREEN_OPTIONS}>
         {isOnboarded ? (
           renderStackScreens(ROOT_SCREENS)
         ) : (

@@ -1,6 +1,9 @@
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {AppText, Icon, Touchable} from '../components/index.js';
 import {FONTS, useColors} from '../theme/index.js';
+
+// The tab role has no VoiceOver trait.
+export const TAB_ROLE = Platform.select({ios: 'button', default: 'tab'});
 
 const TabBar = ({state, descriptors, navigation, insets}) => {
   const colors = useColors();
@@ -27,7 +30,7 @@ const TabBar = ({state, descriptors, navigation, insets}) => {
     return (
       <Touchable
         key={route.key}
-        role="tab"
+        role={TAB_ROLE}
         aria-selected={isSelected}
         accessibilityShowsLargeContentViewer
         accessibilityLargeContentTitle={title}

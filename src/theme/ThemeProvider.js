@@ -1,3 +1,4 @@
+import {NavigationBar} from 'expo-navigation-bar';
 import {StatusBar} from 'expo-status-bar';
 import {setBackgroundColorAsync} from 'expo-system-ui';
 import {useEffect} from 'react';
@@ -10,9 +11,10 @@ const ThemeProvider = ({preference, children}) => {
   const systemScheme = useColorScheme();
   const scheme = preference === 'system' ? systemScheme : preference;
   const theme = scheme === 'dark' ? darkTheme : lightTheme;
+  const barContentStyle = theme.dark ? 'light' : 'dark';
 
   useEffect(() => {
-    // Themes what the system draws: the keyboard, text menus and system bars.
+    // Themes what the system draws: the keyboard and text menus.
     Appearance.setColorScheme?.(
       preference === 'system' ? 'unspecified' : preference,
     );
@@ -24,7 +26,8 @@ const ThemeProvider = ({preference, children}) => {
 
   return (
     <PaperProvider theme={theme}>
-      <StatusBar style={theme.dark ? 'light' : 'dark'} />
+      <StatusBar style={barContentStyle} />
+      <NavigationBar style={barContentStyle} />
       {children}
     </PaperProvider>
   );

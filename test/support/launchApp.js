@@ -3,6 +3,7 @@ import App from '../../App.js';
 import {createDevServices} from '../../dev/createDevServices.js';
 import {createMemoryStorage} from '../../dev/createMemoryStorage.js';
 import {seedUserData} from '../../dev/seedUserData.js';
+import {TAB_ROLE} from '../../src/navigation/TabBar.js';
 
 // Long enough for the level index to load and for pending cache writes to finish.
 const SETTLE_TIME_MS = 3000;
@@ -17,11 +18,11 @@ export async function pressControl(name, role = 'button') {
   await advanceTime(0);
 }
 
-export const openTab = name => pressControl(name, 'tab');
+export const openTab = name => pressControl(name, TAB_ROLE);
 
 /** Swipes away the row that contains element. */
 export async function swipeRow(element) {
-  fireEvent(element, 'swipeableOpen', 'left');
+  fireEvent(element, 'swipeableWillOpen', 'left');
   await advanceTime(0);
 }
 

@@ -18,6 +18,7 @@ export async function waitForLoads(durationMs = SESSION_LOAD_TIME_MS) {
   await advanceTime(1);
 }
 
+const READING_TIME_MS = 300;
 const matchLevelName = level => new RegExp(`^${level} `);
 
 export const getLevelCard = level =>
@@ -35,6 +36,7 @@ export async function startLevelSession(level) {
 export async function answerCard(label) {
   const lemma = getPromptLemma();
   await pressControl('Reveal');
+  await advanceTime(READING_TIME_MS);
   await pressControl(label);
   await waitForLoads();
   return lemma;

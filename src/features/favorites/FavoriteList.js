@@ -6,6 +6,7 @@ import {
   CardRow,
   screenContentStyle,
   StateView,
+  SWIPE_LIST_WINDOW_SIZE,
 } from '../../components/index.js';
 import {GAP} from '../../theme/index.js';
 import FavoriteRow from './FavoriteRow.js';
@@ -30,6 +31,7 @@ const FavoriteList = ({favorites, level, onClearFilter}) => {
   return (
     <FlatList
       data={favorites}
+      windowSize={SWIPE_LIST_WINDOW_SIZE}
       keyExtractor={favorite => String(favorite.wordId)}
       contentContainerStyle={screenContentStyle}
       ListHeaderComponent={favorites.length > 0 ? studyButton : null}

@@ -1,13 +1,17 @@
-import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {showToast, SwipeToDelete, WordRow} from '../../components/index.js';
+import {
+  showToast,
+  SwipeToDelete,
+  useScreenActions,
+  WordRow,
+} from '../../components/index.js';
 import {pickGloss} from '../../linguistics/glosses.js';
 import {useStores, useTranslationLang} from '../../store/StoresContext.js';
 
 const FavoriteRow = ({favorite}) => {
   const {t} = useTranslation('favorites');
-  const navigation = useNavigation();
+  const {openWord} = useScreenActions();
   const {favorites} = useStores();
   const lang = useTranslationLang();
 
@@ -29,7 +33,7 @@ const FavoriteRow = ({favorite}) => {
           gloss={pickGloss(favorite.glosses, lang)}
           lang={lang}
           cefr={favorite.cefr}
-          onPress={() => navigation.push('WordDetail', {word: favorite})}
+          onPress={() => openWord({word: favorite})}
           {...deleteActionProps}
         />
       )}

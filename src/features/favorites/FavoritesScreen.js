@@ -5,6 +5,7 @@ import {
   ScreenScrollView,
   ScreenTitle,
   StateView,
+  useScreenActions,
 } from '../../components/index.js';
 import {
   useFavoritesStore,
@@ -15,7 +16,8 @@ import LevelFilter from './LevelFilter.js';
 import OrderToggle from './OrderToggle.js';
 import {selectFavorites} from './selectFavorites.js';
 
-const FavoritesScreen = ({navigation}) => {
+const FavoritesScreen = () => {
+  const {openSearch} = useScreenActions();
   const {t} = useTranslation('favorites');
   const allFavorites = useFavoritesStore(state => state.words);
   const order = useSettingsStore(state => state.favoritesOrder);
@@ -38,8 +40,7 @@ const FavoritesScreen = ({navigation}) => {
             action={{
               variant: 'tonal',
               label: t('empty.action'),
-              onPress: () =>
-                navigation.navigate('SearchTab', {screen: 'Search', pop: true}),
+              onPress: openSearch,
             }}
           />
         </ScreenScrollView>

@@ -1,3 +1,4 @@
+import {compareCodeUnits} from '../../linguistics/compareCodeUnits.js';
 import {sortByEstonianAlphabet} from '../../linguistics/estonianAlphabet.js';
 
 /** Returns the favorites of level (null for all), in order: 'alphabet' or 'date'. */
@@ -5,5 +6,5 @@ export function selectFavorites(favorites, {level, order}) {
   const matches = favorites.filter(({cefr}) => !level || cefr === level);
   return order === 'alphabet'
     ? sortByEstonianAlphabet(matches)
-    : matches.sort((a, b) => Date.parse(b.addedAt) - Date.parse(a.addedAt));
+    : matches.sort((a, b) => compareCodeUnits(b.addedAt, a.addedAt));
 }

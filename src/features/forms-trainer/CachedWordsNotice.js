@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../components/index.js';
+import {FailureBanner} from '../../components/index.js';
 import {useIsOnline} from '../../services/hooks/index.js';
 
 /** Says why the round fell back to cached words, if it did. */
@@ -9,11 +9,11 @@ const CachedWordsNotice = ({errorKind}) => {
 
   if (errorKind === 'offline') {
     return isOnline ? null : (
-      <Banner icon="wifi-off" message={t('cachedWords.offline')} />
+      <FailureBanner isOffline message={t('cachedWords.offline')} />
     );
   }
   return errorKind ? (
-    <Banner icon="cloud-alert" message={t('cachedWords.noResponse')} />
+    <FailureBanner message={t('cachedWords.noResponse')} />
   ) : null;
 };
 

@@ -1,9 +1,8 @@
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import Animated, {FadeInDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {AppText, Button} from '../../components/index.js';
+import {AppText, Button, useAnnouncement} from '../../components/index.js';
 import {
   GAP,
   MOTION_DURATION_MS,
@@ -34,11 +33,7 @@ const FeedbackPanel = ({result, onContinue}) => {
   const {getFormLabel, getFormExplanation} = useGrammarLabels();
   const {prompt, isCorrect, acceptedAnswers, typedFormCode} = result;
   const title = t(getTitleKey(result));
-  const announcement = `${title}. ${acceptedAnswers.join(', ')}`;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(`${title}. ${acceptedAnswers.join(', ')}`);
 
   // The background continues under the home bar; the content stays above it.
   const panelStyle = {

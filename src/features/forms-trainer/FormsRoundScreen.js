@@ -1,8 +1,9 @@
 import {useState} from 'react';
-import {Screen} from '../../components/index.js';
+import {Screen, useScreenActions} from '../../components/index.js';
 import FormsRound from './FormsRound.js';
 
-const FormsRoundScreen = ({route, navigation}) => {
+const FormsRoundScreen = ({route}) => {
+  const {closeScreen} = useScreenActions();
   const {kind} = route.params;
   const [level, setLevel] = useState(route.params.level);
   const [roundNumber, setRoundNumber] = useState(1);
@@ -19,7 +20,7 @@ const FormsRoundScreen = ({route, navigation}) => {
         kind={kind}
         level={level}
         onStartRound={startRound}
-        onClose={navigation.goBack}
+        onClose={closeScreen}
       />
     </Screen>
   );

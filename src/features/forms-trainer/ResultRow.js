@@ -1,22 +1,23 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Icon, ListRow} from '../../components/index.js';
+import {
+  AppText,
+  Icon,
+  ListRow,
+  useScreenActions,
+} from '../../components/index.js';
 import {useGrammarLabels} from '../word-detail/index.js';
 
 /** One answered prompt of the summary. A tap opens the word. */
 const ResultRow = ({result}) => {
   const {t} = useTranslation('formsTrainer');
-  const navigation = useNavigation();
+  const {openWord} = useScreenActions();
   const {getFormLabel} = useGrammarLabels();
   const {wordId, lemma, glosses, formCode} = result.prompt;
   const wrongAnswer = result.isCorrect ? '' : result.answer.trim();
 
   return (
-    <ListRow
-      onPress={() =>
-        navigation.push('WordDetail', {word: {wordId, lemma, glosses}})
-      }>
+    <ListRow onPress={() => openWord({word: {wordId, lemma, glosses}})}>
       <View style={styles.texts}>
         <View style={styles.answers}>
           <AppText variant="estonianTitle" style={styles.answer}>

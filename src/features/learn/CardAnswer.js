@@ -1,7 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
-import {AppText, Button} from '../../components/index.js';
+import {AppText, Button, useScreenActions} from '../../components/index.js';
 import {GAP} from '../../theme/index.js';
 import {ExampleText, GovernmentList} from '../word-detail/index.js';
 import CardMeaning from './CardMeaning.js';
@@ -9,7 +8,7 @@ import RevealView from './RevealView.js';
 
 const CardAnswer = ({card, isRevealed, onReveal}) => {
   const {t} = useTranslation('learn');
-  const navigation = useNavigation();
+  const {openWord} = useScreenActions();
   const {word, gloss, forms, example} = card;
 
   return (
@@ -33,7 +32,7 @@ const CardAnswer = ({card, isRevealed, onReveal}) => {
             icon="book-open-outline"
             label={t('card.details')}
             style={styles.detailsButton}
-            onPress={() => navigation.push('WordDetail', {word})}
+            onPress={() => openWord({word})}
           />
         )}
       </RevealView>

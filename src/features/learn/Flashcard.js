@@ -5,12 +5,16 @@ import {
   Button,
   Card,
   Divider,
+  InputDelayView,
   ScreenFooter,
   ScreenScrollView,
 } from '../../components/index.js';
 import {GAP} from '../../theme/index.js';
 import CardAnswer from './CardAnswer.js';
 import CardQuestion from './CardQuestion.js';
+
+// The answer buttons appear where Reveal was.
+const DOUBLE_TAP_INTERVAL_MS = 250;
 
 const Flashcard = ({card, onAnswer}) => {
   const {t} = useTranslation('learn');
@@ -39,9 +43,11 @@ const Flashcard = ({card, onAnswer}) => {
           />
         </Card>
       </ScreenScrollView>
-      <ScreenFooter style={styles.footer}>
+      <ScreenFooter>
         {isRevealed ? (
-          <>
+          <InputDelayView
+            delayMs={DOUBLE_TAP_INTERVAL_MS}
+            style={styles.answers}>
             <Button
               variant="negative"
               icon="close"
@@ -56,12 +62,11 @@ const Flashcard = ({card, onAnswer}) => {
               style={styles.button}
               onPress={() => onAnswer(true)}
             />
-          </>
+          </InputDelayView>
         ) : (
           <Button
             icon="eye-outline"
             label={t('card.reveal')}
-            style={styles.button}
             onPress={revealAnswer}
           />
         )}
@@ -73,7 +78,8 @@ const Flashcard = ({card, onAnswer}) => {
 const styles = StyleSheet.create({
   content: {paddingBottom: 8},
   card: {flexGrow: 1, paddingBottom: 8},
-  footer: {flexDirection: 'row', flexWrap: 'wrap', gap: GAP},
+  // Yoga resolves a percentage minWidth against the row's parent, so the row has no padding.
+  answers: {flexDirection: 'row', flexWrap: 'wrap', gap: GAP},
   button: {flexGrow: 1, minWidth: '47%', paddingHorizontal: 8},
 });
 

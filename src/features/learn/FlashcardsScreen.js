@@ -1,8 +1,9 @@
 import {useState} from 'react';
-import {Screen} from '../../components/index.js';
+import {Screen, useScreenActions} from '../../components/index.js';
 import SessionLoader from './SessionLoader.js';
 
-const FlashcardsScreen = ({route, navigation}) => {
+const FlashcardsScreen = ({route}) => {
+  const {closeScreen} = useScreenActions();
   const [sessionNumber, setSessionNumber] = useState(1);
 
   return (
@@ -12,7 +13,7 @@ const FlashcardsScreen = ({route, navigation}) => {
         deck={route.params.deck}
         level={route.params.level}
         onRepeat={() => setSessionNumber(sessionNumber + 1)}
-        onClose={() => navigation.goBack()}
+        onClose={closeScreen}
       />
     </Screen>
   );

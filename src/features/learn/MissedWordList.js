@@ -1,12 +1,16 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {CardRow, SectionLabel, WordRow} from '../../components/index.js';
+import {
+  CardRow,
+  SectionLabel,
+  useScreenActions,
+  WordRow,
+} from '../../components/index.js';
 import {useTranslationLang} from '../../store/StoresContext.js';
 
 /** Lists misses ({word, gloss}) as rows that open Word Detail. */
 const MissedWordList = ({misses}) => {
   const {t} = useTranslation('learn');
-  const navigation = useNavigation();
+  const {openWord} = useScreenActions();
   const lang = useTranslationLang();
 
   if (misses.length === 0) {
@@ -22,7 +26,7 @@ const MissedWordList = ({misses}) => {
             gloss={gloss ?? {text: t('card.noMeaning'), lang}}
             lang={lang}
             cefr={word.cefr}
-            onPress={() => navigation.push('WordDetail', {word})}
+            onPress={() => openWord({word})}
           />
         </CardRow>
       ))}

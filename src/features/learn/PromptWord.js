@@ -1,6 +1,5 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet} from 'react-native';
-import {AppText} from '../../components/index.js';
+import {StyleSheet} from 'react-native';
+import {AppText, useAnnouncement} from '../../components/index.js';
 import {TEXT_STYLES} from '../../theme/index.js';
 import {useTextMetrics} from '../word-detail/index.js';
 
@@ -15,9 +14,7 @@ const PromptWord = ({lemma}) => {
     contentWidth - 2 * CARD_PADDING;
 
   // The word changes while a screen reader's focus is on the answer buttons.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(lemma);
-  }, [lemma]);
+  useAnnouncement(lemma);
 
   return (
     <AppText

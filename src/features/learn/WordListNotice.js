@@ -1,6 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../components/index.js';
+import {FailureBanner} from '../../components/index.js';
 import {
   useIsOnline,
   useLevelIndexSnapshot,
@@ -21,14 +21,13 @@ const WordListNotice = ({style}) => {
 
   if (!isOnline) {
     const message = t(hasIndex ? 'notices.offline' : 'notices.listsOffline');
-    return <Banner icon="wifi-off" message={message} style={style} />;
+    return <FailureBanner isOffline message={message} style={style} />;
   }
   if (isError && !hasIndex) {
     return (
-      <Banner
-        icon="cloud-alert"
+      <FailureBanner
         message={t('notices.listsFailed')}
-        action={{label: t('common:retry'), onPress: () => refetch()}}
+        onRetry={refetch}
         style={style}
       />
     );

@@ -1,10 +1,10 @@
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   AppText,
   Button,
   Card,
+  InputDelayView,
   ScreenFooter,
   ScreenScrollView,
   SectionLabel,
@@ -27,16 +27,6 @@ function toMiss({wordId, lemma, level, answer, lang}) {
 const PlacementResult = ({items, answers, onStudy, onDone}) => {
   const {t} = useTranslation('placement');
   const level = recommendLevel(useLevelProgress());
-  const [pointerEvents, setPointerEvents] = useState('none');
-
-  useEffect(() => {
-    const timeoutId = setTimeout(
-      () => setPointerEvents('auto'),
-      INPUT_DELAY_MS,
-    );
-    return () => clearTimeout(timeoutId);
-  }, []);
-
   const missedItems = items
     .slice(0, answers.length)
     .filter((item, index) => answers[index] !== item.answer);
@@ -47,7 +37,7 @@ const PlacementResult = ({items, answers, onStudy, onDone}) => {
   const isExpired = answers.length < items.length;
 
   return (
-    <View style={[styles.container, {pointerEvents}]}>
+    <InputDelayView delayMs={INPUT_DELAY_MS} style={styles.container}>
       <ScreenScrollView>
         <Card style={styles.recommendation}>
           <LevelTile level={level} size={72} />
@@ -76,7 +66,7 @@ const PlacementResult = ({items, answers, onStudy, onDone}) => {
         />
         <Button variant="text" label={t('common:done')} onPress={onDone} />
       </ScreenFooter>
-    </View>
+    </InputDelayView>
   );
 };
 

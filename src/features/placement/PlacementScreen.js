@@ -6,6 +6,7 @@ import {
   Screen,
   ScreenScrollView,
   SessionHeader,
+  useScreenActions,
 } from '../../components/index.js';
 import {CEFR_LEVELS} from '../../linguistics/levels.js';
 import {useServices} from '../../services/hooks/index.js';
@@ -33,7 +34,7 @@ const PlacementScreen = ({route, navigation}) => {
     queryFn: ({signal}) => services.learning.loadPlacementTest({lang, signal}),
   });
 
-  const closeScreen = () => navigation.goBack();
+  const {closeScreen} = useScreenActions();
 
   function finishTest(answers) {
     recordPlacement({items, answers}, services, stores);

@@ -1,8 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Card, Divider, Icon, StateView} from '../../components/index.js';
+import {
+  Card,
+  Divider,
+  Icon,
+  StateView,
+  useScreenActions,
+} from '../../components/index.js';
 import SentenceRow from './SentenceRow.js';
-import {useOpenLookup} from './useOpenLookup.js';
 
 // An inflected word and a split phrasal verb show what the app can do.
 const EXAMPLE_WORD = 'sõbraga';
@@ -10,7 +15,7 @@ const EXAMPLE_SENTENCE = 'Ma ei saa sellest aru.';
 
 const EmptyHistory = ({isCompact, onTryWord}) => {
   const {t} = useTranslation('search');
-  const {openSentence} = useOpenLookup();
+  const {openSentence} = useScreenActions();
   const arrow = <Icon name="arrow-right" size={20} color="primary" />;
 
   return (

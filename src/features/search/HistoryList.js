@@ -6,13 +6,11 @@ import {
   CardRow,
   screenContentStyle,
   SectionLabel,
+  SWIPE_LIST_WINDOW_SIZE,
 } from '../../components/index.js';
 import {useHistoryStore} from '../../store/StoresContext.js';
 import EmptyHistory from './EmptyHistory.js';
 import HistoryRow from './HistoryRow.js';
-
-// Each swipeable row owns gesture handlers, so few are mounted off screen.
-const WINDOW_SIZE = 5;
 
 const HistoryList = ({isCompact, onTryWord}) => {
   const {t} = useTranslation('search');
@@ -25,7 +23,7 @@ const HistoryList = ({isCompact, onTryWord}) => {
       ref={listRef}
       testID="search-history"
       data={entries}
-      windowSize={WINDOW_SIZE}
+      windowSize={SWIPE_LIST_WINDOW_SIZE}
       contentContainerStyle={screenContentStyle}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,16 +1,20 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {showToast, SwipeToDelete, WordRow} from '../../components/index.js';
+import {
+  showToast,
+  SwipeToDelete,
+  useScreenActions,
+  WordRow,
+} from '../../components/index.js';
 import {pickGloss} from '../../linguistics/glosses.js';
 import {useStores, useTranslationLang} from '../../store/StoresContext.js';
 import SentenceRow from './SentenceRow.js';
-import {useOpenLookup} from './useOpenLookup.js';
 
 const HistoryRow = ({entry}) => {
   const {t} = useTranslation('search');
   const {history} = useStores();
   const lang = useTranslationLang();
-  const {openWord, openSentence} = useOpenLookup();
+  const {openWord, openSentence} = useScreenActions();
   const {query, wordId, cefr, glosses, direction, expressionCount} = entry;
 
   const removeEntry = () => {

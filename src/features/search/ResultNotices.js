@@ -1,6 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {AppText, Banner} from '../../components/index.js';
+import {
+  AppText,
+  Banner,
+  FailureBanner,
+  useAnnouncement,
+} from '../../components/index.js';
 import {MAX_TEXT_LENGTH} from '../../linguistics/tokenize.js';
 import {useSettingsStore} from '../../store/StoresContext.js';
 import SentenceOffer from './SentenceOffer.js';
@@ -33,6 +38,12 @@ const ResultNotices = ({
     !isOffline &&
     !isFetching &&
     (hasRows || offersSentence);
+  const hasOnlySuggestions =
+    hasRows && !hasEntries && !errorKind && !offersSentence;
+  const noEntriesTitle = hasOnlySuggestions
+    ? t('noEntries.title', {query: query.typedTerm})
+    : null;
+  useAnnouncement(noEntriesTitle);
 
   return (
     <>
@@ -43,18 +54,10 @@ const ResultNotices = ({
           style={styles.notice}
         />
       )}
-      {isOffline && (
-        <Banner
-          icon="wifi-off"
-          message={t('common:offlineNotice')}
-          style={styles.notice}
-        />
-      )}
-      {showsFailure && (
-        <Banner
-          icon="cloud-alert"
-          message={t('common:errors.noResponse.title')}
-          action={{label: t('common:retry'), onPress: () => onRetry()}}
+      {(isOffline || showsFailure) && (
+        <FailureBanner
+          isOffline={isOffline}
+          onRetry={onRetry}
           style={styles.notice}
         />
       )}
@@ -77,13 +80,9 @@ const ResultNotices = ({
           style={styles.notice}
         />
       )}
-      {hasRows && !hasEntries && !errorKind && !offersSentence && (
-        <AppText
-          role="heading"
-          aria-live="polite"
-          variant="title"
-          style={styles.noEntries}>
-          {t('noEntries.title', {query: query.typedTerm})}
+      {noEntriesTitle && (
+        <AppText role="heading" variant="title" style={styles.noEntries}>
+          {noEntriesTitle}
         </AppText>
       )}
     </>

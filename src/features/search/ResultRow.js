@@ -1,12 +1,11 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {AppText, WordRow} from '../../components/index.js';
+import {AppText, useScreenActions, WordRow} from '../../components/index.js';
 import {pickGloss} from '../../linguistics/glosses.js';
 import {FONTS} from '../../theme/index.js';
 import {useGrammarLabels} from '../word-detail/index.js';
 import CorrectedSpelling from './CorrectedSpelling.js';
-import {useOpenLookup} from './useOpenLookup.js';
 import {useRowDetails} from './useRowDetails.js';
 
 const CORRECTING_SECTION_KINDS = ['diacritics', 'closeSpellings'];
@@ -36,7 +35,7 @@ function buildDetailParams({form, direction, ...word}, {glosses, formCodes}) {
 const ResultRow = ({row, term, sectionKind, lang, showsHomonymNr, isSeen}) => {
   const {t} = useTranslation('search');
   const {getPosLabel, getFormLabel} = useGrammarLabels();
-  const {openWord} = useOpenLookup();
+  const {openWord} = useScreenActions();
   const details = useRowDetails(row, isSeen);
 
   const isCorrection =

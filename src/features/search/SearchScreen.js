@@ -1,7 +1,7 @@
 import {useIsFetching} from '@tanstack/react-query';
 import {useRef, useState} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {LetterKeys, Screen} from '../../components/index.js';
+import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {LetterKeys, Screen, useScreenActions} from '../../components/index.js';
 import {MIN_TOUCH_SIZE, SCREEN_MARGIN} from '../../theme/index.js';
 import DirectionChip from './DirectionChip.js';
 import HistoryList from './HistoryList.js';
@@ -10,7 +10,6 @@ import SearchHeader from './SearchHeader.js';
 import SearchResults from './SearchResults.js';
 import {useDebouncedQuery} from './useDebouncedQuery.js';
 import {useIsEditing} from './useIsEditing.js';
-import {useOpenLookup} from './useOpenLookup.js';
 import {useSearchField} from './useSearchField.js';
 import {SEARCH_QUERY_KEY} from './useSearchResult.js';
 import {useSentenceSubmit} from './useSentenceSubmit.js';
@@ -23,11 +22,11 @@ const MIN_HEIGHT_FOR_ILLUSTRATION = 400;
 const SearchScreen = () => {
   const inputRef = useRef(null);
   const {height, fontScale} = useWindowDimensions();
-  const {openSentence} = useOpenLookup();
+  const {openSentence} = useScreenActions();
   const [direction, setDirection] = useState('auto');
   const [bodyHeight, setBodyHeight] = useState(height);
   const isCompact = bodyHeight < MIN_HEIGHT_FOR_ILLUSTRATION * fontScale;
-  const [isEditing, startEditing] = useIsEditing();
+  const [isEditing, startEditing] = useIsEditing(inputRef);
   const [queryText, updateQuery] = useDebouncedQuery();
   const {text, isTruncated, inputProps, replaceText, insertText} =
     useSearchField(inputRef, updateQuery);
@@ -37,6 +36,10 @@ const SearchScreen = () => {
 
   const clearField = () => {
     replaceText('');
+    // After Android Back the field is still focused, and focus() alone does nothing.
+    if (!Keyboard.isVisible()) {
+      inputRef.current.blur();
+    }
     inputRef.current.focus();
   };
 

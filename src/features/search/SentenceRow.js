@@ -13,7 +13,7 @@ function shortenSentence(text) {
 
 /** A card row with the start of an Estonian text above a caption. */
 const SentenceRow = ({text, caption, trailing, ...props}) => (
-  <ListRow {...props}>
+  <ListRow accessibilityLanguage="et" {...props}>
     <View style={styles.texts}>
       <AppText variant="estonianBody">{shortenSentence(text)}</AppText>
       <AppText variant="secondary" color="secondaryText">

@@ -5,15 +5,18 @@ import {Keyboard} from 'react-native';
  * Returns [isEditing, startEditing]. Editing ends when the keyboard closes, which
  * Android's Back button does without a blur event.
  */
-export function useIsEditing() {
+export function useIsEditing(inputRef) {
   const [isEditing, setIsEditing] = useState(false);
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidHide', () =>
-      setIsEditing(false),
-    );
-    return () => subscription.remove();
-  }, []);
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidHide', () => setIsEditing(false)),
+      Keyboard.addListener('keyboardDidShow', () =>
+        setIsEditing(inputRef.current.isFocused()),
+      ),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, [inputRef]);
 
   return [isEditing, () => setIsEditing(true)];
 }

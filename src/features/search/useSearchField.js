@@ -1,5 +1,6 @@
 import {useLayoutEffect, useRef, useState} from 'react';
 import {MAX_TEXT_LENGTH, truncateText} from '../../linguistics/tokenize.js';
+import {useColors} from '../../theme/index.js';
 
 /**
  * Holds a copy of the text of an uncontrolled TextInput, which receives
@@ -14,6 +15,14 @@ export function useSearchField(inputRef, onTextChange) {
   const [writtenText, setWrittenText] = useState('');
   const [pendingCursorIndex, setPendingCursorIndex] = useState(null);
   const isWriting = pendingCursorIndex !== null;
+
+  // iOS applies defaultValue again when the text color changes with the theme.
+  const textColor = useColors().text;
+  const [previousTextColor, setPreviousTextColor] = useState(textColor);
+  if (textColor !== previousTextColor) {
+    setPreviousTextColor(textColor);
+    setWrittenText(text);
+  }
 
   // TextInput has no method that sets its text, and setNativeProps ignores a text
   // that it has set before. A write therefore passes value for a single commit.
@@ -66,8 +75,6 @@ export function useSearchField(inputRef, onTextChange) {
     onSelectionChange: ({nativeEvent}) => {
       selectionRef.current = nativeEvent.selection;
     },
-    // iOS applies defaultValue again when the text color changes with the theme.
-    onBlur: () => setWrittenText(text),
   };
 
   return {text, isTruncated, inputProps, replaceText, insertText};

@@ -1,12 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Banner} from '../../components/index.js';
+import {Banner, FailureBanner} from '../../components/index.js';
 import {MAX_TEXT_LENGTH} from '../../linguistics/tokenize.js';
 import {GAP} from '../../theme/index.js';
 
 const SentenceNotices = ({isTruncated, errorKind, onRetry}) => {
   const {t} = useTranslation();
-  const isOffline = errorKind === 'offline';
 
   return (
     <>
@@ -17,18 +16,10 @@ const SentenceNotices = ({isTruncated, errorKind, onRetry}) => {
           style={styles.banner}
         />
       )}
-      {isOffline && (
-        <Banner
-          icon="wifi-off"
-          message={t('offlineNotice')}
-          style={styles.banner}
-        />
-      )}
-      {errorKind && !isOffline && (
-        <Banner
-          icon="cloud-alert"
-          message={t('errors.noResponse.title')}
-          action={{label: t('retry'), onPress: () => onRetry()}}
+      {errorKind && (
+        <FailureBanner
+          isOffline={errorKind === 'offline'}
+          onRetry={onRetry}
           style={styles.banner}
         />
       )}

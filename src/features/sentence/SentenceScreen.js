@@ -1,10 +1,11 @@
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   ErrorState,
   Screen,
   ScreenHeader,
   ScreenScrollView,
+  useScreenActions,
 } from '../../components/index.js';
 import {truncateText} from '../../linguistics/tokenize.js';
 import {useProgressiveQuery, useServices} from '../../services/hooks/index.js';
@@ -19,6 +20,7 @@ import {useSentenceHistory} from './useSentenceHistory.js';
 const SentenceScreen = ({route, navigation}) => {
   const {t} = useTranslation('sentence');
   const {sentences} = useServices();
+  const {openSentence} = useScreenActions();
   const lang = useTranslationLang();
   const [target, setTarget] = useState(null);
   const {text, isTruncated} = useMemo(
@@ -35,6 +37,12 @@ const SentenceScreen = ({route, navigation}) => {
     load: options => sentences.getBreakdown(text, {lang, ...options}),
   });
   useSentenceHistory(text, result);
+
+  // A screen reader can reach the tab bar while the sheet is open.
+  useEffect(
+    () => navigation.addListener('blur', () => setTarget(null)),
+    [navigation],
+  );
 
   const selection = useMemo(
     () => (target && result ? createSelection(target, result) : null),
@@ -62,9 +70,7 @@ const SentenceScreen = ({route, navigation}) => {
         selection={selection}
         onClose={() => setTarget(null)}
         onRetry={refetch}
-        onOpenSentence={nextText =>
-          navigation.push('Sentence', {text: nextText})
-        }
+        onOpenSentence={nextText => openSentence({text: nextText})}
       />
     </Screen>
   );

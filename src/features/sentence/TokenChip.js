@@ -44,6 +44,7 @@ const TokenChip = ({token, lang, backgroundColor, onPress}) => {
         surface: token.surface,
         gloss: caption.text,
       })}
+      accessibilityLanguage="et"
       disabled={isPending}
       onPress={onPress}
       style={[

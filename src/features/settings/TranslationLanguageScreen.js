@@ -6,6 +6,7 @@ import {
   Screen,
   ScreenHeader,
   ScreenScrollView,
+  useScreenActions,
 } from '../../components/index.js';
 import {TRANSLATION_LANGUAGES} from '../../linguistics/languages.js';
 import {
@@ -14,7 +15,8 @@ import {
 } from '../../store/StoresContext.js';
 import {GAP} from '../../theme/index.js';
 
-const TranslationLanguageScreen = ({navigation}) => {
+const TranslationLanguageScreen = () => {
+  const {closeScreen} = useScreenActions();
   const {t} = useTranslation('settings');
   const lang = useTranslationLang();
   const setTranslationLang = useSettingsStore(
@@ -23,7 +25,7 @@ const TranslationLanguageScreen = ({navigation}) => {
 
   const selectLanguage = nextLang => {
     setTranslationLang(nextLang);
-    navigation.goBack();
+    closeScreen();
   };
 
   return (

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -6,6 +5,7 @@ import {
   Card,
   CardRow,
   SectionLabel,
+  useScreenActions,
   WordRow,
 } from '../../components/index.js';
 import {pickGloss} from '../../linguistics/glosses.js';
@@ -15,7 +15,7 @@ import {selectMostViewed} from './selectMostViewed.js';
 
 const MostViewedList = () => {
   const {t} = useTranslation('stats');
-  const navigation = useNavigation();
+  const {openWord, openSearch} = useScreenActions();
   const lang = useTranslationLang();
   const views = selectMostViewed(useViewsStore(state => state.words));
 
@@ -29,7 +29,7 @@ const MostViewedList = () => {
             message={t('mostViewed.empty')}
             action={{
               label: t('mostViewed.lookUp'),
-              onPress: () => navigation.navigate('SearchTab'),
+              onPress: openSearch,
             }}
           />
         </Card>
@@ -45,7 +45,7 @@ const MostViewedList = () => {
                 {t('mostViewed.viewCount', {count: view.count})}
               </AppText>
             }
-            onPress={() => navigation.push('WordDetail', {word: view})}
+            onPress={() => openWord({word: view})}
           />
         </CardRow>
       ))}

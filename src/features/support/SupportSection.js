@@ -1,7 +1,13 @@
 import {useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {AppText, Banner, Card, SectionLabel} from '../../components/index.js';
+import {
+  AppText,
+  Banner,
+  Card,
+  FailureBanner,
+  SectionLabel,
+} from '../../components/index.js';
 import {useServices} from '../../services/hooks/index.js';
 import {GAP} from '../../theme/index.js';
 import SupportOptions from './SupportOptions.js';
@@ -22,13 +28,7 @@ const SupportSection = () => {
       return <SupportSkeleton />;
     }
     if (isError) {
-      return (
-        <Banner
-          icon="cloud-alert"
-          message={t('loadFailure')}
-          action={{label: t('common:retry'), onPress: () => refetch()}}
-        />
-      );
+      return <FailureBanner message={t('loadFailure')} onRetry={refetch} />;
     }
     if (tiers.length === 0) {
       return (
