@@ -9,6 +9,17 @@ export function getFallbackLanguages(lang) {
   return [...new Set([lang, 'en', ESTONIAN])];
 }
 
+/** Returns the distinct values of the foreign words, [{lang, value}], by language. */
+export function groupTranslations(words) {
+  const translations = {};
+  for (const {lang, value} of words) {
+    if (lang === ESTONIAN) continue;
+    translations[lang] ??= [];
+    if (!translations[lang].includes(value)) translations[lang].push(value);
+  }
+  return translations;
+}
+
 export function countSenseLanguages({translations}) {
   return Object.values(translations).filter(values => values.length).length;
 }

@@ -31,7 +31,8 @@ const PLAIN_LETTERS = {õ: 'o', ä: 'a', ö: 'o', ü: 'u', š: 's', ž: 'z'};
 const SPELLING_UNITS = /sh|zh|[^]/g;
 const REGEXP_SYNTAX = /[$()*+.?[\\\]^{|}]/;
 const FIRST_VOWEL = /([aeiouõäöü])\1?/;
-const AMBIGUOUS_VOWELS = /[aouõö]/g;
+// Ekilex has no index for a pattern that starts with a wildcard.
+const AMBIGUOUS_VOWELS = /(?!^)[aouõö]/g;
 // With fewer fixed letters a pattern matches thousands of words.
 const MIN_LITERAL_LETTER_COUNT = 4;
 

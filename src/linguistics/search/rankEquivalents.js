@@ -1,34 +1,27 @@
+import {countSenseLanguages, groupTranslations} from '../glosses.js';
 import {ESTONIAN} from '../languages.js';
 import {getLevelRank} from '../levels.js';
 import {sortByKeys} from './sortByKeys.js';
 
-// A search response has no sense numbers. Main senses are recognisable all the
-// same: marginal ones are translated into one or two languages only.
-const MIN_MAIN_SENSE_LANGUAGE_COUNT = 3;
+// Being a meaning's first translation counts as much as three languages.
+const FIRST_TRANSLATION_SCORE = 3;
 
+// A search response has no sense numbers, but EKI translates a word's main
+// senses into the most languages.
 function describeMeaning({words}, lang) {
-  const foreignWords = words.filter(word => word.lang !== ESTONIAN);
-  const languageCount = new Set(foreignWords.map(word => word.lang)).size;
+  const translations = groupTranslations(
+    sortByKeys(words, word => [!word.isMatch]),
+  );
   const isFirstTranslation = words.find(word => word.lang === lang).isMatch;
-  const isMainSense = languageCount >= MIN_MAIN_SENSE_LANGUAGE_COUNT;
   return {
     headwords: words
       .filter(word => word.lang === ESTONIAN)
       .map(({wordId, value, homonymNr}) => ({wordId, lemma: value, homonymNr})),
-    foreignWords,
-    evidenceCount: [isFirstTranslation, isMainSense].filter(Boolean).length,
-    languageCount,
+    translations,
+    score:
+      countSenseLanguages({translations}) +
+      (isFirstTranslation ? FIRST_TRANSLATION_SCORE : 0),
   };
-}
-
-function groupTranslations(foreignWords) {
-  const translations = {};
-  for (const {lang, value} of sortByKeys(foreignWords, word => [
-    !word.isMatch,
-  ])) {
-    translations[lang] = [...(translations[lang] ?? []), value];
-  }
-  return translations;
 }
 
 /**
@@ -45,7 +38,7 @@ export function rankEquivalents(meanings, {lang, pos, getLevelWord}) {
         words.some(word => word.isMatch && word.lang === lang),
       )
       .map(meaning => describeMeaning(meaning, lang)),
-    meaning => [-meaning.evidenceCount, -meaning.languageCount],
+    meaning => [-meaning.score],
   );
 
   const candidates = new Map();
@@ -64,10 +57,9 @@ export function rankEquivalents(meanings, {lang, pos, getLevelWord}) {
     return [
       !levelWord,
       Boolean(pos) && levelWord?.pos !== pos,
-      -meaning.evidenceCount,
       // A1 words have many marginal senses, so they tie with A2 words here:
       // "turn" is "pöörama" (A2) before "minema" (A1).
-      Math.max(levelRank, getLevelRank('A2')),
+      Math.max(levelRank, getLevelRank('A2')) - meaning.score,
       -meaningCount,
       levelRank,
       // A compound is the narrower word: "nimi" (name) before "eesnimi".
@@ -76,9 +68,6 @@ export function rankEquivalents(meanings, {lang, pos, getLevelWord}) {
   }
 
   return sortByKeys([...candidates.values()], getRankKeys).map(
-    ({word, meaning}) => ({
-      ...word,
-      translations: groupTranslations(meaning.foreignWords),
-    }),
+    ({word, meaning}) => ({...word, translations: meaning.translations}),
   );
 }

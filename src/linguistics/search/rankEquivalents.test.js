@@ -60,6 +60,16 @@ test('ranks a main sense before a marginal sense of an easier word', () => {
   expect(rankLemmas(meanings)).toEqual(['lahkuma', 'käima']);
 });
 
+test('ranks the sense with the most languages before several marginal ones', () => {
+  const meanings = [
+    createMeaning('käima', ['go']),
+    createMeaning('käima', ['go']),
+    createMeaning('minema', ['go'], ['ru', 'uk', 'fr']),
+  ];
+
+  expect(rankLemmas(meanings)).toEqual(['minema', 'käima']);
+});
+
 test('ranks equally good matches by level', () => {
   const meanings = [
     createMeaning('lahkuma', ['go']),

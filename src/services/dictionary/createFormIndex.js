@@ -1,14 +1,9 @@
+import {countCommonPrefix} from '../../linguistics/search/spellingDifference.js';
 import {hasCachedForms, putIndexRow, toHeadword} from './cachedWords.js';
 
 const SHARD_PREFIX_LENGTH = 3;
 
 const getShardId = form => form.slice(0, SHARD_PREFIX_LENGTH);
-
-function getCommonPrefix(first, second) {
-  let length = 0;
-  while (length < first.length && first[length] === second[length]) length += 1;
-  return first.slice(0, length);
-}
 
 /** For tuba, tubade, toas and toast returns {tub => 'tuba', toa => 'toas'}. */
 function groupPrefixesByShard(values) {
@@ -16,7 +11,10 @@ function groupPrefixesByShard(values) {
   for (const value of values) {
     const shardId = getShardId(value);
     const prefix = prefixesByShard.get(shardId) ?? value;
-    prefixesByShard.set(shardId, getCommonPrefix(prefix, value));
+    prefixesByShard.set(
+      shardId,
+      value.slice(0, countCommonPrefix(prefix, value)),
+    );
   }
   return prefixesByShard;
 }

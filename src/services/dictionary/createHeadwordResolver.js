@@ -1,5 +1,6 @@
 import {ESTONIAN} from '../../linguistics/languages.js';
 import {getLevelRank} from '../../linguistics/levels.js';
+import {sortByKeys} from '../../linguistics/search/sortByKeys.js';
 import {toHeadwordPattern} from '../../linguistics/searchPattern.js';
 
 /** Returns the functions that find the current Ekilex id of a lemma. */
@@ -17,16 +18,14 @@ export function createHeadwordResolver({searches, levelIndex}) {
 
   /** Prefers a level word with pos, then the lowest level, then the first homonym. */
   function selectHomonym(words, pos) {
-    const hasPos = ({wordId}) =>
-      levelIndex.peekWord(wordId)?.posList.includes(pos) ?? false;
-    const getRank = ({wordId}) =>
-      getLevelRank(levelIndex.peekWord(wordId)?.cefr);
-    const [word] = [...words].sort(
-      (a, b) =>
-        Number(hasPos(b)) - Number(hasPos(a)) ||
-        getRank(a) - getRank(b) ||
-        a.homonymNr - b.homonymNr,
-    );
+    const [word] = sortByKeys(words, ({wordId, homonymNr}) => {
+      const levelWord = levelIndex.peekWord(wordId);
+      return [
+        !levelWord?.posList.includes(pos),
+        getLevelRank(levelWord?.cefr),
+        homonymNr,
+      ];
+    });
     return word ? {wordId: word.wordId, lemma: word.lemma} : null;
   }
 

@@ -1,20 +1,13 @@
-import {countSenseLanguages} from '../../linguistics/glosses.js';
+import {
+  countSenseLanguages,
+  groupTranslations,
+} from '../../linguistics/glosses.js';
 import {ESTONIAN} from '../../linguistics/languages.js';
 
 // Deleted senses leave gaps in a sequence of meaning ids.
 const MAX_SEQUENCE_ID_GAP = 5;
 // Chosen by agreement with the real sense order; see docs/eki-api.md.
 const LATER_SENSE_PENALTY = 2;
-
-function toSense({meaningId, words}) {
-  const translations = {};
-  for (const {lang, value} of words) {
-    if (lang === ESTONIAN) continue;
-    translations[lang] ??= [];
-    if (!translations[lang].includes(value)) translations[lang].push(value);
-  }
-  return {meaningId, translations};
-}
 
 const haveSameTranslation = (first, second) =>
   Object.entries(first.translations).some(
@@ -47,7 +40,10 @@ function scoreSense(sense, otherSenses) {
 export function extractSenses(meanings, wordId) {
   const senses = meanings
     .filter(({words}) => words.some(word => word.wordId === wordId))
-    .map(toSense);
+    .map(({meaningId, words}) => ({
+      meaningId,
+      translations: groupTranslations(words),
+    }));
   const getOtherSenses = sense => senses.filter(other => other !== sense);
   const scores = new Map(
     senses.map(sense => [sense, scoreSense(sense, getOtherSenses(sense))]),

@@ -1,3 +1,7 @@
+import {
+  hasSameApostrophes,
+  toTermPattern,
+} from '../../linguistics/search/parseQuery.js';
 import {DictionaryError} from '../http/DictionaryError.js';
 
 /**
@@ -27,6 +31,17 @@ export function createSearchLookups({dictionary, analyzer, network, signal}) {
     }
   }
 
+  /** Resolves to the meanings that have term as a word in any language. */
+  async function searchMeanings(term) {
+    const meanings = await dictionary
+      .searchMeanings(toTermPattern(term), {signal})
+      .catch(recordFailure);
+    // The wildcard that is sent for an apostrophe also matches letters.
+    return meanings.filter(({words}) =>
+      words.some(word => word.isMatch && hasSameApostrophes(term, word.value)),
+    );
+  }
+
   /** Resolves to the best analysis of word, or undefined. */
   async function analyzeWord(word) {
     const sentence = await analyzer.analyze(word, {signal});
@@ -37,8 +52,7 @@ export function createSearchLookups({dictionary, analyzer, network, signal}) {
   return {
     searchForm,
     analyzeWord,
-    searchMeanings: pattern =>
-      dictionary.searchMeanings(pattern, {signal}).catch(recordFailure),
+    searchMeanings,
     searchWords: pattern =>
       dictionary.searchWords(pattern, {signal}).catch(recordFailure),
     searchCachedWords: dictionary.searchCachedWords,

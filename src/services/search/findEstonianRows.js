@@ -11,6 +11,9 @@ import {
 import {extractHeadwords, extractSenses} from '../dictionary/extractSenses.js';
 import {createRow, removeRepeatedRows} from './rows.js';
 
+// A phrase or a word with one of these letters is not worth respelling.
+const FOREIGN_CHARACTER = /[ 'cqwxàâçèéêîûß]/;
+
 async function findRowsByForms(forms, {lookups, index}) {
   const rowLists = await Promise.all(
     forms.map(async form => {
@@ -39,7 +42,7 @@ function listAlternativeForms({term, typedTerm, index}) {
 }
 
 /** Resolves to a row for each word that has term as a form. */
-export async function findFormRows(context) {
+async function findFormRows(context) {
   const [rows, alternativeRows] = await Promise.all([
     findRowsByForms([context.term], context),
     findRowsByForms(listAlternativeForms(context), context),
@@ -48,28 +51,25 @@ export async function findFormRows(context) {
 }
 
 // The level lists link a few common words (ei, mina) to deleted ids.
-function findUnlinkedLevelWord({lemma, homonymNr}, headwords, index) {
-  const isDeleted = ({wordId}) =>
-    !headwords.some(word => word.wordId === wordId);
-  return homonymNr === 1 ? index?.findByLemma(lemma).find(isDeleted) : null;
+function addLevelOfDeletedId(row, rows, index) {
+  if (row.cefr || row.homonymNr !== 1) return row;
+  const levelWord = index
+    ?.findByLemma(row.lemma)
+    .find(({wordId}) => !rows.some(other => other.wordId === wordId));
+  return levelWord ? {...row, pos: levelWord.pos, cefr: levelWord.cefr} : row;
 }
 
-/** Returns a row for each Estonian headword that matched in meanings. */
-export function buildHeadwordRows(meanings, {index}) {
-  const headwords = extractHeadwords(meanings);
-  return headwords.map(word => {
-    const row = createRow(word, index, {
+async function findHeadwordRows({term, lookups, index}) {
+  const meanings = await lookups.searchMeanings(term);
+  return extractHeadwords(meanings).map(word =>
+    createRow(word, index, {
       glosses: buildGlosses(extractSenses(meanings, word.wordId)),
-    });
-    const levelWord = row.cefr
-      ? null
-      : findUnlinkedLevelWord(word, headwords, index);
-    return levelWord ? {...row, pos: levelWord.pos, cefr: levelWord.cefr} : row;
-  });
+    }),
+  );
 }
 
 /** Orders rows: words with a level first, and headwords before forms. */
-export function rankEstonianRows(rows) {
+function rankEstonianRows(rows) {
   return sortByKeys(removeRepeatedRows(rows), row => [
     !row.cefr,
     row.form !== null,
@@ -78,12 +78,32 @@ export function rankEstonianRows(rows) {
   ]);
 }
 
+/** Resolves to the Estonian words that have term as their headword or a form. */
+export async function findEstonianRows(context) {
+  const {term, lookups, index} = context;
+  const [headwordRows, formRows] = await Promise.all([
+    findHeadwordRows(context),
+    findFormRows(context),
+  ]);
+  // Form lookup also returns affixes and the headwords of other dictionaries, so
+  // its headwords are used only when the meaning search may have failed.
+  const hasAllHeadwords = headwordRows.length > 0 || !lookups.getErrorKind();
+  const isHeadword = row => row.lemma.toLowerCase() === term;
+  const rows = [
+    ...headwordRows,
+    ...formRows.filter(row => !(hasAllHeadwords && isHeadword(row))),
+  ];
+  return rankEstonianRows(
+    rows.map(row => addLevelOfDeletedId(row, rows, index)),
+  );
+}
+
 /** Resolves to the words and forms that term spells without Estonian letters. */
 export async function findDiacriticRows(context) {
   const {term, index} = context;
   const levelWords = index?.words ?? [];
   const respellings = new Set(
-    term.includes(' ')
+    FOREIGN_CHARACTER.test(term)
       ? []
       : [restoreStemDiacritics(levelWords, term), ...listRespellings(term)],
   );

@@ -1,25 +1,43 @@
 import {buildLevelIndex} from '../level-index/buildLevelIndex.js';
-import {buildHeadwordRows} from './findEstonianRows.js';
+import {findExactSections} from './findExactSections.js';
 
-// The homonyms of "ei" have the ids 1 and 2.
-const MEANINGS = [1, 2].map(number => ({
-  meaningId: number,
-  words: [
-    {wordId: number, value: 'ei', homonymNr: number, lang: 'et', isMatch: true},
-  ],
-}));
+// A homonym's number doubles as its id.
+const createHomonyms = ids =>
+  ids.map(id => ({wordId: id, lemma: 'rida', homonymNr: id}));
 
-function getLevels(listedWordId) {
-  const index = buildLevelIndex({
-    A1: [{wordId: listedWordId, lemma: 'ei', pos: 'adverb'}],
+async function findRows(term, {formIds, meaningIds = [], listedId}) {
+  const meanings = createHomonyms(meaningIds).map(word => ({
+    words: [{...word, value: word.lemma, lang: 'et', isMatch: true}],
+  }));
+  const {sections} = await findExactSections({
+    term,
+    searchesEstonian: true,
+    index: buildLevelIndex({A1: createHomonyms(listedId ? [listedId] : [])}),
+    lookups: {
+      searchMeanings: async () => meanings,
+      searchForm: async form => (form === term ? createHomonyms(formIds) : []),
+      getErrorKind: () => null,
+    },
   });
-  return buildHeadwordRows(MEANINGS, {index}).map(row => row.cefr);
+  return sections.flatMap(section => section.rows);
 }
 
-test('gives the level only to the listed homonym', () => {
-  expect(getLevels(2)).toEqual([null, 'A1']);
+test.each([
+  ['only to the listed homonym', 2, {1: null, 2: 'A1'}],
+  ['of a deleted id to the first homonym', 99, {1: 'A1', 2: null}],
+])('gives the level %s', async (_, listedId, expected) => {
+  const rows = await findRows('reas', {formIds: [1, 2], listedId});
+
+  expect(Object.fromEntries(rows.map(row => [row.wordId, row.cefr]))).toEqual(
+    expected,
+  );
 });
 
-test('gives the level of a deleted id to the first homonym', () => {
-  expect(getLevels(99)).toEqual(['A1', null]);
-});
+test.each([[[]], [[1]]])(
+  'omits a headword that only form lookup finds, beside the published %j',
+  async meaningIds => {
+    const rows = await findRows('rida', {formIds: [1, 2], meaningIds});
+
+    expect(rows.map(row => row.wordId)).toEqual(meaningIds);
+  },
+);

@@ -54,10 +54,14 @@ describe('with the level index', () => {
     expect(listResultLemmas(result)[0]).toBe('raamat');
   });
 
-  test('finds an inflected Russian word by its close spelling', async () => {
-    const result = await searchText('книгу', {lang: 'ru'});
+  test.each([
+    ['a leading wildcard', 'arbeitslos', /search\/\?/],
+    ['a four-letter prefix of a longer word', 'перево', /пере\*/],
+    ['a respelling of a word with foreign letters', 'coffee', /cõffee/],
+  ])('does not send %s', async (_, text, urlPattern) => {
+    await searchText(text);
 
-    expect(listResultLemmas(result)).toEqual(['raamat']);
+    expect(services.fakeEki.requestUrls.join()).not.toMatch(urlPattern);
   });
 
   test('lists the parts of a compound that has no entry', async () => {
@@ -112,7 +116,7 @@ describe('without the level index', () => {
     ['a spelling with Estonian letters', 'oun', 'õun'],
     ['a compound with Estonian letters', 'sunnipaev', 'sünnipäev'],
     ['a completion', 'elamisl', 'elamisluba'],
-    ['a mistake near the end', 'raamta', 'raamat'],
+    ['a mistake near the end', 'raamatt', 'raamat'],
   ])('finds %s', async (_, text, lemma) => {
     const {searchText} = await createSampleSearch({hasLevelIndex: false});
 

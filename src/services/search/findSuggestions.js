@@ -9,19 +9,16 @@ import {
   findCloseSpellings,
   findDiacriticMatches,
   findPrefixMatches,
+  restoreStemDiacritics,
   TYPO_RANKS,
 } from '../../linguistics/search/spellingMatches.js';
-import {
-  buildEquivalentRows,
-  createRow,
-  findMeanings,
-  hasLevelWord,
-} from './rows.js';
+import {buildEquivalentRows} from './findTranslationRows.js';
+import {createRow, hasLevelWord} from './rows.js';
 
 // A shorter prefix matches thousands of words, at 300 bytes each.
 const MIN_REMOTE_PREFIX_LENGTH = 4;
-// Dropped from the prefix, so that "houses" also finds "house".
-const ENDING_LENGTH = 2;
+// Up to two letters after the fifth are dropped, so that "raamatt" finds "raamat".
+const PREFIX_ENDING = /(?<=.{5}).{1,2}$/u;
 const MAX_CLOSE_SPELLING_COUNT = 5;
 // Nearly every shorter word is one letter away from several others.
 const MIN_CONFUSABLE_WORD_LENGTH = 5;
@@ -85,7 +82,9 @@ async function buildSuggestedRows(words, context) {
     [...foreignLemmas]
       .slice(0, MAX_FOREIGN_SUGGESTION_COUNT)
       .map(async lemma => {
-        const meanings = await findMeanings(parseQuery(lemma).term, context);
+        const meanings = await context.lookups.searchMeanings(
+          parseQuery(lemma).term,
+        );
         const rows = buildEquivalentRows(meanings, context);
         return rows.slice(0, MAX_ROWS_PER_FOREIGN_SUGGESTION);
       }),
@@ -108,18 +107,15 @@ async function searchWordsInDirection(pattern, context) {
 
 function buildPrefixPattern(term) {
   if (term.length < MIN_REMOTE_PREFIX_LENGTH) return null;
-  const letters = Array.from(term);
-  const length = Math.max(
-    MIN_REMOTE_PREFIX_LENGTH,
-    letters.length - ENDING_LENGTH,
-  );
-  return `${toTermPattern(letters.slice(0, length).join(''))}*`;
+  return `${toTermPattern(term.replace(PREFIX_ENDING, ''))}*`;
 }
 
 /** Resolves to suggestions from the whole dictionary, in both languages. */
 export async function findRemoteSuggestions(context) {
-  const {term, searchesEstonian} = context;
-  const vowelPattern = searchesEstonian ? buildVowelPattern(term) : null;
+  const {term, index, searchesEstonian} = context;
+  const vowelPattern = searchesEstonian
+    ? buildVowelPattern(restoreStemDiacritics(index?.words ?? [], term))
+    : null;
   const [respelledWords, nearbyWords] = await Promise.all([
     searchWordsInDirection(vowelPattern, context),
     searchWordsInDirection(buildPrefixPattern(term), context),

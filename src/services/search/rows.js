@@ -1,10 +1,3 @@
-import {buildGlosses} from '../../linguistics/glosses.js';
-import {
-  hasSameApostrophes,
-  toTermPattern,
-} from '../../linguistics/search/parseQuery.js';
-import {rankEquivalents} from '../../linguistics/search/rankEquivalents.js';
-
 /**
  * Returns a result row. glosses is null until it is loaded. form is the inflected
  * form that matched, or null if the headword did. direction is 'x-et' if a
@@ -35,33 +28,4 @@ export function removeRepeatedRows(rows, previousRows = []) {
     wordIds.add(wordId);
     return !isRepeated;
   });
-}
-
-/** Resolves to the meanings that have term as a word in any language. */
-export async function findMeanings(term, {lookups}) {
-  const meanings = await lookups.searchMeanings(toTermPattern(term));
-  // The wildcard that is sent for an apostrophe also matches letters.
-  return meanings.map(meaning => ({
-    ...meaning,
-    words: meaning.words.map(word =>
-      word.isMatch && !hasSameApostrophes(term, word.value)
-        ? {...word, isMatch: false}
-        : word,
-    ),
-  }));
-}
-
-/** Returns a row for each Estonian equivalent of the matches in lang. */
-export function buildEquivalentRows(meanings, {lang, pos, index}) {
-  // The level lists link a few common words (ei, liikuma) to deleted ids, so for
-  // ranking, a first homonym is also looked up by lemma.
-  const getLevelWord = ({wordId, lemma, homonymNr}) =>
-    index?.getWord(wordId) ??
-    (homonymNr === 1 ? index?.findByLemma(lemma)[0] : null);
-  return rankEquivalents(meanings, {lang, pos, getLevelWord}).map(word =>
-    createRow(word, index, {
-      glosses: buildGlosses([word]),
-      direction: 'x-et',
-    }),
-  );
 }
