@@ -6,7 +6,7 @@ import {
   openTab,
   pressControl,
 } from '../support/launchApp.js';
-import {openSentence} from '../support/searchActions.js';
+import {openSentence, openWord} from '../support/searchActions.js';
 import {
   getHeading,
   launchWithWord,
@@ -28,6 +28,17 @@ const setOnline = (app, isOnline) =>
   act(async () => app.network.setOnline(isOnline));
 const goOffline = app => setOnline(app, false);
 const delayResponses = app => app.fakeEki.setLatency(SLOW_LATENCY_MS);
+
+function rejectWritesUntilEviction(storage) {
+  const multiRemove = jest.spyOn(storage, 'multiRemove');
+  for (const methodName of ['setItem', 'multiSet']) {
+    const write = storage[methodName];
+    storage[methodName] = (...args) =>
+      multiRemove.mock.calls.length > 0
+        ? write(...args)
+        : Promise.reject(new Error('database or disk is full'));
+  }
+}
 
 describe('while loading', () => {
   test('shows the headword and gloss that the caller knows', async () => {
@@ -160,4 +171,23 @@ test('reopening a word sends no request', async () => {
   expect(
     app.fakeEki.requestUrls.filter(url => url.includes(WORD.wordId)),
   ).toEqual([]);
+});
+
+test('a star survives a restart when 2,000 cached words have filled the storage', async () => {
+  const lemmas = Array.from({length: 2000}, (_, index) => `sõna${index}`);
+  const extraEntries = lemmas
+    .map(lemma => `${lemma} | noun\n  sense: ${lemma}x`)
+    .join('\n\n');
+  const app = await launchApp({extraEntries, maxRequestsPerSecond: Infinity});
+  await Promise.all(
+    lemmas.map(lemma => app.services.dictionary.searchMeanings(lemma)),
+  );
+  await openWord('tohter');
+  rejectWritesUntilEviction(app.storage);
+
+  await pressControl('Add to favorites');
+  await app.relaunch();
+  await openWord('tohter');
+
+  expect(screen.getByLabelText('Remove from favorites')).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import {useEffect, useState, useSyncExternalStore} from 'react';
 const activePlayers = new Set();
 let audibleSources = [];
 let playsInSilentMode = false;
+let hasAudioFocus = false;
 
 function createPlayer() {
   const listeners = new Set();
@@ -30,7 +31,18 @@ function createPlayer() {
         audibleSources.push(unplayedSource);
       }
       unplayedSource = null;
+      hasAudioFocus = true;
       setStatus({playing: true, error: null});
+    },
+    get playing() {
+      return status.playing;
+    },
+    pause() {
+      status = {playing: false, error: null};
+      hasAudioFocus = false;
+    },
+    remove() {
+      activePlayers.delete(this);
     },
     setStatus,
     getStatus: () => status,
@@ -49,7 +61,6 @@ export function useAudioPlayer() {
   const [player] = useState(createPlayer);
   useEffect(() => {
     activePlayers.add(player);
-    return () => activePlayers.delete(player);
   }, [player]);
   return player;
 }
@@ -62,11 +73,14 @@ export function useAudioPlayerStatus(player) {
 export const fakeAudioDevice = {
   getAudibleSources: () => audibleSources,
   getActivePlayerCount: () => activePlayers.size,
+  hasAudioFocus: () => hasAudioFocus,
   endPlayback(error = null) {
+    hasAudioFocus = false;
     activePlayers.forEach(player => player.setStatus({playing: false, error}));
   },
   reset() {
     audibleSources = [];
     playsInSilentMode = false;
+    hasAudioFocus = false;
   },
 };

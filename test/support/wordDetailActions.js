@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {advanceTime, launchApp, openTab, pressControl} from './launchApp.js';
 import {loadStores} from './loadStores.js';
+import {openWord} from './searchActions.js';
 
 // Longer than one window of the request rate limit.
 const LOOKUP_TIME_MS = 1200;
@@ -30,6 +31,18 @@ export async function launchWithWord(word, {prepare, ...options} = {}) {
   await prepare?.(app);
   await pressAndWait(new RegExp(`^${word.lemma}`));
   return app;
+}
+
+/** Launches the app and opens lemma from a search for query. */
+export async function launchAndOpen(lemma, {query, ...options} = {}) {
+  const app = await launchApp(options);
+  await openWord(lemma, query);
+  await waitForEntry();
+  return app;
+}
+
+export function expectTexts(...texts) {
+  texts.forEach(text => expect(screen.getAllByText(text)[0]).toBeOnTheScreen());
 }
 
 /** Resolves to the state of the store storeName as a relaunch would read it. */

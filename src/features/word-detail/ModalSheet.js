@@ -73,7 +73,9 @@ const ModalSheet = ({isOpen, onClose, children}) => {
 
   return (
     <View
-      aria-modal={isOpen}
+      // A flattened view would lose its accessibility props.
+      collapsable={false}
+      accessibilityViewIsModal={isOpen}
       aria-hidden={!isOpen}
       style={[StyleSheet.absoluteFill, isOpen ? styles.open : styles.closing]}
       onAccessibilityEscape={() => onClose()}>

@@ -14,7 +14,7 @@ import WrappingRow from './WrappingRow.js';
 const MAX_TRANSLATION_COUNT = 6;
 const MAX_TITLE_LENGTH = 40;
 // Makes a one-line definition a full-size touch target.
-const DEFINITION_HIT_SLOP = {top: 20, bottom: 4};
+const DEFINITION_HIT_SLOP = {top: 4, bottom: 20};
 
 function pickWordList(wordsByLang, lang) {
   const entries = Object.entries(wordsByLang).map(([wordLang, words]) => [

@@ -4,7 +4,8 @@ import {clamp} from 'react-native-reanimated';
 import {AppText, LevelBadge} from '../../components/index.js';
 import {getExpressionKind} from '../../linguistics/expressions/getExpressionKind.js';
 import {GAP, TEXT_STYLES} from '../../theme/index.js';
-import AudioButton, {AUDIO_BUTTON_SIZE} from './AudioButton.js';
+import AudioButton from './AudioButton.js';
+import {PLAY_BUTTON_SIZE} from './PlayButton.js';
 import PrincipalParts from './PrincipalParts.js';
 import {useGrammarLabels} from './useGrammarLabels.js';
 import {usePictureSource} from './usePictureSource.js';
@@ -12,28 +13,31 @@ import {useTextMetrics} from './useTextMetrics.js';
 import WordPicture, {PICTURE_SIZE} from './WordPicture.js';
 import WrappingRow from './WrappingRow.js';
 
-const AUDIO_COLUMN_WIDTH = AUDIO_BUTTON_SIZE + 3 * GAP;
+const AUDIO_COLUMN_WIDTH = PLAY_BUTTON_SIZE + 3 * GAP;
 const PICTURE_COLUMN_WIDTH = PICTURE_SIZE + GAP;
 
-const {headword: LARGEST_STYLE, estonianHeading: SMALLEST_STYLE} = TEXT_STYLES;
+const {headword, estonianHeading, estonianTitle} = TEXT_STYLES;
 
 // A long headword first shrinks, then moves the picture below itself, then wraps.
 function useHeadingLayout(lemma, hasPicture) {
-  const {contentWidth, estimateLineWidth} = useTextMetrics();
+  const {contentWidth, fontScale, estimateLineWidth} = useTextMetrics();
   const widthPerFontSize = estimateLineWidth(lemma, 1);
   const fullWidth = contentWidth - AUDIO_COLUMN_WIDTH;
   const widthBesidePicture = fullWidth - PICTURE_COLUMN_WIDTH;
+  // The system multiplies fontSize by fontScale.
+  const minFontSize = Math.max(
+    estonianHeading.fontSize / fontScale,
+    estonianTitle.fontSize,
+  );
 
   const isPictureBeside =
-    hasPicture &&
-    widthBesidePicture >= widthPerFontSize * SMALLEST_STYLE.fontSize;
+    hasPicture && widthBesidePicture >= widthPerFontSize * minFontSize;
   const fittingSize =
     (isPictureBeside ? widthBesidePicture : fullWidth) / widthPerFontSize;
   const fontSize = Math.floor(
-    clamp(fittingSize, SMALLEST_STYLE.fontSize, LARGEST_STYLE.fontSize),
+    clamp(fittingSize, minFontSize, headword.fontSize),
   );
-  const lineHeight =
-    (fontSize * LARGEST_STYLE.lineHeight) / LARGEST_STYLE.fontSize;
+  const lineHeight = (fontSize * headword.lineHeight) / headword.fontSize;
   return {isPictureBeside, headwordStyle: {fontSize, lineHeight}};
 }
 
@@ -107,7 +111,7 @@ const styles = StyleSheet.create({
   texts: {flex: 1, gap: 2},
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: GAP},
   headword: {flexShrink: 1, flexDirection: 'row', gap: 2},
-  lemma: {flexShrink: 1},
+  lemma: {flexShrink: 1, minWidth: 0},
   labels: {marginTop: 4},
 });
 

@@ -4,7 +4,7 @@ import {
   useAudioPlayer,
   useAudioPlayerStatus,
 } from 'expo-audio';
-import {useEffect} from 'react';
+import {useEffect, useLayoutEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../../components/index.js';
 import {useServices} from '../../services/hooks/index.js';
@@ -27,6 +27,18 @@ export function usePronunciation(audioUrl) {
       return resolveMediaSource({kind: 'audio', url: audioUrl});
     },
   });
+
+  // Runs before useAudioPlayer's own release(), which neither gives up the audio
+  // focus nor removes the player from Android's registry.
+  useLayoutEffect(
+    () => () => {
+      if (player.playing) {
+        player.pause();
+      }
+      player.remove();
+    },
+    [player],
+  );
 
   useEffect(() => {
     if (status.error) {
