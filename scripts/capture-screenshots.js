@@ -9,6 +9,7 @@ import {scaleText} from './screenshots/scaleText.js';
 import {startDevServer} from './screenshots/startDevServer.js';
 
 const ANIMATION_SETTLE_MS = 700;
+const THEME_SETTLE_MS = 250;
 
 function readOptions() {
   const {values} = parseArgs({
@@ -52,37 +53,38 @@ const t = await loadTranslator(options.locale);
 const browser = await launchBrowser();
 const server = options.url ? null : await startDevServer();
 
-async function captureScenario({name, prepare, ...userData}, colorScheme) {
+async function captureScenario({name, prepare, ...userData}) {
   const page = await openApp(browser, {
     url: options.url ?? server.url,
     viewport: options.viewport,
     locale: options.locale,
-    colorScheme,
     ...userData,
   });
   try {
     await prepare?.(page, t);
     await page.waitForTimeout(ANIMATION_SETTLE_MS);
     await scaleText(page, Number(options['font-scale']));
+    // The app follows the system theme, so one page serves every scheme.
+    for (const colorScheme of options.theme) {
+      await page.emulateMedia({colorScheme});
+      await page.waitForTimeout(THEME_SETTLE_MS);
+      const path = join(
+        options['output-directory'],
+        `${name}-${colorScheme}.png`,
+      );
+      await page.screenshot({path});
+      console.log(path);
+    }
   } finally {
-    // The picture of a failed scenario shows where it stopped.
-    const path = join(
-      options['output-directory'],
-      `${name}-${colorScheme}.png`,
-    );
-    await page.screenshot({path});
     await page.context().close();
-    console.log(path);
   }
 }
 
 for (const scenario of scenarios) {
-  for (const colorScheme of options.theme) {
-    await captureScenario(scenario, colorScheme).catch(error => {
-      console.error(`Scenario "${scenario.name}" failed: ${error.message}`);
-      process.exitCode = 1;
-    });
-  }
+  await captureScenario(scenario).catch(error => {
+    console.error(`Scenario "${scenario.name}" failed: ${error.message}`);
+    process.exitCode = 1;
+  });
 }
 await browser.close();
 server?.stop();

@@ -7,7 +7,15 @@ const PORT = 8099;
 export function startDevServer() {
   const server = spawn(
     process.execPath,
-    [EXPO_CLI_PATH, 'start', 'dev', '--localhost', '--port', String(PORT)],
+    [
+      EXPO_CLI_PATH,
+      'start',
+      'dev',
+      '--no-dev',
+      '--localhost',
+      '--port',
+      String(PORT),
+    ],
     {env: EXPO_ENVIRONMENT, stdio: ['ignore', 'pipe', 'inherit']},
   );
   const url = `http://localhost:${PORT}`;

@@ -112,6 +112,19 @@ test('a tap opens Word Detail', async () => {
   expect(screen.getByRole('heading', {name: 'maja'})).toBeOnTheScreen();
 });
 
+test('a double tap opens Word Detail once', async () => {
+  await openFavorites();
+  const row = screen.getByRole('button', {name: /maja/});
+
+  act(() => {
+    fireEvent.press(row);
+    fireEvent.press(row);
+  });
+  await pressControl('Back');
+
+  expect(screen.getByRole('heading', {name: 'Favorites'})).toBeOnTheScreen();
+});
+
 test('glosses follow a change of translation language, also offline', async () => {
   const app = await openFavorites();
   act(() => app.network.setOnline(false));

@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {createFakeTranslationService} from '../../dev/fake-translation/createFakeTranslationService.js';
 import {fakeDevice} from '../support/fakeDevice.js';
 import {advanceTime, launchApp, pressControl} from '../support/launchApp.js';
@@ -120,6 +121,17 @@ test('text over 500 characters is cut with a notice', async () => {
     screen.getByText('The text was cut to its first 500 characters.'),
   ).toBeOnTheScreen();
   expect(screen.getAllByText('koju')).toHaveLength(20);
+});
+
+test('a failure is announced to screen readers', async () => {
+  const {fakeEki} = await launchApp();
+  fakeEki.setFault('serverError');
+
+  await openSentence(SENTENCE);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    "Dictionary didn't respond.",
+  );
 });
 
 test('one failed word leaves the other words usable', async () => {

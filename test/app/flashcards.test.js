@@ -77,6 +77,15 @@ describe('a card', () => {
     expect(screen.getByRole('button', {name: 'Knew it'})).toBeVisible();
   });
 
+  test('takes no answer from a double tap on Reveal', async () => {
+    await launchAtFavoriteCard('maja');
+
+    await pressControl('Reveal');
+    await pressControl('Knew it');
+
+    expect(screen.getByRole('button', {name: 'Knew it'})).toBeVisible();
+  });
+
   test.each([
     ['Knew it', 'success'],
     ["Didn't", 'warning'],

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Banner, ErrorState} from '../../components/index.js';
+import {ErrorState, FailureBanner} from '../../components/index.js';
 import {useIsOnline} from '../../services/hooks/index.js';
 import {GAP} from '../../theme/index.js';
 
@@ -17,18 +17,11 @@ const LookupFailure = ({errorKind, hasContent, onRetry}) => {
       />
     );
   }
-  // No Retry offline: the entry loads by itself when the network returns.
-  return isOnline ? (
-    <Banner
-      icon="cloud-alert"
-      message={t('common:errors.noResponse.title')}
-      action={{label: t('common:retry'), onPress: () => onRetry()}}
-      style={styles.banner}
-    />
-  ) : (
-    <Banner
-      icon="wifi-off"
-      message={t('offlineNotice')}
+  return (
+    <FailureBanner
+      isOffline={!isOnline}
+      message={isOnline ? null : t('offlineNotice')}
+      onRetry={onRetry}
       style={styles.banner}
     />
   );

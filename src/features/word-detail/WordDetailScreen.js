@@ -5,6 +5,7 @@ import {
   Screen,
   ScreenHeader,
   ScreenScrollView,
+  useScreenActions,
 } from '../../components/index.js';
 import {TEXT_STYLES} from '../../theme/index.js';
 import FavoriteButton from './FavoriteButton.js';
@@ -34,17 +35,11 @@ function useScrollTitle(lemma) {
   };
 }
 
-const WordDetailScreen = ({navigation, route}) => {
+const WordDetailScreen = ({route}) => {
   const {t} = useTranslation('wordDetail');
   const detail = useWordDetail(route.params);
   const {title, handleScroll} = useScrollTitle(detail.word.lemma);
-
-  function pushRoute(routeName, params) {
-    // The second tap of a double tap arrives after the screen has lost focus.
-    if (navigation.isFocused()) {
-      navigation.push(routeName, params);
-    }
-  }
+  const {openWord, openSentence} = useScreenActions();
 
   return (
     <Screen>
@@ -55,8 +50,8 @@ const WordDetailScreen = ({navigation, route}) => {
         <WordDetailContent
           detail={detail}
           occurrenceTitle={t('occurrence.inSearch')}
-          onOpenWord={word => pushRoute('WordDetail', {word})}
-          onOpenSentence={text => pushRoute('Sentence', {text})}
+          onOpenWord={word => openWord({word})}
+          onOpenSentence={text => openSentence({text})}
         />
       </ScreenScrollView>
     </Screen>
