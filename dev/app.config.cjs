@@ -6,6 +6,4 @@ module.exports = {
   icon: undefined,
   android: {...expo.android, adaptiveIcon: undefined},
   plugins: [],
-  // The screenshot script runs this entry in Chromium.
-  platforms: [...expo.platforms, 'web'],
 };

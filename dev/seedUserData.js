@@ -1,5 +1,4 @@
-import {randomUUID} from 'node:crypto';
-import {createStores} from '../src/store/createStores.js';
+import {loadStores} from './loadStores.js';
 
 /**
  * Writes user data to storage through the real stores, for tests and
@@ -8,12 +7,7 @@ import {createStores} from '../src/store/createStores.js';
  */
 export async function seedUserData(storage, {translationLang, seed}) {
   let time = Date.now();
-  const stores = createStores(storage, {
-    clock: {now: () => time},
-    createId: randomUUID,
-    releaseCacheSpace: async () => false,
-  });
-  await stores.load();
+  const stores = await loadStores({storage, clock: {now: () => time}});
   if (translationLang) {
     stores.settings.getState().completeOnboarding(translationLang);
   }

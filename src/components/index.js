@@ -10,7 +10,6 @@ export {default as FailureBanner} from './FailureBanner.js';
 export {default as GlossText} from './GlossText.js';
 export {default as Icon} from './Icon.js';
 export {default as IconButton} from './IconButton.js';
-export {default as Illustration} from './Illustration.js';
 export {default as InputDelayView} from './InputDelayView.js';
 export {default as LanguageList} from './LanguageList.js';
 export {default as LanguageTag} from './LanguageTag.js';

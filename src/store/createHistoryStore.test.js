@@ -1,4 +1,4 @@
-import {loadStores} from '../../test/support/loadStores.js';
+import {loadStores} from '../../dev/loadStores.js';
 import {MAX_HISTORY_ENTRY_COUNT} from './createHistoryStore.js';
 
 const LOOKUP = {direction: 'et-x', lang: 'en'};

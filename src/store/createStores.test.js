@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {createMemoryStorage} from '../../dev/createMemoryStorage.js';
-import {loadStores} from '../../test/support/loadStores.js';
+import {loadStores} from '../../dev/loadStores.js';
 
 const createWord = wordId => ({wordId, lemma: 'maja', cefr: null, glosses: {}});
 

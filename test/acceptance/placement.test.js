@@ -10,7 +10,7 @@ import {
   startPlacementTest,
   waitForLoads,
 } from '../support/learnActions.js';
-import {loadStores} from '../support/loadStores.js';
+import {loadStores} from '../../dev/loadStores.js';
 import {setAppState} from '../support/setAppState.js';
 
 const TEST_DURATION_MS = 60_000;

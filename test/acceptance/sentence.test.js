@@ -3,7 +3,7 @@ import {AccessibilityInfo} from 'react-native';
 import {createFakeTranslationService} from '../../dev/fake-translation/createFakeTranslationService.js';
 import {fakeDevice} from '../support/fakeDevice.js';
 import {advanceTime, launchApp, pressControl} from '../support/launchApp.js';
-import {loadStores} from '../support/loadStores.js';
+import {loadStores} from '../../dev/loadStores.js';
 import {openSentence} from '../support/searchActions.js';
 
 const SENTENCE = 'Ta läks poodi ja võttis jalad selga.';

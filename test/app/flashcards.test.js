@@ -18,7 +18,7 @@ import {
   startLevelSession,
   waitForLoads,
 } from '../support/learnActions.js';
-import {loadStores} from '../support/loadStores.js';
+import {loadStores} from '../../dev/loadStores.js';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {advanceTime, launchApp, openTab, pressControl} from './launchApp.js';
 
-export const SESSION_LOAD_TIME_MS = 1000;
+const SESSION_LOAD_TIME_MS = 1000;
 export const PLACEMENT_LOAD_TIME_MS = 4000;
 
 /** Launches the app on the Learn tab, with a fixed placement sample. */

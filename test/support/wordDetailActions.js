@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {advanceTime, launchApp, openTab, pressControl} from './launchApp.js';
-import {loadStores} from './loadStores.js';
+import {loadStores} from '../../dev/loadStores.js';
 import {openWord} from './searchActions.js';
 
 // Longer than one window of the request rate limit.

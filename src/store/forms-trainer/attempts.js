@@ -3,7 +3,7 @@ export const ATTEMPT_WINDOW_SIZE = 30;
 export const UNLOCK_CORRECT_COUNT = 24;
 
 /** Returns the attempts for one kind and level, oldest first. */
-export function filterAttempts(attempts, {kind, level}) {
+function filterAttempts(attempts, {kind, level}) {
   return attempts.filter(
     attempt => attempt.kind === kind && attempt.level === level,
   );

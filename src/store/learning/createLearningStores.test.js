@@ -1,5 +1,5 @@
 import {createMemoryStorage} from '../../../dev/createMemoryStorage.js';
-import {loadStores} from '../../../test/support/loadStores.js';
+import {loadStores} from '../../../dev/loadStores.js';
 import {
   getAllReviews,
   MAX_REVIEW_COUNT,
