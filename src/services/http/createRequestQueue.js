@@ -4,12 +4,15 @@ import {REQUEST_PRIORITY} from './requestPriority.js';
 // Ekilex refuses requests above about 20 a second.
 const DEFAULT_MAX_REQUESTS_PER_SECOND = 16;
 const BACKGROUND_SLOT_SHARE = 0.25;
-const SLOT_HOLD_AFTER_START_MS = 1100;
+const RATE_WINDOW_MS = 1100;
 // A request that was delayed in transit reached the server only shortly before
 // its response, so the server's one-second window may have begun that late.
-const SLOT_HOLD_AFTER_RESPONSE_MS = 900;
+const HOLD_AFTER_RESPONSE_MS = 900;
 // All users share one key's rate, and a suspended app loses its connections.
 const RETRIED_ERROR_KINDS = ['rateLimited', 'unreachable'];
+
+const waitMs = durationMs =>
+  new Promise(resolve => setTimeout(resolve, durationMs));
 
 const getPriority = request =>
   Math.max(...[...request.callers].map(caller => caller.priority));
@@ -35,12 +38,19 @@ export function createRequestQueue({
 }) {
   const requestsByKey = new Map();
   let usedSlotCount = 0;
+  let responseCount = 0;
 
   const getRequests = () => [...requestsByKey.values()];
 
-  async function holdSlot(durationMs) {
+  /** Uses a slot for 1.1 to 2 s, depending on when response resolves. */
+  async function holdSlot(response) {
     if (slotCount === Infinity) return;
-    await new Promise(resolve => setTimeout(resolve, durationMs));
+    usedSlotCount += 1;
+    const windowEnd = waitMs(RATE_WINDOW_MS);
+    await Promise.race([response, windowEnd]);
+    await Promise.all([windowEnd, waitMs(HOLD_AFTER_RESPONSE_MS)]);
+    usedSlotCount -= 1;
+    startWaitingRequests();
   }
 
   function settleRequest(request, settleCaller) {
@@ -50,46 +60,45 @@ export function createRequestQueue({
   }
 
   async function sendRequest(request) {
+    const initialResponseCount = responseCount;
     try {
       const value = await request.send(request.controller.signal);
+      responseCount += 1;
       settleRequest(request, caller => caller.resolve(value));
     } catch (error) {
-      if (shouldRetry(request, error)) {
-        request.isRetry = true;
-      } else {
-        settleRequest(request, caller => caller.reject(error));
-      }
+      if (shouldRetry(request, error)) return;
+      settleRequest(request, caller => caller.reject(error));
+      // The other requests would time out in series: Android sends 5 at a time.
+      const isHostDown =
+        error.kind === 'timeout' && responseCount === initialResponseCount;
+      if (isHostDown && !isBackground(request)) abortAllRequests('timeout');
     }
   }
 
-  async function sendInSlot(request) {
-    usedSlotCount += 1;
-    request.hasSlot = true;
-    await Promise.all([
-      holdSlot(SLOT_HOLD_AFTER_START_MS),
-      sendRequest(request).then(() => holdSlot(SLOT_HOLD_AFTER_RESPONSE_MS)),
-    ]);
-    usedSlotCount -= 1;
+  async function startRequest(request) {
+    request.isStarted = true;
+    const response = sendRequest(request);
+    await Promise.all([response, holdSlot(response)]);
     // A request that is still unsettled now waits for its retry.
-    request.hasSlot = false;
+    request.isStarted = false;
+    request.isRetry = true;
     startWaitingRequests();
   }
 
-  function canStartRequest(request) {
-    if (!isBackground(request)) return usedSlotCount < slotCount;
-    return (
-      usedSlotCount < slotCount * BACKGROUND_SLOT_SHARE &&
-      getRequests().every(isBackground)
-    );
-  }
-
+  // Background requests start only while no other request is unfinished.
   function startWaitingRequests() {
     if (usedSlotCount >= slotCount) return;
-    const waitingRequests = getRequests()
-      .filter(request => !request.hasSlot && canStartRequest(request))
-      .sort((a, b) => getPriority(b) - getPriority(a));
-    for (const request of waitingRequests) {
-      if (canStartRequest(request)) sendInSlot(request);
+    const foregroundRequests = getRequests().filter(
+      request => !isBackground(request),
+    );
+    const [requests, slotLimit] =
+      foregroundRequests.length > 0
+        ? [foregroundRequests, slotCount]
+        : [getRequests(), slotCount * BACKGROUND_SLOT_SHARE];
+    requests.sort((a, b) => getPriority(b) - getPriority(a));
+    for (const request of requests) {
+      if (!request.isStarted && usedSlotCount < slotLimit)
+        startRequest(request);
     }
   }
 
@@ -99,13 +108,17 @@ export function createRequestQueue({
     request.controller.abort();
   }
 
+  function abortAllRequests(errorKind) {
+    getRequests().forEach(request => abortRequest(request, errorKind));
+  }
+
   function addCaller(key, send, caller) {
     const request = requestsByKey.get(key) ?? {
       key,
       send,
       callers: new Set(),
       controller: new AbortController(),
-      hasSlot: false,
+      isStarted: false,
       isRetry: false,
     };
     request.callers.add(caller);
@@ -145,8 +158,7 @@ export function createRequestQueue({
   }
 
   network.subscribe(isOnline => {
-    if (isOnline) return;
-    getRequests().forEach(request => abortRequest(request, 'offline'));
+    if (!isOnline) abortAllRequests('offline');
   });
 
   return {runRequest};

@@ -70,6 +70,13 @@ describe('rate limit', () => {
     expect(starts[16].time - starts[0].time).toBe(1900);
   });
 
+  test('waits at most 2 s for 16 requests that have no response', async () => {
+    runRequests('unanswered', 17, {latencyMs: 8000});
+    await jest.runAllTimersAsync();
+
+    expect(starts[16].time - starts[0].time).toBe(2000);
+  });
+
   test('continues after the clock is set back', async () => {
     fillRateWindow();
     jest.setSystemTime(Date.now() - 60 * 60 * 1000);
@@ -109,6 +116,18 @@ test.each([
   [['timeout'], 'timeout'],
 ])('a request that fails with %j ends in %s', async (errorKinds, expected) => {
   const result = runRequest('maja', {errorKinds});
+  await jest.runAllTimersAsync();
+
+  expect(await result).toBe(expected);
+});
+
+test.each([
+  ['fails every request if the host answered none', 9000, 'timeout'],
+  ['fails no other request if the host answered one', LATENCY_MS, 'slow'],
+])('a timeout %s', async (_, latencyMs, expected) => {
+  runRequest('first', {latencyMs: 8000, errorKinds: ['timeout']});
+  runRequest('second', {latencyMs});
+  const result = runRequest('slow', {latencyMs: 9000});
   await jest.runAllTimersAsync();
 
   expect(await result).toBe(expected);
