@@ -4,8 +4,6 @@ const MAX_PAGE_SIZE = 500;
 
 /** Answers etLex's lemma list, which has one row for each word and part of speech. */
 export function buildLemmaPage(dictionary, searchParams) {
-  const matchesFilter = (name, value) =>
-    !searchParams.has(name) || searchParams.getAll(name).includes(value);
   const rows = dictionary.entries
     .filter(entry => entry.cefr)
     .flatMap(({lemma, wordId, cefr, posList}) =>
@@ -18,9 +16,7 @@ export function buildLemmaPage(dictionary, searchParams) {
       })),
     )
     .map((row, index) => ({id: index + 1, ...row}))
-    .filter(
-      row => matchesFilter('level', row.level) && matchesFilter('pos', row.pos),
-    );
+    .filter(row => row.level === searchParams.get('level'));
   const offset = Number(searchParams.get('offset') ?? 0);
   const limit = Math.min(
     Number(searchParams.get('limit') ?? MAX_PAGE_SIZE),
