@@ -1,6 +1,6 @@
 import {findFunctionWords} from './function-words/functionWords.js';
 import {ESTONIAN} from './languages.js';
-import {createWordSet} from './translation/tables.js';
+import {createWordSet} from './tables.js';
 
 export const UNKNOWN_LANGUAGE = 'unknown';
 

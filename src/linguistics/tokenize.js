@@ -9,8 +9,8 @@ const MAX_SCANNED_LENGTH = MAX_TEXT_LENGTH * 20;
 // form that is invalid with the u flag.
 const WEB_ADDRESS = String.raw`(?:https?://|www\.)\S*[\p{L}\d/]`;
 const EMAIL_ADDRESS = String.raw`[\p{L}\d._+-]+@[\p{L}\d-]+(?:\.[\p{L}\d-]+)+`;
-// 45,60 and 15.01.2027 and 10:30 and 2-3 and 10 000.
-const NUMBER = String.raw`(?:\d{1,3}(?: \d{3})+(?!\d)|\d+)(?:[.,:/\u2013-]\d+)*`;
+// 45,60 and 15.01.2027 and 10:30 and 2-3 and 5.-7 and 10 000.
+const NUMBER = String.raw`(?:\d{1,3}(?: \d{3})+(?!\d)|\d+)(?:(?:[.,:/]|\.?[\u2013-])\d+)*`;
 // e-post and Tom'ile. After a number: 5-aastane and 10ndal.
 const JOINER = "[-'’`´]";
 const LETTERS = String.raw`\p{L}[\p{L}\p{M}\d]*(?:${JOINER}[\p{L}\d][\p{L}\p{M}\d]*)*`;

@@ -1,28 +1,18 @@
-import {
-  canBe,
-  createLemmaTest,
-  isGenitive,
-  isNominal,
-  isNominative,
-  isPartitive,
-  mustBe,
-} from './readings.js';
-
-const isTimeUnit = createLemmaTest(
-  'sekund minut hetk tund päev nädal kuu aasta sajand aeg',
-);
+import {isTimeSpan} from './nounClasses.js';
+import {isGenitive, isNominal, isNominative, isPartitive} from './readings.js';
+import {canBe, mustBe} from './wordContext.js';
 
 const isDuration = reading =>
-  isTimeUnit(reading) && (isNominative(reading) || isPartitive(reading));
+  isTimeSpan(reading) && (isNominative(reading) || isPartitive(reading));
 
 const isPreposition = reading => reading.position === 'preposition';
 const isPostposition = reading => reading.position === 'postposition';
 
 /** Returns word and the words that it can be a genitive attribute of. */
-function listPhraseWords(word) {
+function listGenitiveChain(word) {
   if (!word) return [];
   return canBe(word, isGenitive)
-    ? [word, ...listPhraseWords(word.next)]
+    ? [word, ...listGenitiveChain(word.next)]
     : [word];
 }
 
@@ -35,7 +25,7 @@ const isGovernedBy = adposition => reading =>
 export function selectPreposition(reading, {next}) {
   return (
     isPreposition(reading) &&
-    listPhraseWords(next).some(word => canBe(word, isGovernedBy(reading)))
+    listGenitiveChain(next).some(word => canBe(word, isGovernedBy(reading)))
   );
 }
 

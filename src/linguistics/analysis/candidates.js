@@ -1,14 +1,12 @@
 import {createAnalysis} from './createAnalysis.js';
-import {isIndeclinablePos} from './inferFormCodes.js';
+import {isIndeclinablePos, PLURAL_ENDING} from './inferFormCodes.js';
 import {isCapitalized} from './letterCase.js';
 import {orderAnalyses} from './orderAnalyses.js';
 
-// "teadmised" (knowledge) shares its forms with "teadmine" (knowing).
-const PLURAL_LEMMA = /[^aeiouõäöü][aeiu]d$/;
-
 // "uhkelt" is the adverb "proudly" far more often than "from the proud", and
-// "liikuv" the adjective "mobile" more often than a participle.
-const LEXICALIZED_FORM = /[aeiu](lt|v)$/;
+// "liikuv" the adjective "mobile" more often than a participle. The level
+// index also lacks comparatives: "vanem" (older).
+const LEXICALIZED_FORM = /[aeiu](lt|v)$|em$/;
 
 // The level lists link a few words to an id that Ekilex has since replaced, so
 // headwords are matched by lemma when none matches by id.
@@ -60,8 +58,9 @@ export function createCandidates(form, allHeadwords, levels) {
  * compete with a word of the level index, unless it is a lexicalised form of it.
  */
 export function filterLikelyCandidates(candidates) {
+  // "teadmised" (knowledge) shares its forms with "teadmine" (knowing).
   const hasLevelWord = candidates.some(
-    ({cefr, lemma}) => cefr && !PLURAL_LEMMA.test(lemma),
+    ({cefr, lemma}) => cefr && !PLURAL_ENDING.test(lemma),
   );
   return candidates.filter(
     ({cefr, lemma}) => !hasLevelWord || cefr || LEXICALIZED_FORM.test(lemma),

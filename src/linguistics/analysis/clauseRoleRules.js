@@ -1,11 +1,9 @@
 import {
-  canBe,
-  getWordsBefore,
-  hasInClause,
+  isAdjective,
+  isConjunction,
   isCopula,
   isGenitive,
   isImperative,
-  isLikely,
   isModifier,
   isNominal,
   isNominative,
@@ -13,15 +11,20 @@ import {
   isPartitive,
   isPredicate,
   isVerbParticle,
-  mustBe,
 } from './readings.js';
 import {isMotionVerb, isTransferVerb, isTransitive} from './verbClasses.js';
+import {
+  canBe,
+  getWordsBefore,
+  hasInClause,
+  isLikely,
+  mustBe,
+} from './wordContext.js';
 
 const isAttribute = word =>
   isLikely(word, isModifier) && isLikely(word.next, isNominal);
 
-const isNounSubject = reading =>
-  isNominative(reading) && reading.pos !== 'adjective';
+const isNounSubject = reading => isNominative(reading) && !isAdjective(reading);
 
 const followsPredicate = word =>
   getWordsBefore(word).some(other => isLikely(other, isPredicate));
@@ -73,10 +76,7 @@ export function selectPartitiveOfAbsence(reading, word) {
     isPartitive(reading) &&
     isNoun(reading) &&
     !hasOtherSubject(word) &&
-    !hasInClause(
-      word,
-      other => other.pos === 'adjective' && isNominative(other),
-    ) &&
+    !hasInClause(word, other => isAdjective(other) && isNominative(other)) &&
     hasInClause(
       word,
       other =>
@@ -99,6 +99,21 @@ export function selectSubject(reading, word) {
           (verb.number ?? reading.number) === reading.number,
       ),
     )
+  );
+}
+
+/** "Ema ja isa töötavad" (mother and father work): two singulars, a plural verb. */
+export function selectCoordinatedSubject(reading, word) {
+  const wordsBeforeVerb = word.clause.filter(other => !followsPredicate(other));
+  return (
+    isNominative(reading) &&
+    wordsBeforeVerb.includes(word) &&
+    wordsBeforeVerb.slice(1).some(other => isLikely(other, isConjunction)) &&
+    hasInClause(
+      word,
+      ({person, number}) => person === 3 && number === 'plural',
+    ) &&
+    !hasInClause(word, ({formCode}) => formCode === 'PlN')
   );
 }
 

@@ -13,6 +13,7 @@ test.each([
   ['selectPartitiveOfAbsence', 'Mul on [raha] vaja.', 'SgP'],
   ['selectPartitiveOfAbsence', 'See pole [raha].', 'SgN'],
   ['selectSubject', '[Ema] loeb.', 'SgN'],
+  ['selectCoordinatedSubject', 'Ema ja [isa] töötavad.', 'SgN'],
   ['selectPluralPredicative', 'Need on [head].', 'PlN'],
   ['selectTotalObject', 'Ma ostsin [auto].', 'SgG'],
   ['selectTotalObject', 'Ma sõin [kala] ära.', 'SgG'],

@@ -1,6 +1,6 @@
 import {isCapitalized} from './letterCase.js';
 
-const NOUN_SUFFIX = /(mine|lane|kene)$/;
+const NOUN_SUFFIX = /(mine|lane|kene|istu)$/;
 const ADJECTIVE_SUFFIX = /(ne|lik|tu|kas|jas|[aeiu]v|[aei]m|väärt)$/;
 const PARTICIPLE_SUFFIX = /([ntd]ud|mata)$/;
 

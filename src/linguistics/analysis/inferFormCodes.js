@@ -3,6 +3,8 @@ import {findSingularCode, INDECLINABLE_CODE} from '../morphCodes.js';
 export const isIndeclinablePos = pos =>
   ['adverb', 'adposition', 'conjunction', 'interjection'].includes(pos);
 
+export const PLURAL_ENDING = /[^aeiouõäöü][aeiu]d$/;
+
 // Endings that identify a form of any verb, whatever its stem.
 const VERB_CODES_BY_ENDING = [
   ['b', 'IndPrSg3'],
@@ -47,12 +49,14 @@ function inferNominalCodes(form, lemma) {
   // -d, -s or -t could also be an ending.
   if (form === lemma && /([^aeiouõäöüdst]|[lm]ine)$/.test(lemma))
     return ['SgN'];
+  const stem = lemma.replace(/ne$/, 'se');
+  // The genitive of "väike" and "käsi" has another stem.
+  if (!form.startsWith(stem) || /(ke|si)$/.test(stem)) return null;
+  const ending = form.slice(stem.length);
+  // "maja" + d, "kool" + id, but not the partitive "töö" + d.
+  if (/^[aeiu]?d$/.test(ending) && PLURAL_ENDING.test(form)) return ['PlN'];
   // "maja" + s, "inimese" + le.
-  const genitive = lemma.replace(/ne$/, 'se');
-  // "väike" and "käsi" end in a vowel, but their genitive has another stem.
-  if (/([^aeiouõäöü]|ke|si)$/.test(genitive)) return null;
-  const code =
-    form.startsWith(genitive) && findSingularCode(form.slice(genitive.length));
+  const code = /[aeiouõäöü]$/.test(stem) && findSingularCode(ending);
   return code ? [code] : null;
 }
 

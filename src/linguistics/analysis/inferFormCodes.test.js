@@ -7,6 +7,7 @@ test.each([
   ['elasid', 'elama', 'verb', ['IndIpfPl3', 'IndIpfSg2']],
   ['majas', 'maja', 'noun', ['SgIn']],
   ['inimesele', 'inimene', 'noun', ['SgAll']],
+  ['koolid', 'kool', 'noun', ['PlN']],
   ['kool', 'kool', 'noun', ['SgN']],
   ['kiiresti', 'kiiresti', 'adverb', ['ID']],
 ])('infers the form %s of %s', (form, lemma, pos, expectedCodes) => {

@@ -1,37 +1,42 @@
+import {isMeasure, isQuantityWord} from './nounClasses.js';
+import {getPerson} from './persons.js';
 import {
-  canBe,
   createLemmaTest,
-  getPerson,
-  hasInClause,
+  isAdjective,
   isAgreeing,
   isCoordinator,
   isGenitive,
-  isLikely,
   isModifier,
+  isName,
   isNominal,
   isNominative,
   isNoun,
+  isNumeral,
   isPartitive,
-  mustBe,
 } from './readings.js';
+import {canBe, hasInClause, isLikely, mustBe} from './wordContext.js';
 
-const isQuantityWord = createLemmaTest(
-  'palju vähe rohkem vähem natuke veidi pisut piisavalt mitu paar pool',
-  'osa hulk tükk klaas tass pudel pakk kott kilo gramm liiter',
-);
 const isPossessivePronoun = createLemmaTest('oma tema meie teie');
 
 const isQuantifier = reading =>
   (isQuantityWord(reading) ||
-    (reading.pos === 'numeral' && !['üks', '1'].includes(reading.lemma))) &&
+    isMeasure(reading) ||
+    (isNumeral(reading) && !['üks', '1'].includes(reading.lemma))) &&
   (!isNominal(reading) || isNominative(reading));
 
 /** "600 eurot kuus" is "a month": "kuus" (six) would have nothing to count. */
 export function rejectNumeralAfterAmount(reading, {previous, next}) {
   return (
-    reading.pos !== 'numeral' ||
-    !isLikely(previous, isPartitive) ||
+    !isNumeral(reading) ||
+    !(isLikely(previous, isPartitive) || previous?.form === 'kord') ||
     canBe(next, isPartitive)
+  );
+}
+
+/** "kella 9-15" (from 9 to 15 o'clock): "kella" is not an object. */
+export function selectGenitiveOfClockTime(reading, {next}) {
+  return (
+    reading.lemma === 'kell' && isGenitive(reading) && isLikely(next, isNumeral)
   );
 }
 
@@ -77,8 +82,7 @@ function findHead(word) {
  * genitive, but a title before a name is not: "tädi Maali" (aunt Maali).
  */
 export function selectGenitiveAttribute(reading, {next}) {
-  const isTitle =
-    reading.pos === 'noun' && isLikely(next, ({pos}) => pos === 'properNoun');
+  const isTitle = reading.pos === 'noun' && isLikely(next, isName);
   return (
     isGenitive(reading) &&
     isNoun(reading) &&
@@ -97,7 +101,7 @@ export function selectPossessivePronoun(reading, word) {
   return (
     isGenitive(reading) &&
     isPossessivePronoun(reading) &&
-    isLikely(word.next, other => isNoun(other) || other.pos === 'adjective') &&
+    isLikely(word.next, other => isNoun(other) || isAdjective(other)) &&
     (['oma', 'tema'].includes(word.form) || !hasOwnVerb)
   );
 }

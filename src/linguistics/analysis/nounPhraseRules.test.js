@@ -5,6 +5,8 @@ const {getMarkedReading} = createSampleAnalysis();
 test.each([
   ['rejectNumeralAfterAmount', 'Ootan sind [kuus] päeva.', 'kuus SgN'],
   ['rejectNumeralAfterAmount', 'Käin kolm korda [kuus].', 'kuu SgIn'],
+  ['rejectNumeralAfterAmount', 'Käin kord [kuus].', 'kuu SgIn'],
+  ['selectGenitiveOfClockTime', 'Ootan [kella] 9-15.', 'kell SgG'],
   ['selectPartitiveAfterQuantifier', 'Siin on kaks [maja].', 'maja SgP'],
   ['selectPartitiveAfterQuantifier', 'Siin on üks [maja].', 'maja SgN'],
   ['selectAgreementWithHead', '[Vana] mehe auto seisab.', 'vana SgG'],

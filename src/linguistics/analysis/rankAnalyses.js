@@ -1,7 +1,7 @@
-import {parseMorphCode} from '../morphCodes.js';
 import * as adpositionRules from './adpositionRules.js';
 import * as clauseRoleRules from './clauseRoleRules.js';
 import * as nounPhraseRules from './nounPhraseRules.js';
+import {createReading} from './readings.js';
 import {splitClauses} from './splitClauses.js';
 import * as verbRules from './verbRules.js';
 import * as wordRules from './wordRules.js';
@@ -23,11 +23,13 @@ const CLAUSE_RULES = [
   verbRules.selectParticipleInCompoundTense,
   wordRules.selectHomonymByCue,
   wordRules.selectLexicalizedAdverb,
+  wordRules.selectComparative,
   wordRules.rejectDanglingConjunction,
   wordRules.selectDemonstrativeForThings,
   adpositionRules.selectPreposition,
   adpositionRules.selectPostposition,
   adpositionRules.selectGovernedCase,
+  nounPhraseRules.selectGenitiveOfClockTime,
   nounPhraseRules.rejectNumeralAfterAmount,
   nounPhraseRules.selectPartitiveAfterQuantifier,
   nounPhraseRules.selectAgreementWithHead,
@@ -42,6 +44,7 @@ const CLAUSE_RULES = [
   clauseRoleRules.selectDestination,
   clauseRoleRules.selectPartitiveOfAbsence,
   clauseRoleRules.selectSubject,
+  clauseRoleRules.selectCoordinatedSubject,
   clauseRoleRules.selectPluralPredicative,
   clauseRoleRules.selectTotalObject,
   clauseRoleRules.selectPartitiveObject,
@@ -73,11 +76,7 @@ function applyRules(rules, words) {
 function listReadings(analyses) {
   return analyses
     .filter(({formCode}, index) => formCode || index === 0)
-    .map(analysis => ({
-      ...analysis,
-      ...parseMorphCode(analysis.formCode),
-      analysis,
-    }));
+    .map(analysis => ({...createReading(analysis), analysis}));
 }
 
 /**

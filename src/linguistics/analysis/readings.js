@@ -1,15 +1,17 @@
 import {VERB_PARTICLES} from '../function-words/adverbs.js';
+import {parseMorphCode} from '../morphCodes.js';
+import {createWordSet} from '../tables.js';
 
-/**
- * The vocabulary of the grammar rules. A reading is an analysis with the
- * features of its morph code. A word is {form, readings, previous, next,
- * clause}, where readings are those that no rule has excluded, best first.
- */
+/** A reading is an analysis with the features of its morph code. */
+export const createReading = analysis => ({
+  ...analysis,
+  ...parseMorphCode(analysis?.formCode),
+});
 
-/** Returns a test for the lemmas in lines, which are separated by spaces. */
+/** Returns a test for the whitespace-separated lemmas in lines. */
 export function createLemmaTest(...lines) {
-  const lemmas = new Set(lines.flatMap(line => line.split(' ')));
-  return reading => lemmas.has(reading.lemma);
+  const lemmas = createWordSet(lines.join(' '));
+  return reading => lemmas.has(reading?.lemma);
 }
 
 const isDeterminer = createLemmaTest(
@@ -18,35 +20,16 @@ const isDeterminer = createLemmaTest(
 );
 const isCoordinatorLemma = createLemmaTest('ja ning või ega');
 
-/** True if word exists and has a reading that satisfies predicate. */
-export const canBe = (word, predicate) =>
-  Boolean(word?.readings.some(predicate));
-
-/** True if word exists and all its readings satisfy predicate. */
-export const mustBe = (word, predicate) =>
-  canBe(word, predicate) && word.readings.every(predicate);
-
-/** True if word exists and its best reading satisfies predicate. */
-export const isLikely = (word, predicate) =>
-  Boolean(word?.readings[0] && predicate(word.readings[0]));
-
-export const getWordsBefore = word =>
-  word.clause.slice(0, word.clause.indexOf(word));
-
-export const getWordsAfter = word =>
-  word.clause.slice(word.clause.indexOf(word) + 1);
-
-/** True if another word in the clause of word is likely to satisfy predicate. */
-export const hasInClause = (word, predicate) =>
-  word.clause.some(other => other !== word && isLikely(other, predicate));
-
 export const isNominal = reading => reading.wordClass === 'nominal';
 export const isNominative = reading => reading.case === 'nominative';
 export const isGenitive = reading => reading.case === 'genitive';
 export const isPartitive = reading => reading.case === 'partitive';
 
-export const isNoun = reading =>
-  reading.pos === 'noun' || reading.pos === 'properNoun';
+export const isName = reading => reading.pos === 'properNoun';
+export const isNoun = reading => reading.pos === 'noun' || isName(reading);
+export const isAdjective = reading => reading.pos === 'adjective';
+export const isNumeral = reading => reading.pos === 'numeral';
+export const isConjunction = reading => reading.pos === 'conjunction';
 
 /** An adjective, determiner or numeral: it agrees with the noun after it. */
 export const isModifier = reading =>
@@ -58,6 +41,10 @@ export const isVerb = reading => reading.pos === 'verb';
 export const isFiniteVerb = reading => reading.mood !== null;
 export const isImperative = reading => reading.mood === 'imperative';
 export const isCopula = reading => reading.lemma === 'olema';
+
+/** The "ära" of "ära mine" (do not go), as opposed to the particle "away". */
+export const isProhibitive = reading =>
+  reading.lemma === 'ära' && isVerb(reading);
 
 export const isPastParticiple = reading =>
   reading.nonFinite === 'participle' && reading.tense === 'past';
@@ -78,20 +65,15 @@ const NON_AGREEING_CASES = ['terminative', 'essive', 'abessive', 'comitative'];
 const isIllative = reading =>
   ['illative', 'shortIllative'].includes(reading.case);
 
+/** True if modifier has the case that head requires. */
+export const agreesInCase = (modifier, head) =>
+  NON_AGREEING_CASES.includes(head.case)
+    ? isGenitive(modifier)
+    : modifier.case === head.case || [modifier, head].every(isIllative);
+
 /** True if modifier has the number and case that head requires. */
-export function isAgreeing(modifier, head) {
-  if (!isModifier(modifier) || !isNominal(head)) return false;
-  if (modifier.number !== head.number) return false;
-  if (NON_AGREEING_CASES.includes(head.case)) return isGenitive(modifier);
-  return modifier.case === head.case || [modifier, head].every(isIllative);
-}
-
-const PERSONS_BY_PRONOUN = new Map([
-  ['mina', 1],
-  ['meie', 1],
-  ['sina', 2],
-  ['teie', 2],
-]);
-
-/** Returns the person of the verb that has reading as its subject. */
-export const getPerson = reading => PERSONS_BY_PRONOUN.get(reading.lemma) ?? 3;
+export const isAgreeing = (modifier, head) =>
+  isModifier(modifier) &&
+  isNominal(head) &&
+  modifier.number === head.number &&
+  agreesInCase(modifier, head);

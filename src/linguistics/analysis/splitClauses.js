@@ -1,8 +1,9 @@
 import {QUESTION_ADVERBS} from '../function-words/adverbs.js';
-import {isLikely, isPredicate} from './readings.js';
+import {isConjunction, isPredicate} from './readings.js';
+import {isLikely} from './wordContext.js';
 
 const isClauseOpener = reading =>
-  reading.pos === 'conjunction' ||
+  isConjunction(reading) ||
   ['kes', 'mis', 'siis'].includes(reading.lemma) ||
   Object.hasOwn(QUESTION_ADVERBS, reading.lemma);
 

@@ -12,6 +12,17 @@ export const isTransferVerb = createLemmaTest(
   'panema viima tooma saatma viskama jätma kutsuma pistma',
 );
 
+/** give, take, buy, find, book, order, submit, add */
+const isOtherObjectVerb = createLemmaTest(
+  'andma võtma ostma leidma broneerima tellima esitama lisama',
+);
+
+/** True if the verb, with any particle, is incomplete without an object. */
+export function requiresObject({lemma}) {
+  const verb = {lemma: lemma.replace(/^(ära|kaasa|tagasi) /, '')};
+  return isTransferVerb(verb) || isOtherObjectVerb(verb);
+}
+
 /** The subject stays in a place: "seisma" (stand), "istuma" (sit). */
 const isPositionVerb = createLemmaTest('asuma istuma seisma lamama magama');
 
@@ -20,7 +31,7 @@ const isTransitiveInUma = createLemmaTest(
 );
 
 /** The suffix -u- makes a verb intransitive: "muutma" (change it), "muutuma". */
-const isReflexiveVerb = reading =>
+export const isReflexiveVerb = reading =>
   /[^u]uma$/.test(reading.lemma) && !isTransitiveInUma(reading);
 
 /** The dictionary does not mark transitivity, so any other verb may have an object. */

@@ -1,27 +1,30 @@
 import {getLevelRank} from '../levels.js';
+import {getPerson} from './persons.js';
 import {
-  canBe,
-  getPerson,
-  getWordsAfter,
-  getWordsBefore,
-  hasInClause,
+  isAdjective,
   isAgreeing,
+  isConjunction,
   isCopula,
   isFiniteVerb,
   isImperative,
-  isLikely,
   isNominative,
   isPastParticiple,
   isPredicate,
+  isProhibitive,
   isVerb,
-  mustBe,
 } from './readings.js';
+import {
+  canBe,
+  getWordsAfter,
+  getWordsBefore,
+  hasInClause,
+  isLikely,
+  mustBe,
+} from './wordContext.js';
 
 // The form that needs "ei" before it. "pole" contains its own negation.
 const isConnegative = reading =>
   reading.isNegative && !reading.formCode.endsWith('N');
-
-const isProhibitive = reading => reading.lemma === 'ära' && isVerb(reading);
 
 // "palun" (I ask) usually means "please" and accompanies another verb.
 const hasOtherPredicate = word =>
@@ -38,7 +41,7 @@ const hasMatchingSubject = (verb, word) =>
     word,
     subject =>
       isNominative(subject) &&
-      subject.pos !== 'adjective' &&
+      !isAdjective(subject) &&
       subject.number === verb.number &&
       getPerson(subject) === verb.person,
   );
@@ -77,7 +80,7 @@ export function rejectLateImperative(reading, {previous}) {
     reading.formCode !== 'ImpPrSg2' ||
     !previous ||
     ['palun', 'siis'].includes(previous.form) ||
-    isLikely(previous, ({pos}) => pos === 'conjunction')
+    isLikely(previous, isConjunction)
   );
 }
 
@@ -120,7 +123,7 @@ export function rejectVerbAfterAdjective(reading, word) {
   const isModified = canBe(word, head =>
     mustBe(
       word.previous,
-      other => other.pos === 'adjective' && isAgreeing(other, head),
+      other => isAdjective(other) && isAgreeing(other, head),
     ),
   );
   return !(isFiniteVerb(reading) && isModified);

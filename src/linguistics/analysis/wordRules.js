@@ -1,17 +1,16 @@
+import {isTimeNoun} from './nounClasses.js';
 import {
-  canBe,
   createLemmaTest,
-  hasInClause,
+  isAdjective,
   isAgreeing,
   isCoordinator,
   isFiniteVerb,
   isGenitive,
-  isLikely,
   isNominal,
   isNominative,
   isNoun,
-  mustBe,
 } from './readings.js';
+import {canBe, hasInClause, isLikely, mustBe} from './wordContext.js';
 
 const hasFormCode = code => reading => reading.formCode === code;
 
@@ -20,6 +19,7 @@ const HOMONYM_CUES = new Map([
   ['pidama', hasFormCode('Sup')], // 1 hold, 2 must
   ['tulema', hasFormCode('Inf')], // 1 come, 2 have to
   ['tee', createLemmaTest('jooma keetma kohv tass suhkur sidrun kuum')], // 1 road, 2 tea
+  ['kurk', createLemmaTest('valutama valus haige kibe')], // 1 cucumber, 2 throat
 ]);
 
 /** "peab maksma" is "must pay", whereas "peab sünnipäeva" is "holds a party". */
@@ -30,7 +30,8 @@ export function selectHomonymByCue(reading, word) {
 
 /**
  * A case form that has become an adverb is that adverb, unless it agrees with a
- * neighbour: "lõpuks" is "finally", but "heaks lõpuks" is "for a good end".
+ * neighbour or follows a period: "lõpuks" is "finally", but "heaks lõpuks" is
+ * "for a good end" and "kuu lõpuks" is "by the end of the month".
  */
 export function selectLexicalizedAdverb(reading, word) {
   const {previous, next} = word;
@@ -38,6 +39,9 @@ export function selectLexicalizedAdverb(reading, word) {
     reading.pos === 'adverb' ||
     (reading.pos === 'adposition' && canBe(previous, isGenitive));
   const isInNounPhrase = other =>
+    (reading.pos === 'adverb' &&
+      isNoun(other) &&
+      canBe(previous, period => isTimeNoun(period) && isGenitive(period))) ||
     canBe(previous, modifier => isAgreeing(modifier, other)) ||
     canBe(next, head => isNoun(head) && isAgreeing(other, head));
   return (
@@ -45,6 +49,17 @@ export function selectLexicalizedAdverb(reading, word) {
     (reading.cefr !== null || word.form.endsWith('lt')) &&
     isLikely(word, other => isNominal(other) && other.lemma !== word.form) &&
     !canBe(word, isInNounPhrase)
+  );
+}
+
+/** "minust vanem" (older than me), "kõige vanem" (oldest): not "a parent". */
+export function selectComparative(reading, {previous, next}) {
+  return (
+    isAdjective(reading) &&
+    reading.lemma.endsWith('m') &&
+    (previous?.form === 'kõige' ||
+      next?.form === 'kui' ||
+      isLikely(previous, other => other.case === 'elative'))
   );
 }
 

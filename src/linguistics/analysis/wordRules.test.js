@@ -5,6 +5,14 @@ lõpp | noun | A1
   forms: lõpp, lõpu, lõppu, lõppu, lõppude, lõppe
   sense: end
 
+vanem 1 | noun | A2
+  forms: vanem, vanema, vanemat, -, vanemate, vanemaid
+  sense: parent
+
+vanem 2 | adjective
+  forms: vanem, vanema, vanemat, -, vanemate, vanemaid
+  sense: older
+
 lõpuks | adverb | A2
   sense: finally
 `);
@@ -14,6 +22,8 @@ test.each([
   ['selectHomonymByCue', 'Ma küsin [teed].', {lemma: 'tee', homonymNr: 1}],
   ['selectLexicalizedAdverb', 'Ta tuli [lõpuks].', {lemma: 'lõpuks'}],
   ['selectLexicalizedAdverb', 'Sobib heaks [lõpuks].', {lemma: 'lõpp'}],
+  ['selectLexicalizedAdverb', 'Maksa kuu [lõpuks].', {lemma: 'lõpp'}],
+  ['selectComparative', 'Ta on minust [vanem].', {pos: 'adjective'}],
   ['rejectDanglingConjunction', 'Laual on leib ja [või].', {pos: 'noun'}],
   ['rejectDanglingConjunction', 'Tee [või] kohv?', {pos: 'conjunction'}],
   ['selectDemonstrativeForThings', 'Ostsin [neid].', {lemma: 'need'}],

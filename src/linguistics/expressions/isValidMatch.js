@@ -1,5 +1,6 @@
 import {
   createLemmaTest,
+  isConjunction,
   isCoordinator,
   isCopula,
   isVerbParticle,
@@ -71,7 +72,7 @@ function isInterrupted({words, clause}) {
     getFeatures(word).nonFinite !== 'participle' &&
     !isAuxiliary(word, clause);
   const isSubordinator = analysis =>
-    analysis.pos === 'conjunction' &&
+    isConjunction(analysis) &&
     !isCoordinator(analysis) &&
     analysis.lemma !== 'nagu';
   return clause
@@ -107,7 +108,7 @@ function isLiteralWithCopula(word, {words, verb}) {
   );
   return (
     hasCase(word, 'inessive', 'adessive') &&
-    (analysis.cefr === 'A1' || !isAlsoAdverb)
+    (analysis.lemma === 'kodu' || !isAlsoAdverb)
   );
 }
 

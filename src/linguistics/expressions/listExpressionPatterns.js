@@ -3,6 +3,7 @@ import {
   isCopula,
   isVerbParticle,
 } from '../analysis/readings.js';
+import {splitWords} from '../tables.js';
 import {
   getBestAnalysis,
   getFeatures,
@@ -20,14 +21,9 @@ const MAX_FORMULA_WORD_COUNT = 3;
 const isFreeWord = createLemmaTest(
   'mina sina tema meie teie nemad see need kes mis ei ja aga et kas ka väga',
 );
-const PHRASE_START_POS = [
-  'noun',
-  'properNoun',
-  'adjective',
-  'pronoun',
-  'numeral',
-  'interjection',
-];
+const PHRASE_START_POS = splitWords(
+  'noun properNoun adjective pronoun numeral interjection',
+);
 
 function canBeFixedWord(word) {
   const analysis = getBestAnalysis(word);
@@ -37,6 +33,9 @@ function canBeFixedWord(word) {
   );
 }
 
+// "hiljaks" (late) has no entry, because it occurs only in "hiljaks jääma".
+const isUnknownWord = word => getBestAnalysis(word).source === 'ending';
+
 // Function words alone form an expression only with a particle or these states.
 const isLexicalWord = word =>
   getBestAnalysis(word).source === 'dictionary' ||
@@ -45,12 +44,13 @@ const isLexicalWord = word =>
 
 /** "* võtma" lists "jalgu selga võtma"; "magama nagu *" lists similes. */
 function listVerbPatterns(word, clause) {
-  const hasPartner = clause.some(
-    other => other !== word && canBeFixedWord(other),
+  const hasOtherFixedWord = clause.some(
+    other => other !== word && (canBeFixedWord(other) || isUnknownWord(other)),
   );
   const isTenseAuxiliary =
     isCopula(getBestAnalysis(word)) && isAuxiliary(word, clause);
-  if (!canBeFixedWord(word) || !hasPartner || isTenseAuxiliary) return [];
+  if (!canBeFixedWord(word) || !hasOtherFixedWord || isTenseAuxiliary)
+    return [];
   const hasSimile = clause
     .slice(1)
     .some(other => getPlainForm(other) === 'nagu');

@@ -1,11 +1,6 @@
-import {isCopula} from '../analysis/readings.js';
+import {isCopula, isProhibitive} from '../analysis/readings.js';
 import {sortByKeys} from '../search/sortByKeys.js';
-import {
-  getBestAnalysis,
-  getPlainForm,
-  hasCase,
-  isVerbWord,
-} from './clauseWords.js';
+import {getBestAnalysis, getPlainForm, hasCase} from './clauseWords.js';
 import {isValidMatch} from './isValidMatch.js';
 
 /**
@@ -20,8 +15,7 @@ function isObjectVariant(word, part) {
 }
 
 function isSpellingOf(word, part) {
-  // The "ära" of "ära mine" (do not go) is not the particle "away".
-  if (part === 'ära' && isVerbWord(word)) return false;
+  if (isProhibitive(getBestAnalysis(word))) return false;
   return getPlainForm(word) === part || isObjectVariant(word, part);
 }
 

@@ -1,6 +1,8 @@
 export const ABBREVIATIONS = {
   ca: 'about | около | близько | environ | ca.',
   cm: 'cm | см | см | cm | cm',
+  'e-p': 'Mon-Sun | пн-вс | пн-нд | lun-dim | Mo-So',
+  'e-r': 'Mon-Fri | пн-пт | пн-пт | lun-ven | Mo-Fr',
   hr: 'Mr | г-н | пан | M. | Herr',
   jm: 'and others | и др. | та ін. | et autres | u. a.',
   jms: 'and the like | и т. п. | тощо | etc. | u. Ä.',
@@ -9,6 +11,7 @@ export const ABBREVIATIONS = {
   kg: 'kg | кг | кг | kg | kg',
   kl: 'at | в | о | à | um',
   km: 'km | км | км | km | km',
+  'l-p': 'Sat-Sun | сб-вс | сб-нд | sam-dim | Sa-So',
   lk: 'page | стр. | стор. | page | Seite',
   lp: 'dear | уважаемый | шановний | cher | sehr geehrter',
   mnt: 'road | шоссе | шосе | route | Landstraße',

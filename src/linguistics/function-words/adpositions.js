@@ -6,6 +6,8 @@ export const POSTPOSITIONS_BY_CASE = {
     all: 'under | под | під | sous | unter',
     alla: 'under | под | під | sous | unter',
     alt: 'from under | из-под | з-під | de dessous | unter',
+    alusel:
+      'on the basis of | на основании | на підставі | sur la base de | aufgrund',
     asemel: 'instead of | вместо | замість | au lieu de | statt',
     ees: 'in front of | перед | перед | devant | vor',
     eest: 'for | за | за | pour | für',
@@ -22,6 +24,7 @@ export const POSTPOSITIONS_BY_CASE = {
     kaudu: 'via | через | через | par | über',
     kohal: 'above | над | над | au-dessus de | über',
     kohale: 'above | над | над | au-dessus de | über',
+    kohaselt: 'according to | по | за | selon | nach',
     kohta: 'about | о | про | sur | über',
     kõrval: 'next to | рядом с | поруч із | à côté de | neben',
     kõrvale: 'next to | рядом с | поруч із | à côté de | neben',
@@ -81,5 +84,8 @@ export const PREPOSITIONS_BY_CASE = {
   elative: {alates: 'from, since | начиная с | починаючи з | à partir de | ab'},
   terminative: {kuni: "until | до | до | jusqu'à | bis"},
   abessive: {ilma: 'without | без | без | sans | ohne'},
-  comitative: {koos: 'with | вместе с | разом із | avec | mit'},
+  comitative: {
+    koos: 'with | вместе с | разом із | avec | mit',
+    seoses: 'due to | в связи с | у звʼязку з | en raison de | wegen',
+  },
 };

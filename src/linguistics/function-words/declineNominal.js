@@ -1,4 +1,5 @@
 import {CASE_ENDINGS_BY_CODE} from '../morphCodes.js';
+import {parsePairs} from '../tables.js';
 
 // "meie" has "meil" and "meiks", but "meiega" and "meieta".
 const SHORT_STEM_CASE_CODES = ['Ill', 'In', 'El', 'All', 'Ad', 'Abl', 'Tr'];
@@ -41,6 +42,6 @@ export function declineNominal(nominal) {
   return [
     declineNumber(nominal, 'Sg'),
     declineNumber(nominal, 'Pl'),
-    nominal.irregularForms ?? {},
+    nominal.irregularForms ? parsePairs(nominal.irregularForms) : {},
   ].flatMap(parseForms);
 }

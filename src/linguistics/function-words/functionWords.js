@@ -1,4 +1,6 @@
+import {createAnalysis} from '../analysis/createAnalysis.js';
 import {INDECLINABLE_CODE} from '../morphCodes.js';
+import {parsePairs, parseSenses} from '../tables.js';
 import {ABBREVIATIONS} from './abbreviations.js';
 import {POSTPOSITIONS_BY_CASE, PREPOSITIONS_BY_CASE} from './adpositions.js';
 import {OTHER_ADVERBS, QUESTION_ADVERBS, VERB_PARTICLES} from './adverbs.js';
@@ -7,16 +9,6 @@ import {declineNominal, parseForms} from './declineNominal.js';
 import {NOUN_HOMOGRAPHS, VERB_HOMOGRAPHS} from './homographs.js';
 import {PRONOUNS} from './pronouns.js';
 import {AUXILIARY_VERBS} from './verbs.js';
-
-// Every table writes a gloss as these languages, separated by " | ".
-const GLOSS_COLUMNS = ['en', 'ru', 'uk', 'fr', 'de'];
-
-function parseSenses(gloss) {
-  const translations = gloss
-    .split(' | ')
-    .map((column, index) => [GLOSS_COLUMNS[index], column.split(', ')]);
-  return [{meaningId: null, translations: Object.fromEntries(translations)}];
-}
 
 const listIndeclinableWords = (table, properties) =>
   Object.entries(table).map(([lemma, gloss]) => ({
@@ -27,10 +19,10 @@ const listIndeclinableWords = (table, properties) =>
   }));
 
 const listInflectedWords = (table, pos) =>
-  Object.entries(table).map(([lemma, {gloss, forms}]) => ({
+  table.map(([lemma, forms, gloss]) => ({
     lemma,
     gloss,
-    forms: parseForms(forms),
+    forms: parseForms(parsePairs(forms)),
     pos,
   }));
 
@@ -82,14 +74,12 @@ export function findFunctionWords(form) {
   formIndex ??= buildFormIndex();
   return (formIndex.get(form) ?? []).map(({word, formCode}) => {
     const {gloss, forms, ...properties} = word;
-    return {
-      wordId: null,
-      homonymNr: null,
-      cefr: null,
+    const senses = parseSenses(gloss);
+    return createAnalysis({
       source: 'functionWord',
       ...properties,
       formCode,
-      senses: parseSenses(gloss),
-    };
+      senses,
+    });
   });
 }

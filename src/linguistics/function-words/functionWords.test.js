@@ -26,7 +26,9 @@ const getReadings = form =>
   findFunctionWords(form).map(({lemma, formCode}) => `${lemma} ${formCode}`);
 
 test('every row of every table has a gloss in each language', () => {
-  const glosses = TABLES.flatMap(Object.values).map(row => row.gloss ?? row);
+  const glosses = TABLES.flatMap(Object.values).map(row =>
+    Array.isArray(row) ? row.at(-1) : (row.gloss ?? row),
+  );
   const isIncomplete = gloss =>
     gloss.split(' | ').filter(Boolean).length !== TRANSLATION_LANGUAGES.length;
 

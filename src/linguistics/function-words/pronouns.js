@@ -8,17 +8,17 @@ export const PRONOUNS = {
   mina: {
     gloss: 'I | я | я | je | ich',
     Sg: 'mina/ma minu/mu mind',
-    irregularForms: {SgAll: 'mulle', SgAd: 'mul', SgAbl: 'mult', SgKom: 'muga'},
+    irregularForms: 'SgAll=mulle SgAd=mul SgAbl=mult SgKom=muga',
   },
   sina: {
     gloss: 'you | ты | ти | tu | du',
     Sg: 'sina/sa sinu/su sind',
-    irregularForms: {SgAll: 'sulle', SgAd: 'sul', SgAbl: 'sult', SgEl: 'sust'},
+    irregularForms: 'SgAll=sulle SgAd=sul SgAbl=sult SgEl=sust',
   },
   tema: {
     gloss: 'he, she | он, она | він, вона | il, elle | er, sie',
     Sg: 'tema/ta tema/ta teda',
-    irregularForms: {SgAll: 'talle', SgAd: 'tal', SgAbl: 'talt', SgEl: 'tast'},
+    irregularForms: 'SgAll=talle SgAd=tal SgAbl=talt SgEl=tast',
   },
   meie: {
     gloss: 'we | мы | ми | nous | wir',
@@ -31,7 +31,7 @@ export const PRONOUNS = {
       'other, second | другой, второй | інший, другий | autre, deuxième | anderer, zweiter',
     Sg: 'teine teise teist',
     Pl: 'teised teiste teisi',
-    irregularForms: {SgAdt: 'teise'},
+    irregularForms: 'SgAdt=teise',
   },
   teie: {
     gloss: 'you | вы | ви | vous | ihr, Sie',
@@ -46,7 +46,7 @@ export const PRONOUNS = {
   see: {
     gloss: 'this, it | это, этот | це, цей | ce, cela | das, dieser',
     Sg: 'see selle seda',
-    irregularForms: {SgAd: 'sel', SgIn: 'ses'},
+    irregularForms: 'SgAd=sel SgIn=ses',
   },
   need: {
     gloss: 'these | эти | ці | ces | diese',
@@ -56,12 +56,12 @@ export const PRONOUNS = {
   too: {
     gloss: 'that | тот | той | celui-là | jener',
     Sg: 'too tolle toda',
-    irregularForms: {SgAd: 'tol'},
+    irregularForms: 'SgAd=tol',
   },
   kes: {
     gloss: 'who | кто | хто | qui | wer',
     Sg: 'kes kelle keda',
-    irregularForms: {SgAd: 'kel', SgAbl: 'kelt'},
+    irregularForms: 'SgAd=kel SgAbl=kelt',
   },
   mis: {
     gloss: 'what, which | что | що | que, quoi | was',
@@ -91,18 +91,15 @@ export const PRONOUNS = {
   ise: {
     gloss: 'oneself | сам, себя | сам, себе | soi-même | selbst, sich',
     Sg: 'ise enda/enese end/ennast',
-    irregularForms: {SgAll: 'enesele', PlG: 'endi', PlP: 'endid'},
+    irregularForms: 'SgAll=enesele PlG=endi PlP=endid',
   },
-  oma: {
-    gloss: "one's own | свой | свій | son | eigen",
-    Sg: 'oma oma oma',
-  },
+  oma: {gloss: "one's own | свой | свій | son | eigen", Sg: 'oma oma oma'},
   kõik: {
     gloss: 'all, everything | все, всё | усі, усе | tout | alle, alles',
     Sg: 'kõik kõige kõike',
     Pl: 'kõik kõikide/kõigi kõiki',
     shortPluralStem: 'kõigi',
-    irregularForms: {PlKom: 'kõigiga'},
+    irregularForms: 'PlKom=kõigiga',
   },
   iga: {
     gloss: 'every | каждый | кожен | chaque | jeder',
@@ -148,6 +145,6 @@ export const PRONOUNS = {
     pos: 'numeral',
     gloss: 'one | один | один | un | ein',
     Sg: 'üks ühe üht/ühte',
-    irregularForms: {SgAdt: 'ühte'},
+    irregularForms: 'SgAdt=ühte',
   },
 };

@@ -1,6 +1,8 @@
+import {isName} from '../analysis/readings.js';
 import {buildGlosses, pickGloss} from '../glosses.js';
 import {getGrammar} from './languages/getGrammar.js';
 import {renderSentence} from './renderSentence.js';
+import {applyBuiltInSenses} from './senses/builtInSenses.js';
 import {chooseEquivalent} from './senses/chooseEquivalent.js';
 
 // The chips of an expression with a longer meaning keep their own glosses.
@@ -37,10 +39,13 @@ function glossTokens(sentence, lang) {
     : null;
 
   function findGloss(token, index) {
+    if (token.kind === 'number' && token.pos === 'ordinal') {
+      return {text: getGrammar(lang).formatOrdinal(token.lemma), lang};
+    }
     if (token.kind !== 'word') return null;
     const gloss = glosses.get(index);
     // A name or an address is not repeated under itself.
-    if (token.pos === 'properNoun' && gloss?.text === token.surface) {
+    if (isName(token) && gloss?.text === token.surface) {
       return null;
     }
     const isFallback = gloss && gloss.lang !== lang;
@@ -74,13 +79,14 @@ function glossExpression(expression, lang) {
 
 /**
  * Adds gloss and glossLang to tokens, and meaning and meaningLang to
- * expressions. gloss is null for numbers, punctuation, untranslated words and
+ * expressions. gloss is null for cardinal numbers, punctuation, untranslated words and
  * names that need no translation.
  */
 export function glossSentence(analyzedSentence, lang) {
+  const sentence = applyBuiltInSenses(analyzedSentence);
   return {
-    tokens: glossTokens(analyzedSentence, lang),
-    expressions: analyzedSentence.expressions.map(expression =>
+    tokens: glossTokens(sentence, lang),
+    expressions: sentence.expressions.map(expression =>
       glossExpression(expression, lang),
     ),
   };

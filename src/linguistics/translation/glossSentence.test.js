@@ -6,6 +6,13 @@ siil | noun | A1
   forms: siil, siili, siili, siili, siilide, siile
   sense: hedgehog
 
+range | adjective | B1
+  forms: range, range, ranget, -, rangete, rangeid
+  sense: strict
+
+rangelt | adverb
+  sense: -
+
 käega lööma | verb
   conjugation: käega + lööma
   sense: stop caring about the outcome`,
@@ -71,6 +78,14 @@ test('keeps literal glosses when the meaning is too long for a chip', async () =
 
 test('gives numbers, punctuation and unknown words no gloss', async () => {
   expect(await listGlosses('600 brrxq!')).toEqual([null, null, null]);
+});
+
+test('glosses a number before a dot as an ordinal', async () => {
+  expect((await listGlosses('12. päeval'))[0]).toBe('12th');
+});
+
+test('glosses an untranslated adverb from its adjective', async () => {
+  expect(await listGlosses('rangelt')).toEqual(['strictly']);
 });
 
 test('does not repeat a name or an address as its own gloss', async () => {

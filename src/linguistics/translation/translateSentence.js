@@ -1,7 +1,8 @@
 import {getGrammar} from './languages/getGrammar.js';
-import {isSentenceEnd} from './parsing/parseClauses.js';
+import {isSentenceEnd} from './parsing/wordClasses.js';
 import {joinSegments} from './rendering/segments.js';
 import {renderSentence} from './renderSentence.js';
+import {addFormulas, applyBuiltInSenses} from './senses/builtInSenses.js';
 
 const capitalizeText = text =>
   text.replace(/^\P{L}?\p{L}/u, start => start.toUpperCase());
@@ -9,12 +10,10 @@ const capitalizeText = text =>
 /** Returns the literal translation of an analyzed sentence in lang. */
 export function translateSentence(analyzedSentence, lang) {
   const {applySoundChanges} = getGrammar(lang);
+  const sentence = addFormulas(applyBuiltInSenses(analyzedSentence));
   let translation = '';
   let isSentenceStart = true;
-  for (const {punctuation, segments, words} of renderSentence(
-    analyzedSentence,
-    lang,
-  )) {
+  for (const {punctuation, segments, words} of renderSentence(sentence, lang)) {
     if ((punctuation ?? words[0]).hasSpaceBefore) translation += ' ';
     if (punctuation) {
       translation += punctuation.surface;

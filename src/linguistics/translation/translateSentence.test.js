@@ -6,6 +6,10 @@ siil | noun | A1
   forms: siil, siili, siili, siili, siilide, siile
   sense: hedgehog
 
+otsust tegema | verb
+  conjugation: otsust + tegema
+  sense: decide
+
 kodus olema | verb
   conjugation: kodus + olema
   sense: be well versed`,
@@ -32,6 +36,17 @@ test('translates an idiom that has only a definition word by word', async () => 
 
 test('prefers the literal meaning to a minor expression with "olema"', async () => {
   expect(await translateText('Ema on kodus.')).toBe('Mother is at home.');
+});
+
+test.each([
+  [
+    'is the subject of a passive',
+    'Otsus tehakse homme.',
+    'The decision is made tomorrow.',
+  ],
+  ['has an adjective', 'Ma tegin hea otsuse.', 'I made a good decision.'],
+])('keeps the noun of a phrasal verb when it %s', async (_, text, expected) => {
+  expect(await translateText(text)).toBe(expected);
 });
 
 test('brackets an English word that stands in for a missing translation', async () => {

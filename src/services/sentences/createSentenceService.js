@@ -5,16 +5,8 @@ const CACHE_KIND = 'sentence';
 
 function createResult(analysis, lang) {
   const {text, isPartial, errorKind} = analysis;
-  const {tokens, expressions} = glossSentence(analysis, lang);
-  return {
-    text,
-    lang,
-    translation: null,
-    tokens,
-    expressions,
-    isPartial,
-    errorKind,
-  };
+  const glosses = glossSentence(analysis, lang);
+  return {text, lang, translation: null, ...glosses, isPartial, errorKind};
 }
 
 export function createSentenceService({analyzer, translation, cache, network}) {

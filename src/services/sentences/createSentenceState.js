@@ -16,7 +16,7 @@ function getStatus(analysis) {
 }
 
 /** Returns the fields of a token that follow from its ranked analyses. */
-function describeAnalyses(analyses) {
+function getTokenFields(analyses) {
   const [best] = analyses;
   return {
     status: getStatus(best),
@@ -31,7 +31,7 @@ function describeAnalyses(analyses) {
 
 const createToken = token => ({
   ...token,
-  ...describeAnalyses([]),
+  ...getTokenFields([]),
   status: token.kind === 'punctuation' ? null : 'pending',
 });
 
@@ -43,7 +43,7 @@ export function createSentenceState(text, rawTokens, segments) {
   let errorKind = null;
 
   function setAnalyses(index, analyses) {
-    Object.assign(tokens[index], describeAnalyses(analyses));
+    Object.assign(tokens[index], getTokenFields(analyses));
   }
 
   function getSnapshot() {

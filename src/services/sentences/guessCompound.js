@@ -37,7 +37,7 @@ async function findModifierParts(surface, lookup) {
   return parts.every(Boolean) ? parts : null;
 }
 
-function describeCompound(form, head, {lemma, pos, formCode}) {
+function getCompoundFields(form, head, {lemma, pos, formCode}) {
   if (!formCode) return null;
   if (pos !== 'verb') {
     return {lemma: form.slice(0, -head.length) + lemma, pos, formCode};
@@ -63,7 +63,7 @@ async function analyzeSplit(form, {modifier, head, isExplicit}, lookup) {
   if (!isPlausible) return [];
 
   return headWords.flatMap(headWord => {
-    const compound = describeCompound(form, head, headWord);
+    const compound = getCompoundFields(form, head, headWord);
     if (!compound) return [];
     const parts = [
       ...(modifierParts ?? [createPart(modifier)]),
@@ -102,9 +102,13 @@ export async function splitHeadword(lemma, lookup) {
   const split = listCompoundSplits(lemma, levels).find(
     ({head}) => levels.findByLemma(head).length > 0,
   );
-  const modifierPart =
-    split && (await findModifierPart(split.modifier, lookup));
-  if (!modifierPart) return [];
+  if (!split) return [];
+  const modifierPart = await findModifierPart(split.modifier, lookup);
+  if (!modifierPart && split.head.length < MIN_UNCONFIRMED_HEAD_LENGTH)
+    return [];
   const [headWord] = levels.findByLemma(split.head);
-  return [modifierPart, createPart(split.head, headWord)];
+  return [
+    modifierPart ?? createPart(split.modifier),
+    createPart(split.head, headWord),
+  ];
 }

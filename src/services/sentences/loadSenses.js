@@ -1,6 +1,6 @@
 import {buildGlosses, pickGloss} from '../../linguistics/glosses.js';
-import {tolerateFailure} from './combineLookups.js';
 import {splitHeadword} from './guessCompound.js';
+import {findAdverbBase} from './guessDerivation.js';
 
 // A part that is itself a compound with no translation is replaced by its parts.
 async function loadPartSenses(parts, lookup) {
@@ -10,13 +10,17 @@ async function loadPartSenses(parts, lookup) {
   return loadedParts.flatMap(part => part.parts ?? part);
 }
 
-async function loadHeadwordParts(lemma, lookup) {
-  return loadPartSenses(await splitHeadword(lemma, lookup), lookup);
+/** Returns {parts, suffix} for a derived or compound headword, or null. */
+async function loadHeadwordParts(word, lookup) {
+  const derivation = await findAdverbBase(word, lookup);
+  const parts = derivation?.parts ?? (await splitHeadword(word.lemma, lookup));
+  if (parts.length === 0) return null;
+  return {...derivation, parts: await loadPartSenses(parts, lookup)};
 }
 
 /**
  * Returns word, an analysis or a part, with its senses or those of its parts.
- * Many compounds are headwords with no translation, so those get parts too.
+ * A headword with no translation gets parts too.
  */
 export async function loadSenses(word, lookup) {
   if (word.parts)
@@ -26,9 +30,8 @@ export async function loadSenses(word, lookup) {
   const senses = await lookup.getSenses(word);
   if (pickGloss(buildGlosses(senses), lookup.lang)) return {...word, senses};
 
-  const parts = await tolerateFailure(
-    loadHeadwordParts(word.lemma, lookup),
-    lookup,
+  const structure = await loadHeadwordParts(word, lookup).catch(
+    lookup.recordFailure,
   );
-  return {...word, senses, ...(parts.length > 0 && {parts})};
+  return {...word, senses, ...structure};
 }

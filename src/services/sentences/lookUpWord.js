@@ -27,6 +27,8 @@ import {lookUpForm} from './lookUpForm.js';
 // "Tamm" in a sentence is a surname, not an oak; "Ülikool" is a university.
 const MAX_SURNAME_LENGTH = 5;
 
+const ACRONYM_COMPOUND = /^\p{Lu}{2,}-\p{Ll}{4,}$/u;
+
 const isAdverb = analysis => analysis?.pos === 'adverb';
 
 const guessName = surface => guessFromEnding(surface, NAME_PROPERTIES);
@@ -118,6 +120,14 @@ export function lookUpWord({surface, isSentenceStart}, lookup) {
     () => guessCompound(form, lookup),
     () => guessRespelling(form, lookup),
   ];
+  // "ID-kaart" is a common noun, which the dictionary lists with its capitals.
+  if (ACRONYM_COMPOUND.test(surface)) {
+    return findFirstResult([
+      () => lookUpForm(surface, lookup),
+      () => guessCompound(surface, lookup),
+      () => guessName(surface),
+    ]);
+  }
   if (!isCapitalized(surface)) {
     return findFirstResult([
       () => lookUpWithClitic(form, lookup),

@@ -52,6 +52,13 @@ describe('compounds', () => {
     expect(await getPartLemmas('Ta on [5-aastane].')).toEqual(['5', 'aastane']);
   });
 
+  test('accepts an acronym as the modifier', async () => {
+    expect(await getMarkedToken('Maksan [ID-kaardiga].')).toMatchObject({
+      lemma: 'ID-kaart',
+      pos: 'noun',
+    });
+  });
+
   test('reads a compound of a participle as an adjective', async () => {
     expect(await getMarkedToken('[kokkupandud] laud')).toMatchObject({
       lemma: 'kokkupandud',

@@ -1,3 +1,12 @@
+import {getLanguageCell, mapValues} from '../../tables.js';
+import {CONCEPTS} from '../vocabulary/concepts.js';
+import {CONSTRUCTION_VERBS} from '../vocabulary/constructionVerbs.js';
+import {
+  DETERMINERS,
+  POSSESSIVES,
+  REFLEXIVES,
+} from '../vocabulary/determiners.js';
+import {RELATIONS} from '../vocabulary/relations.js';
 import {ENGLISH} from './english/english.js';
 import {FRENCH} from './french/french.js';
 import {GERMAN} from './german/german.js';
@@ -8,7 +17,7 @@ const keepText = text => text;
 
 /** What a language gets for each optional field that its table leaves out. */
 const DEFAULT_GRAMMAR = {
-  /** Target verb -> relations that it marks in a way of its own. */
+  /** Target verb -> relation -> a marking that overrides RELATIONS. */
   verbRelations: {},
   /** Estonian suffix -> function that derives the translation from the base's. */
   derivations: {},
@@ -31,19 +40,21 @@ const DEFAULT_GRAMMAR = {
   listPostposedModifiers: () => [],
   inflectModifier: keepText,
   adaptPronounToPreposition: keepText,
-  formatOrdinal: keepText,
+  /** Whether running text uses formatOrdinal, as a chip always does. */
+  marksOrdinals: false,
   spellName: keepText,
   /** Adjusts adjacent words to each other: "a apple" becomes "an apple". */
   applySoundChanges: keepText,
 };
 
-/** These relations need no preposition. A table may override them. */
-const CORE_RELATIONS = {
-  subject: ['', 'nominative'],
-  predicate: ['', 'nominative'],
-  object: ['', 'accusative'],
-  indirectObject: ['', 'dative'],
-  adverbial: ['', 'accusative'],
+/** Tables with one cell per language. A grammar gets its own column of each. */
+const VOCABULARY = {
+  concepts: CONCEPTS,
+  constructionVerbs: CONSTRUCTION_VERBS,
+  determiners: DETERMINERS,
+  possessives: POSSESSIVES,
+  reflexives: REFLEXIVES,
+  relations: RELATIONS,
 };
 
 const GRAMMARS = Object.fromEntries(
@@ -52,7 +63,9 @@ const GRAMMARS = Object.fromEntries(
     {
       ...DEFAULT_GRAMMAR,
       ...table,
-      relations: {...CORE_RELATIONS, ...table.relations},
+      ...mapValues(VOCABULARY, rows =>
+        mapValues(rows, row => getLanguageCell(row, table.lang)),
+      ),
     },
   ]),
 );

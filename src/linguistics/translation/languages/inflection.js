@@ -1,4 +1,4 @@
-import {getEntry} from '../tables.js';
+import {splitWords} from '../../tables.js';
 
 const WORD_START = '^';
 const EMPTY_ENDING = '-';
@@ -23,22 +23,46 @@ export function replaceEnding(word, rows, columnIndex) {
   return undefined;
 }
 
+/**
+ * Returns the rows of an inflection class: for each of the whitespace-separated
+ * stems, stem + ending -> stem + each of replacements.
+ */
+export function createClassRows(stems, ending, replacements) {
+  return Object.fromEntries(
+    splitWords(stems).map(stem => [
+      stem + ending,
+      splitWords(replacements)
+        .map(
+          replacement =>
+            stem.replace(WORD_START, '') +
+            replacement.replace(EMPTY_ENDING, ''),
+        )
+        .join(' '),
+    ]),
+  );
+}
+
+/** Returns rows that keep words with one of endings in their dictionary form. */
+export const createUnpredictableRows = endings =>
+  Object.fromEntries(
+    splitWords(endings).map(ending => [ending, UNPREDICTABLE_FORM]),
+  );
+
 /** Returns the first word of text and the rest: "look" and "for". */
 export function splitFirstWord(text) {
   const [first, ...rest] = text.split(' ');
   return [first, rest.join(' ')];
 }
 
-/** Returns the slot names in text. See assignSlots.js and renderVerb.js. */
-export const parseSlotOrder = text => text.trim().split(/\s+/);
-
 /**
- * Returns a getPrepositionCase function. cases maps a preposition to its case,
- * or to "locationCase destinationCase".
+ * Returns a getPrepositionCase function. prepositionsByCase maps a case, or
+ * "locationCase destinationCase", to its comma-separated prepositions.
  */
-export function createPrepositionRule(cases, defaultCase) {
+export function createPrepositionRule(defaultCase, prepositionsByCase) {
   return (preposition, isDirectional) => {
-    const caseNames = (getEntry(cases, preposition) ?? defaultCase).split(' ');
-    return caseNames.at(isDirectional ? -1 : 0);
+    const key = Object.keys(prepositionsByCase).find(caseNames =>
+      prepositionsByCase[caseNames].split(', ').includes(preposition),
+    );
+    return (key ?? defaultCase).split(' ').at(isDirectional ? -1 : 0);
   };
 }

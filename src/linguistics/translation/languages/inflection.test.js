@@ -1,4 +1,4 @@
-import {replaceEnding} from './inflection.js';
+import {createClassRows, replaceEnding} from './inflection.js';
 
 const ROWS = {er: 'e ons', ger: 'ge geons', '^aller': 'vais ?', a: '- as'};
 
@@ -22,4 +22,11 @@ test('returns undefined for a form marked "?"', () => {
 
 test('returns undefined when no ending matches', () => {
   expect(replaceEnding('voir', ROWS, 0)).toBeUndefined();
+});
+
+test('creates one row for each stem of a class', () => {
+  expect(createClassRows('^ri souri', 're', 's -')).toEqual({
+    '^rire': 'ris ri',
+    sourire: 'souris souri',
+  });
 });

@@ -1,25 +1,21 @@
-import {isCoordinator, isCopula, isVerb} from '../../analysis/readings.js';
-import {createWordSet} from '../tables.js';
+import {isAdjective, isCopula, isVerb} from '../../analysis/readings.js';
+import {isReflexiveVerb, requiresObject} from '../../analysis/verbClasses.js';
 import {chooseRelation} from './chooseRelation.js';
 import {isNeedWord} from './findConstruction.js';
-import {hasCase} from './groupPhrases.js';
+import {hasCase} from './phrases.js';
 import {
   hasLemma,
-  isAdjective,
   isPersonalPronoun,
   isQuestionWord,
+  joinsConjuncts,
 } from './wordClasses.js';
 
-// put, take somewhere, bring, give, send, take, leave, buy, find
-const TRANSFER_VERBS = createWordSet(
-  'panema viima tooma andma saatma võtma jätma ostma leidma',
-);
-
-/** "Teda ei ole kodus" (He is not at home): the subject is partitive. */
-const isAbsentPerson = (phrase, verb) =>
+/** "Teda ei ole kodus" (He is not at home), "Tundi ei toimu" (No lesson takes place). */
+const isPartitiveSubject = (phrase, verb) =>
   verb?.isNegative &&
-  isCopula(verb.main) &&
-  isPersonalPronoun(phrase.head) &&
+  (isCopula(verb.main)
+    ? isPersonalPronoun(phrase.head)
+    : isReflexiveVerb(verb.main)) &&
   hasCase(phrase, 'partitive');
 
 /** In "Mees, kes tuli, on arst" the subject of "on" (is) is "Mees" (the man). */
@@ -44,15 +40,16 @@ function findSubject(clause) {
   const {verb, phrases} = clause;
   const candidates = phrases.filter(
     phrase =>
-      (hasCase(phrase, 'nominative') || isAbsentPerson(phrase, verb)) &&
+      (hasCase(phrase, 'nominative') || isPartitiveSubject(phrase, verb)) &&
       !isAdjective(phrase.head) &&
-      chooseRelation(phrase, clause) !== 'adverbial',
+      !['adverbial', 'label'].includes(chooseRelation(phrase, clause)),
   );
   if (!verb) return clause.contentVerb ? undefined : candidates[0];
   if (verb.isImpersonal || resumesAfterRelativeClause(clause)) return undefined;
   const pronoun = candidates.find(({head}) => isPersonalPronoun(head));
   // The object of "Võta raamat" (Take the book) is also nominative.
-  if (verb.person === 1 || verb.mood === 'imperative') return pronoun;
+  if ([1, 2].includes(verb.person) || verb.mood === 'imperative')
+    return pronoun;
   const [first, second] = candidates;
   if (!isCopula(verb.main)) {
     return pronoun ?? candidates.find(({head}) => canBeSubject(head, verb));
@@ -68,7 +65,7 @@ function findSubject(clause) {
  * not the owner of the school, because the verb has no other object.
  */
 function detachGenitiveObject({contentVerb, phrases}) {
-  if (!TRANSFER_VERBS.has(contentVerb?.lemma)) return;
+  if (!contentVerb || !requiresObject(contentVerb)) return;
   if (phrases.some(({relation}) => relation === 'object')) return;
   const index = phrases.findIndex(
     ({possessor, relation}) =>
@@ -91,7 +88,7 @@ function linkConjuncts(phrases) {
       first?.relation &&
       first.case === phrase.case &&
       !phrase.adposition &&
-      isCoordinator(conjunction.head)
+      joinsConjuncts(conjunction.head)
     ) {
       phrase.relation = first.relation;
       phrase.firstConjunct = first;
@@ -106,7 +103,8 @@ function applyConstruction({construction, verb, words}, grammar) {
   if (experiencer) experiencer.relation = pattern.experiencer ?? 'subject';
   if (theme) {
     theme.relation =
-      (verb.isNegative && pattern.negatedTheme) || (pattern.theme ?? 'object');
+      (verb.isNegative && pattern.negatedTheme) ||
+      (pattern.theme ?? (name === 'precipitate' ? 'subject' : 'object'));
   }
   const needWord = name === 'need' && words.find(isNeedWord);
   if (needWord) needWord.concept = 'omitted';

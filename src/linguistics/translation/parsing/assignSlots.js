@@ -1,15 +1,15 @@
-import {isCoordinator, isCopula, isVerb} from '../../analysis/readings.js';
+import {isAdjective, isCopula, isVerb} from '../../analysis/readings.js';
 import {VERB_PARTICLES} from '../../function-words/adverbs.js';
-import {findMatchingRule} from '../tables.js';
-import {hasCase, listPhraseWords} from './groupPhrases.js';
+import {findMatchingRule} from '../../tables.js';
+import {hasCase, listPhraseWords} from './phrases.js';
 import {
   hasLemma,
-  isAdjective,
   isDegreeAdverb,
   isPersonalPronoun,
   isQuestionWord,
   isSentenceAdverb,
   isTimeAdverb,
+  joinsConjuncts,
 } from './wordClasses.js';
 
 const isConnective = ({head}) =>
@@ -25,6 +25,21 @@ export const isQuestionPhrase = (phrase, clause) =>
   isClauseInitial(phrase, clause) &&
   listPhraseWords(phrase).some(isQuestionWord);
 
+/** "Toas on laud" (there is a table), "Täna on reede" (today is Friday). */
+function isPostposedSubject(phrase, clause) {
+  const {construction, verb, phrases, isInQuestion} = clause;
+  if (construction) {
+    return phrase === construction.theme && construction.name !== 'precipitate';
+  }
+  return (
+    hasLemma(verb?.main, 'olema') &&
+    !isInQuestion &&
+    phrase === phrases.at(-1) &&
+    phrases[0].slot === 'topic' &&
+    !precedesVerb(phrase, clause)
+  );
+}
+
 /** slot -> condition. Each language's table lists these slots in its order. */
 const SLOT_RULES = {
   // aga (but), et (that), palun (please)
@@ -37,10 +52,9 @@ const SLOT_RULES = {
     head.lemma === 'kas' || head.concept === 'questionParticle',
   // kus (where), millise bussiga (by which bus)
   questionWord: isQuestionPhrase,
-  subject: (phrase, {construction}) =>
-    phrase === construction?.experiencer ||
-    (phrase.relation === 'subject' &&
-      (phrase !== construction?.theme || construction.name === 'precipitate')),
+  subject: (phrase, clause) =>
+    phrase === clause.construction?.experiencer ||
+    (phrase.relation === 'subject' && !isPostposedSubject(phrase, clause)),
   // Ma palusin tal tulla. (I asked him to come.)
   causee: phrase =>
     phrase.case === 'adessive' &&
@@ -59,7 +73,7 @@ const SLOT_RULES = {
   indirectObject: ({relation}) => relation === 'indirectObject',
   object: (phrase, {construction}) =>
     phrase === construction?.theme ||
-    ['object', 'predicate'].includes(phrase.relation),
+    ['subject', 'object', 'predicate'].includes(phrase.relation),
   infinitive: ({head}, {verb}) =>
     isVerb(head) && (head.nonFinite !== 'gerund' || !verb),
   // emale (to mother)
@@ -95,9 +109,10 @@ function findAnchor(phrase, previous, phrases) {
   if (quantity && phrase.head.pos === 'noun' && hasCase(phrase, 'partitive')) {
     return quantity;
   }
-  // klaas vett (a glass of water), suurem kui maja (bigger than a house)
+  // klaas vett (a glass of water), buss nr 5, suurem kui maja (bigger than a house)
   const isAttached =
-    phrase.relation === 'measured' ||
+    ['measured', 'label'].includes(phrase.relation) ||
+    phrase.head.lemma === 'nr' ||
     (hasLemma(previous?.head, 'kui', 'nagu') && previous.slot !== 'opener');
   return isAttached ? previous : undefined;
 }
@@ -116,7 +131,10 @@ export function assignSlots(clause) {
         findMatchingRule(SLOT_RULES, phrase, clause));
     phrase.slot = slot ?? 'rest';
     // "ja" (and) moves with the phrase after it.
-    if (previous && isCoordinator(previous.head) && index > 1) {
+    if (
+      previous?.head.concept === 'both' ||
+      (index > 1 && joinsConjuncts(previous.head))
+    ) {
       previous.slot = phrase.slot;
     }
   });

@@ -1,18 +1,30 @@
-import {isCopula} from '../../analysis/readings.js';
-import {createWordSet, findMatchingRule, getEntry} from '../tables.js';
 import {
-  hasLemma,
-  isAdjective,
-  isAnimate,
-  isComparative,
   isCyclicPeriod,
   isDay,
   isMeasure,
   isMonth,
-  isName,
-  isPersonalPronoun,
   isTimeNoun,
+  isTimeSpan,
   isTimeUnit,
+} from '../../analysis/nounClasses.js';
+import {
+  createLemmaTest,
+  isAdjective,
+  isCopula,
+  isName,
+  isNumeral,
+} from '../../analysis/readings.js';
+import {
+  createWordSet,
+  findMatchingRule,
+  getOwnValue,
+  matchAny,
+} from '../../tables.js';
+import {
+  hasLemma,
+  isAnimate,
+  isComparative,
+  isPersonalPronoun,
 } from './wordClasses.js';
 
 // Verbs that give a case a meaning of their own: verb -> case -> relation.
@@ -23,21 +35,18 @@ const VERB_GOVERNMENTS = {
   'puudust tundma': {elative: 'object'}, // miss
   'teada saama': {elative: 'about'}, // find out
   aitama: {adessive: 'object'}, // help
-  arvama: {elative: 'about'}, // think
   jääma: {illative: 'in', allative: 'on'}, // stay
-  kirjutama: {elative: 'about'}, // write
-  kuulma: {elative: 'about'}, // hear
   käima: {inessive: 'into', adessive: 'onto'}, // go and come back
   laskma: {adessive: 'indirectObject'}, // let
   lubama: {adessive: 'indirectObject'}, // allow
-  mõtlema: {elative: 'about', allative: 'about'}, // think
+  mõtlema: {allative: 'about'}, // think
   paluma: {adessive: 'object'}, // ask
-  rääkima: {elative: 'about'}, // speak
-  teadma: {elative: 'about'}, // know
-  teatama: {elative: 'about'}, // notify
-  unistama: {elative: 'about'}, // dream
 };
 
+// think (twice), write, hear, speak, know, notify, dream
+const takesTopic = createLemmaTest(
+  'arvama mõtlema kirjutama kuulma rääkima teadma teatama unistama',
+);
 // Vehicles and means of payment or contact.
 const MEANS = createWordSet(
   'buss tramm troll rong auto takso laev lennuk jalgratas kaart post e-post ülekanne',
@@ -55,8 +64,10 @@ const NUMERIC_DATE = /^\d+\.\d+\.\d+$/;
 
 const isCounted = phrase =>
   Boolean(phrase?.quantifiers.length) || phrase?.head.kind === 'number';
+/** "reede" (Friday), "kuus" (six o'clock), "kuu lõpp" (the end of the month). */
+const isPointInTime = ({head, possessor}) =>
+  isTimeNoun(head) || isNumeral(head) || isTimeUnit(possessor?.head);
 const isAnimatePhrase = ({head}) => isAnimate(head);
-const matchAny = () => true;
 
 const CORE_CASE_RULES = {
   // klaas vett (a glass of water)
@@ -64,6 +75,12 @@ const CORE_CASE_RULES = {
     phrase.case === 'partitive' &&
     Boolean(previous) &&
     isMeasure(previous.head),
+  // kabinetis 214 (in room 214), 5. mail 2027 (on 5 May 2027)
+  label: ({head}, {previous}) =>
+    head.kind === 'number' &&
+    !head.textAfter &&
+    previous?.head.index === head.index - 1 &&
+    (previous.isNominal || previous.head.source === 'abbreviation'),
   // iga päev (every day), kaks korda (twice), 15.01.2027
   adverbial: phrase =>
     (hasLemma(phrase.head, 'kord') && isCounted(phrase)) ||
@@ -79,6 +96,7 @@ const CORE_CASE_RULES = {
     (!verb ||
       isCopula(verb) ||
       isAdjective(phrase.head) ||
+      phrase.head.lemma === 'ise' ||
       hasLemma(previous?.head, 'kui', 'nagu')),
   // Ootasin kaks tundi. (I waited for two hours.)
   duration: phrase => isTimeUnit(phrase.head) && isCounted(phrase),
@@ -100,7 +118,7 @@ const RELATION_RULES = {
     per: (phrase, {previous}) =>
       isTimeUnit(phrase.head) &&
       phrase.modifiers.length === 0 &&
-      isCounted(previous),
+      (isCounted(previous) || previous?.head.concept === 'once'),
     in: matchAny,
   },
   elative: {
@@ -110,7 +128,9 @@ const RELATION_RULES = {
     among: (phrase, {previous}) =>
       hasLemma(previous?.head, 'üks', 'mõni', 'keegi', 'kumb', 'enamik'),
     // esmaspäevast (from Monday)
-    since: ({head}) => isTimeNoun(head),
+    since: isPointInTime,
+    // Rääkisime ilmast. (We spoke about the weather.)
+    about: (phrase, {verb}) => takesTopic(verb),
     outOf: matchAny,
   },
   allative: {
@@ -136,8 +156,10 @@ const RELATION_RULES = {
     onDay: ({head}) => isDay(head),
     // talvel (in winter)
     inCyclicPeriod: ({head}) => isCyclicPeriod(head),
+    // sel nädalal (in this week), where Russian and Ukrainian say "on"
+    inWeek: ({head}) => head.lemma === 'nädal',
     // sel aastal (in this year)
-    inPeriod: ({head}) => isTimeUnit(head),
+    inPeriod: ({head}) => isTimeSpan(head),
     // tööl (at work)
     atEvent: ({head}) => EVENTS.has(head.lemma),
     // Venemaal (in Russia)
@@ -152,9 +174,9 @@ const RELATION_RULES = {
   },
   translative: {
     // kaheks päevaks (for two days)
-    forPeriod: ({head}) => isTimeUnit(head),
+    forPeriod: ({head, possessor}) => isTimeUnit(head) && !possessor,
     // reedeks (by Friday)
-    deadline: ({head}) => isTimeNoun(head),
+    deadline: isPointInTime,
     // Ta sai arstiks. (He became a doctor.)
     result: ({head}, {verb}) =>
       isAdjective(head) || RESULT_VERBS.has(verb?.lemma),
@@ -172,14 +194,13 @@ const RELATION_RULES = {
 };
 
 /**
- * Returns what the case of phrase means in clause, as a key of each language's
- * relations table.
+ * Returns what the case of phrase means in clause, as a key of RELATIONS.
  */
 export function chooseRelation(phrase, clause) {
   const {phrases, contentVerb: verb} = clause;
   const index = phrases.indexOf(phrase);
   const findGovernment = word =>
-    getEntry(VERB_GOVERNMENTS, word?.lemma)?.[phrase.case];
+    getOwnValue(VERB_GOVERNMENTS, word?.lemma)?.[phrase.case];
   const governedRelation =
     findGovernment(verb) ?? findGovernment(clause.verb?.main);
   if (governedRelation && !isTimeNoun(phrase.head)) return governedRelation;

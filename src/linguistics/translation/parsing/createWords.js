@@ -1,39 +1,20 @@
-import {isVerb} from '../../analysis/readings.js';
-import {isInnerDot} from '../../analysis/splitSegments.js';
+import {createReading, isVerb} from '../../analysis/readings.js';
 import {parseMorphCode} from '../../morphCodes.js';
-import {getEntry} from '../tables.js';
-
-const UNIT_SYMBOL = /^[%€$£°]$/;
-const QUOTE = /^["„“”«»]$/;
+import {getOwnValue} from '../../tables.js';
+import {attachPunctuation} from './attachPunctuation.js';
 
 const VERBAL_PARTICLES = {las: 'let', palun: 'please'};
 
 function createWord(token, index, tokens) {
-  const {surface, kind, clauseIndex, lemma, pos, senses} = token;
-  const {
-    source,
-    position,
-    governedCase,
-    parts = [],
-    suffix,
-  } = token.analyses[0] ?? {};
   const previous = tokens[index - 1];
   return {
-    ...parseMorphCode(token.formCode),
+    parts: [],
+    ...token.analyses[0],
+    ...createReading(token),
     index,
     tokenIndexes: [index],
     isInExpression: Boolean(token.mweId),
-    surface,
-    kind,
-    clauseIndex,
-    lemma: lemma ?? surface,
-    pos,
-    senses,
-    source,
-    position,
-    governedCase,
-    parts,
-    suffix,
+    lemma: token.lemma ?? token.surface,
     hasSpaceBefore:
       !previous || previous.offset + previous.surface.length < token.offset,
     textBefore: '',
@@ -41,49 +22,25 @@ function createWord(token, index, tokens) {
   };
 }
 
-/**
- * Moves punctuation that belongs to one word into that word, so that it does
- * not divide the clause: the quotes of «Kevade», the unit of 45 € and the dot
- * of 5. mai. Returns the remaining words.
- */
-function attachPunctuation(words) {
-  const attached = new Set();
-  words.forEach((word, index) => {
-    if (word.kind === 'punctuation') return;
-    const [previous, next] = [words[index - 1], words[index + 1]];
-    if (isInnerDot(words, index + 1)) {
-      attached.add(next);
-    } else if (word.kind === 'number' && UNIT_SYMBOL.test(next?.surface)) {
-      word.textAfter = (next.hasSpaceBefore ? ' ' : '') + next.surface;
-      attached.add(next);
-    } else if (
-      !word.hasSpaceBefore &&
-      QUOTE.test(previous.surface) &&
-      QUOTE.test(next?.surface)
-    ) {
-      word.textBefore = previous.surface;
-      word.textAfter = next.surface;
-      word.hasSpaceBefore = previous.hasSpaceBefore;
-      attached.add(previous).add(next);
-    }
-  });
-  return words.filter(word => !attached.has(word));
-}
+/** Clears the case, number and verb features of word, and sets fields. */
+export const makeIndeclinable = (word, fields) =>
+  Object.assign(word, parseMorphCode(null), fields);
 
 /**
  * Gives the senses of expression to its head, which is the verb or else the
  * last word. Returns the other members: "aru" of "sain aru" (I understood).
  */
-function mergeExpression(words, {tokenIndexes, lemma, senses}) {
+function mergeExpression(words, {tokenIndexes, lemma, kind, senses}) {
   const members = tokenIndexes.map(index => words[index]);
   const headLemma = lemma.split(' ').at(-1);
   const inflectedHead = members.find(word => word.lemma === headLemma);
   const head = inflectedHead ?? members.at(-1);
-  if (!inflectedHead || !(isVerb(head) || head.case)) {
-    // A fixed form such as "tere hommikust" (good morning) has no live case.
-    Object.assign(head, parseMorphCode(null), {pos: 'adverb'});
+  if (kind === 'formula' || !inflectedHead || !(isVerb(head) || head.case)) {
+    // The case of a fixed phrase is not translated: "hea meelega" (gladly).
+    makeIndeclinable(head, {pos: 'adverb'});
   }
-  Object.assign(head, {lemma, senses, tokenIndexes, parts: []});
+  const {hasSpaceBefore} = members[0];
+  Object.assign(head, {lemma, senses, tokenIndexes, hasSpaceBefore, parts: []});
   return members.filter(word => word !== head);
 }
 
@@ -92,9 +49,9 @@ function mergeExpression(words, {tokenIndexes, lemma, senses}) {
  * after "ma" (I) and otherwise "please".
  */
 function markVerbalParticle(word, index, words) {
-  const concept = getEntry(VERBAL_PARTICLES, word.surface.toLowerCase());
+  const concept = getOwnValue(VERBAL_PARTICLES, word.surface.toLowerCase());
   if (concept && words[index - 1]?.lemma !== 'mina') {
-    Object.assign(word, parseMorphCode(null), {pos: 'interjection', concept});
+    makeIndeclinable(word, {pos: 'interjection', concept});
   }
 }
 

@@ -1,15 +1,13 @@
-import {isCopula} from '../../analysis/readings.js';
-import {findMatchingRule} from '../tables.js';
-import {hasCase} from './groupPhrases.js';
+import {isTimeNoun} from '../../analysis/nounClasses.js';
+import {isAdjective, isCopula, isName} from '../../analysis/readings.js';
+import {findMatchingRule} from '../../tables.js';
+import {hasCase} from './phrases.js';
 import {
   hasLemma,
-  isAdjective,
   isAnimate,
   isInfinitive,
-  isName,
   isPersonalPronoun,
   isQuestionWord,
-  isTimeNoun,
 } from './wordClasses.js';
 
 const isOld = word => word.concept === 'old';
@@ -81,12 +79,12 @@ function isExistential({verb, theme, phrases}) {
   return (
     theme.case === 'partitive' ||
     (theme.head.pos === 'noun' &&
-      !isQuestionWord(phrases[0].head) &&
+      (hasLemma(phrases[0].head, 'kas') || !isQuestionWord(phrases[0].head)) &&
       phrases.slice(0, phrases.indexOf(theme)).some(isLocation))
   );
 }
 
-const isModal = ({verb, infinitive}, ...lemmas) =>
+const isModalUse = ({verb, infinitive}, ...lemmas) =>
   Boolean(infinitive) && hasLemma(verb, ...lemmas);
 
 /** Clause patterns whose subject differs between languages. */
@@ -107,9 +105,9 @@ const IMPERSONAL_RULES = {
   like: ({verb, experiencer}) => verb.lemma === 'meeldima' && experiencer,
   // Teil tuleb maksta. (You must pay.) Peab maksma. (One must pay.)
   necessary: context =>
-    (isModal(context, 'tulema') &&
+    (isModalUse(context, 'tulema') &&
       context.infinitive.nonFinite === 'infinitive') ||
-    (isModal(context, 'pidama') && context.isGeneric),
+    (isModalUse(context, 'pidama') && context.isGeneric),
   // Temast sai arst. (He became a doctor.)
   become: ({verb, experiencer, theme}) =>
     verb.lemma === 'saama' && experiencer && theme,
@@ -124,25 +122,29 @@ const MODAL_RULES = {
   // Siin tohib parkida. (One may park here.)
   permitted: context =>
     context.isGeneric &&
-    isModal(context, 'tohtima', 'võima') &&
+    isModalUse(context, 'tohtima', 'võima') &&
     !isCopula(context.infinitive),
   // Siin saab maksta. (One can pay here.)
-  possible: context => context.isGeneric && isModal(context, 'saama'),
+  possible: context => context.isGeneric && isModalUse(context, 'saama'),
   // Sa ei pea tulema. (You do not have to come.) "Must not" would forbid.
   needNot: context =>
-    isModal(context, 'pidama') &&
+    isModalUse(context, 'pidama') &&
     context.isNegative &&
     context.verb.mood !== 'conditional',
   // Ma pean minema. (I must go.)
-  must: context => isModal(context, 'pidama'),
+  must: context => isModalUse(context, 'pidama'),
   // Ma saan tulla. (I can come.)
   can: context =>
-    context.verb.lemma === 'võima' || isModal(context, 'saama', 'suutma'),
+    context.verb.lemma === 'võima' || isModalUse(context, 'saama', 'suutma'),
   // Kas ma tohin küsida? (May I ask?)
   may: ({verb}) => verb.lemma === 'tohtima',
   // Ma oskan ujuda. (I can swim.)
-  knowHow: context => isModal(context, 'oskama'),
+  knowHow: context => isModalUse(context, 'oskama'),
 };
+
+/** Ma tahaksin kohvi. (I would like coffee.) */
+const isPoliteWish = ({main, mood}) =>
+  mood === 'conditional' && hasLemma(main, 'tahtma', 'soovima');
 
 /** A third-person verb with no subject in its sentence applies to anyone. */
 const isGeneric = ({verb, phrases, previous}) =>
@@ -153,37 +155,29 @@ const isGeneric = ({verb, phrases, previous}) =>
 /**
  * Returns {name, isModal, replacesSubject, experiencer, theme} if clause has a
  * pattern that cannot be translated word by word, else null. name is a key of
- * each language's constructionVerbs table.
+ * CONSTRUCTION_VERBS.
  */
 export function findConstruction(clause) {
   if (!clause.verb) return null;
   const experiencer = findExperiencer(clause);
+  const theme = findTheme(clause, experiencer);
   const context = {
     verb: clause.verb.main,
     words: clause.words,
     phrases: clause.phrases,
     infinitive: clause.words.find(isInfinitive),
     experiencer,
-    theme: findTheme(clause, experiencer),
+    theme,
     isGeneric: isGeneric(clause),
     isNegative: clause.verb.isNegative,
   };
   const name = findMatchingRule(IMPERSONAL_RULES, context);
   if (name) {
-    return {
-      name,
-      isModal: name === 'necessary',
-      replacesSubject: true,
-      experiencer,
-      theme: context.theme,
-    };
+    const isModal = name === 'necessary';
+    return {name, isModal, replacesSubject: true, experiencer, theme};
   }
+  if (isPoliteWish(clause.verb)) return {name: 'wouldLike'};
   const modalName = findMatchingRule(MODAL_RULES, context);
-  return modalName
-    ? {
-        name: modalName,
-        isModal: true,
-        replacesSubject: ['permitted', 'possible'].includes(modalName),
-      }
-    : null;
+  const replacesSubject = ['permitted', 'possible'].includes(modalName);
+  return modalName ? {name: modalName, isModal: true, replacesSubject} : null;
 }

@@ -30,6 +30,8 @@ test.each`
   ${'may'}                                    | ${'Sa ei tohi tulla.'}         | ${'You may not come.'}
   ${'knowHow'}                                | ${'Ma oskan ujuda.'}           | ${'I can swim.'}
   ${'no modal without an infinitive'}         | ${'Ma sain kirja.'}            | ${'I got a letter.'}
+  ${'wouldLike'}                              | ${'Ma tahaksin magada.'}       | ${'I would like to sleep.'}
+  ${'exist, in a question'}                   | ${'Kas siin on apteek?'}       | ${'Is there a pharmacy here?'}
 `('$rule: $text', async ({text, expected}) => {
   expect(await translateText(text)).toBe(expected);
 });

@@ -1,48 +1,34 @@
-import {isModifier, isNoun} from '../../analysis/readings.js';
+import {isMeasure, isTimeUnit} from '../../analysis/nounClasses.js';
+import {
+  agreesInCase,
+  isAdjective,
+  isModifier,
+  isName,
+  isNoun,
+  isNumeral,
+} from '../../analysis/readings.js';
+import {splitWords} from '../../tables.js';
 import {
   hasLemma,
-  isAdjective,
   isDegreeAdverb,
-  isMeasure,
-  isName,
-  isNumeral,
   isPersonalPronoun,
   isQuantifier,
   isTimeAdverb,
 } from './wordClasses.js';
 
-// Before these cases a modifier stays in the genitive: "suure koeraga".
-const GENITIVE_AGREEMENT_CASES = [
-  'terminative',
-  'essive',
-  'abessive',
-  'comitative',
-];
-const NOMINAL_POS = [
-  'noun',
-  'properNoun',
-  'pronoun',
-  'adjective',
-  'numeral',
-  'ordinal',
-];
+const NOMINAL_POS = splitWords(
+  'noun properNoun pronoun adjective numeral ordinal',
+);
 
 const getCase = word =>
   word.case === 'shortIllative' ? 'illative' : word.case;
 
-const isNominal = word =>
+const isNominalWord = word =>
   word.wordClass === 'nominal' || NOMINAL_POS.includes(word.pos);
 
 /** A noun, or a word outside the dictionary that has a case ending. */
-const takesModifiers = word => isNoun(word) || (!word.pos && isNominal(word));
-
-/** "suures majas" (in a big house): the modifier repeats the case of head. */
-function agreesWith(word, head) {
-  return (
-    getCase(word) === getCase(head) ||
-    (word.case === 'genitive' && GENITIVE_AGREEMENT_CASES.includes(head.case))
-  );
-}
+const takesModifiers = word =>
+  isNoun(word) || (!word.pos && isNominalWord(word));
 
 /** "eesti keel", "5. mai", "suletud uks" (closed door): no case ending. */
 const isIndeclinableModifier = word =>
@@ -62,7 +48,7 @@ function modifiesHead(word, head) {
     return isName(head) && [null, 'nominative'].includes(word.case);
   }
   if (word.concept === 'own' || isIndeclinableModifier(word)) return true;
-  return isModifier(word) && !isNumeral(word) && agreesWith(word, head);
+  return isModifier(word) && !isNumeral(word) && agreesInCase(word, head);
 }
 
 /** "väga suur" (very big), "kui vana" (how old). */
@@ -74,7 +60,7 @@ const gradesNextWord = (word, next) =>
 /** "venna auto" (the brother's car), "minu oma" (my own). */
 const possessesHead = (word, head) =>
   (takesModifiers(head) || head.concept === 'own') &&
-  !(isMeasure(word) && head.case === 'partitive') &&
+  !((isMeasure(word) || isTimeUnit(word)) && head.case === 'partitive') &&
   (word.lemma === 'oma' ||
     (word.case === 'genitive' && !isAdjective(word) && !isNumeral(word)));
 
@@ -90,7 +76,7 @@ const countsHead = (word, head) =>
   takesModifiers(head) &&
   !word.textAfter &&
   (head.case === 'partitive' ||
-    agreesWith(word, head) ||
+    agreesInCase(word, head) ||
     (word.kind === 'number' && head.case !== 'nominative'));
 
 /** "nii palju raha" (so much money), "umbes sada eurot" (about 100 euros). */
@@ -114,8 +100,8 @@ const endsWithClockTime = words =>
 function createPhrase(head) {
   return {
     head,
-    isNominal: isNominal(head),
-    case: isNominal(head) ? (getCase(head) ?? 'nominative') : null,
+    isNominal: isNominalWord(head),
+    case: isNominalWord(head) ? (getCase(head) ?? 'nominative') : null,
     modifiers: [],
     quantifiers: [],
     possessor: null,
@@ -131,7 +117,7 @@ function addQuantifier(phrase, word) {
 }
 
 /** Removes a head and the words that depend on it from the end of words. */
-function takePhrase(words) {
+function popPhrase(words) {
   const phrase = createPhrase(words.pop());
   const {head, modifiers, quantifiers} = phrase;
   while (
@@ -153,7 +139,7 @@ function takePhrase(words) {
     ) {
       phrase.participle = {
         word: words.pop(),
-        complement: takeAdpositionalPhrase(words),
+        complement: popAdpositionalPhrase(words),
       };
     } else if (
       gradesNextWord(word, modifiers[0] ?? head) ||
@@ -166,7 +152,7 @@ function takePhrase(words) {
       (head.case === 'genitive' || !endsWithGovernedGenitive(words)) &&
       (quantifiers.length === 0 || !isNoun(word))
     ) {
-      phrase.possessor = takePhrase(words);
+      phrase.possessor = popPhrase(words);
     } else {
       break;
     }
@@ -176,17 +162,17 @@ function takePhrase(words) {
 
 const isAdposition = word => word?.pos === 'adposition';
 
-/** As takePhrase, with the adposition: "laua all", "enne tööd", "kell 9". */
-function takeAdpositionalPhrase(words) {
+/** As popPhrase, with the adposition: "laua all", "enne tööd", "kell 9". */
+function popAdpositionalPhrase(words) {
   const [previous, last] = [words.at(-2), words.at(-1)];
   if (
     isAdposition(last) &&
     last.position !== 'preposition' &&
     previous &&
-    isNominal(previous)
+    isNominalWord(previous)
   ) {
     const adposition = words.pop();
-    return {...takePhrase(words), adposition};
+    return {...popPhrase(words), adposition};
   }
   if (endsWithClockTime(words)) {
     return {
@@ -194,7 +180,7 @@ function takeAdpositionalPhrase(words) {
       adposition: Object.assign(words.pop(), {concept: 'atClockTime'}),
     };
   }
-  const phrase = takePhrase(words);
+  const phrase = popPhrase(words);
   const word = words.at(-1);
   const isPreposition =
     isAdposition(word) &&
@@ -214,28 +200,7 @@ export function groupPhrases(words) {
   const remainingWords = [...words];
   const phrases = [];
   while (remainingWords.length > 0) {
-    phrases.unshift(takeAdpositionalPhrase(remainingWords));
+    phrases.unshift(popAdpositionalPhrase(remainingWords));
   }
   return phrases;
 }
-
-/** True if phrase is in one of cases and no adposition governs it. */
-export const hasCase = (phrase, ...cases) =>
-  !phrase.adposition && cases.includes(phrase.case);
-
-export const isPlural = ({head, quantifiers}) =>
-  head.number === 'plural' ||
-  head.concept === 'everyone' ||
-  quantifiers.some(
-    word =>
-      (isNumeral(word) || hasLemma(word, 'mitu', 'paar')) &&
-      !hasLemma(word, 'üks', '1', 'pool'),
-  );
-
-/** Returns the words of phrase, in no particular order. */
-export const listPhraseWords = phrase => [
-  phrase.head,
-  ...phrase.modifiers,
-  ...phrase.quantifiers,
-  ...(phrase.possessor ? listPhraseWords(phrase.possessor) : []),
-];

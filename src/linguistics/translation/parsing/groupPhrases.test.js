@@ -14,6 +14,7 @@ test.each`
   ${'keeps a genitive with its preposition'}                 | ${'Ta läks üle tee poodi.'}          | ${'He/she went over the road to the shop.'}
   ${'reads "kell" before a number as a time'}                | ${'Kontsert algab kell 18.00.'}      | ${'The concert begins at 18.00.'}
   ${'moves a participle and its complement behind the noun'} | ${'Raamatut lugev laps istub.'}      | ${'The child reading a book sits.'}
+  ${'does not make a period the owner of a partitive'}       | ${'Ma jõin terve päeva vett.'}       | ${'I drank water the whole day.'}
 `('$rule: $text', async ({text, expected}) => {
   expect(await translateText(text)).toBe(expected);
 });

@@ -1,15 +1,11 @@
-import {isCoordinator, isVerb} from '../../analysis/readings.js';
+import {isConjunction, isCoordinator, isVerb} from '../../analysis/readings.js';
 import {assignRelations} from './assignRelations.js';
 import {assignSlots, isQuestionPhrase} from './assignSlots.js';
 import {findConstruction} from './findConstruction.js';
 import {groupPhrases} from './groupPhrases.js';
 import {markConcepts} from './markConcepts.js';
 import {parseVerbGroup} from './parseVerbGroup.js';
-import {hasLemma} from './wordClasses.js';
-
-const isPunctuation = word => word.kind === 'punctuation';
-export const isSentenceEnd = word =>
-  isPunctuation(word) && /^[.!?…]/.test(word.surface);
+import {hasLemma, isPunctuation, isSentenceEnd} from './wordClasses.js';
 
 /** Returns runs of words from one clause. Each punctuation mark is a run. */
 function splitRuns(words) {
@@ -33,7 +29,9 @@ function groupPhrasesAroundVerb({words, verb}) {
   for (const word of words) {
     if ([verb?.negator, verb?.auxiliary, verb?.main].includes(word)) {
       spans.push([]);
-    } else spans.at(-1).push(word);
+    } else if (word.concept !== 'omitted') {
+      spans.at(-1).push(word);
+    }
   }
   return spans.flatMap(groupPhrases);
 }
@@ -60,7 +58,7 @@ function getClauseType(clause) {
     return 'question';
   }
   const hasSubordinator =
-    words[0].pos === 'conjunction' &&
+    isConjunction(words[0]) &&
     !isCoordinator(words[0]) &&
     !hasLemma(words[0], 'aga', 'kuid', 'vaid', 'sest');
   return hasQuestionWord || hasSubordinator ? 'subordinate' : 'statement';

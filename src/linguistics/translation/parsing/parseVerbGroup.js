@@ -2,16 +2,15 @@ import {
   isCopula,
   isPastParticiple,
   isPredicate,
+  isProhibitive,
   isVerb,
 } from '../../analysis/readings.js';
-import {createWordSet} from '../tables.js';
+import {createWordSet} from '../../tables.js';
 
 // With these verbs "on" + -nud names a state: "on väsinud" is "is tired".
 const STATE_VERBS = createWordSet('väsima pettuma üllatuma solvuma ehmuma');
 
-/** "ei" negates a statement, and the verb "ära" a command. */
-const isNegator = word =>
-  word.lemma === 'ei' || (word.lemma === 'ära' && isVerb(word));
+const isNegator = word => word.lemma === 'ei' || isProhibitive(word);
 
 /** Signs leave out "on" (is): "Parkimine keelatud" (Parking is forbidden). */
 const endsNotice = (word, words) =>
@@ -59,17 +58,21 @@ export function parseVerbGroup(words) {
   const mood = isCommand ? 'imperative' : finite.mood;
   // "teinuks" is the short form of "oleks teinud" (would have done).
   const isPastConditional = mood === 'conditional' && finite.tense === 'past';
+  // "olen sündinud" is "I was born", not "I have been born".
+  const isBirth =
+    complement?.lemma === 'sündima' && isPastParticiple(complement);
   return {
     negator,
     auxiliary: complement && finite,
     main: complement ?? finite,
     mood: mood ?? 'indicative',
-    tense: finite.tense === 'past' && !isNotice ? 'past' : 'present',
+    tense:
+      (finite.tense === 'past' && !isNotice) || isBirth ? 'past' : 'present',
     person: finite.person ?? negator?.person ?? null,
     number: finite.number ?? negator?.number ?? null,
     isNegative: (Boolean(negator) || finite.isNegative) !== isUndone,
     isPerfect:
-      (Boolean(complement) && !isPassive && !isProgressive) ||
+      (Boolean(complement) && !isPassive && !isProgressive && !isBirth) ||
       isPastConditional,
     isState: STATE_VERBS.has(complement?.lemma),
     isProgressive,

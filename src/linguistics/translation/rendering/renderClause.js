@@ -1,13 +1,12 @@
-import {isVerb} from '../../analysis/readings.js';
+import {getPersonalPronoun} from '../../analysis/persons.js';
+import {isAdjective, isVerb} from '../../analysis/readings.js';
+import {getOwnValue} from '../../tables.js';
 import {
   hasLemma,
-  isAdjective,
   isDestinationAdposition,
   isNegativeWord,
 } from '../parsing/wordClasses.js';
-import {getPersonalPronoun} from '../persons.js';
-import {getEntry} from '../tables.js';
-import {chooseEquivalents} from './chooseEquivalents.js';
+import {assignEquivalents} from '../senses/assignEquivalents.js';
 import {renderNounPhrase} from './renderNounPhrase.js';
 import {renderNonFiniteVerb, renderVerbGroup} from './renderVerb.js';
 import {renderWord} from './renderWord.js';
@@ -19,14 +18,15 @@ import {createSegment} from './segments.js';
  * the book through), a destination or a particle. Russian and Ukrainian use a
  * perfective verb.
  */
-const isBounded = ({phrases, contentVerb}) =>
+const isBounded = ({phrases, contentVerb, construction}) =>
   Boolean(contentVerb?.lemma.includes(' ')) ||
   phrases.some(
     phrase =>
       (phrase.relation === 'object' && phrase.case !== 'partitive') ||
-      phrase.head.concept === 'homeward' ||
+      phrase.head.lemma === 'koju' ||
       isDestinationAdposition(phrase.adposition) ||
-      ['illative', 'allative', 'translative'].includes(phrase.case),
+      (['illative', 'allative', 'translative'].includes(phrase.case) &&
+        phrase !== construction?.experiencer),
   );
 
 /** Returns every feature that a language may need to conjugate the verb. */
@@ -80,13 +80,13 @@ function renderPhrase(phrase, context) {
   );
   if (phrase.slot !== 'questionParticle') return segments;
   return clause.type === 'question'
-    ? [{...segments[0], text: grammar.words.questionParticle}]
-    : [createSegment(grammar.words.whether, head)];
+    ? [{...segments[0], text: grammar.concepts.questionParticle}]
+    : [createSegment(grammar.concepts.whether, head)];
 }
 
 /** Returns the segments of clause in the word order of the target language. */
 export function renderClause(clause, grammar) {
-  chooseEquivalents(clause, grammar);
+  assignEquivalents(clause, grammar);
   const {verb, phrases, contentVerb} = clause;
   const subject = resolveSubject(clause, grammar);
   const context = {
@@ -94,7 +94,7 @@ export function renderClause(clause, grammar) {
     clause,
     subject,
     subjectPronoun: getPersonalPronoun(subject),
-    verbRelations: getEntry(
+    verbRelations: getOwnValue(
       grammar.verbRelations,
       contentVerb?.equivalent?.text,
     ),

@@ -1,12 +1,12 @@
-import {isVerb} from '../../analysis/readings.js';
-import {isPlural} from '../parsing/groupPhrases.js';
+import {isName, isVerb} from '../../analysis/readings.js';
+import {getOwnValue} from '../../tables.js';
+import {isPlural} from '../parsing/phrases.js';
 import {
   hasLemma,
   isAnimate,
   isDestinationAdposition,
-  isName,
 } from '../parsing/wordClasses.js';
-import {getEntry} from '../tables.js';
+import {parseMarking} from '../vocabulary/relations.js';
 import {renderNonFiniteVerb} from './renderVerb.js';
 import {renderWord} from './renderWord.js';
 import {createSegment, joinWords} from './segments.js';
@@ -29,8 +29,8 @@ export function getAgreement(phrase, grammar) {
 /** Returns [preposition, case] in the target language. */
 function getMarking({adposition, relation}, {grammar, verbRelations}) {
   if (!adposition) {
-    return (
-      verbRelations?.[relation] ?? grammar.relations[relation ?? 'adverbial']
+    return parseMarking(
+      verbRelations?.[relation] ?? grammar.relations[relation ?? 'adverbial'],
     );
   }
   const text = renderWord(adposition, grammar);
@@ -41,19 +41,19 @@ function getMarking({adposition, relation}, {grammar, verbRelations}) {
 }
 
 function renderPronoun({head}, agreement, {grammar, subjectPronoun}) {
-  if (head.lemma === 'ise' && grammar.reflexives) {
-    return grammar.reflexives[subjectPronoun];
-  }
-  const forms = getEntry(grammar.pronouns, head.concept ?? head.lemma)?.split(
-    ' ',
-  );
+  const reflexive = grammar.reflexives[subjectPronoun];
+  if (head.lemma === 'ise' && reflexive) return reflexive;
+  const forms = getOwnValue(
+    grammar.pronouns,
+    head.concept ?? head.lemma,
+  )?.split(' ');
   return forms?.at(grammar.pronounCases.indexOf(agreement.case));
 }
 
 function renderModifier(word, agreement, grammar) {
   const text = isVerb(word)
     ? renderNonFiniteVerb(word, grammar)
-    : getEntry(grammar.determiners, word.lemma);
+    : getOwnValue(grammar.determiners, word.lemma);
   return text
     ? grammar.inflectModifier(text, agreement)
     : renderWord(word, grammar, agreement);
@@ -67,9 +67,9 @@ const renderModifiers = (words, agreement, grammar) =>
 /** "minu" is "my". "oma" (own) refers to the subject of the clause. */
 function findPossessive({head}, {grammar, subjectPronoun}) {
   if (hasLemma(head, 'oma', 'ise')) {
-    return grammar.possessives.oma ?? grammar.possessives[subjectPronoun];
+    return grammar.possessives.oma || grammar.possessives[subjectPronoun];
   }
-  return getEntry(grammar.possessives, head.lemma);
+  return getOwnValue(grammar.possessives, head.lemma);
 }
 
 /** Returns the segments of the possessor, as those before and after the head. */
@@ -78,14 +78,8 @@ function renderPossessor({possessor}, agreement, context) {
   const {grammar} = context;
   const possessive = findPossessive(possessor, context);
   if (possessive) {
-    return {
-      determiner: [
-        createSegment(
-          grammar.inflectModifier(possessive, agreement),
-          possessor.head,
-        ),
-      ],
-    };
+    const text = grammar.inflectModifier(possessive, agreement);
+    return {determiner: [createSegment(text, possessor.head)]};
   }
   const style = grammar.getPossessorStyle(possessor);
   const relation = style === 'complement' ? 'of' : 'adverbial';
@@ -127,10 +121,7 @@ function renderParticiple({participle}, agreement, context) {
 export function renderNounPhrase(phrase, context) {
   const {grammar, clause} = context;
   const {head, modifiers, quantifiers, adposition} = phrase;
-  const [preposition, targetCase = 'prepositional'] = getMarking(
-    phrase,
-    context,
-  );
+  const [preposition, targetCase] = getMarking(phrase, context);
   const agreement = {
     ...(phrase.agreement ?? getAgreement(phrase, grammar)),
     case: targetCase,

@@ -1,3 +1,4 @@
+import {mapValues} from '../../tables.js';
 import {getGrammar} from '../languages/getGrammar.js';
 import {markFallback} from './renderWord.js';
 import {createSegment, joinWords} from './segments.js';
@@ -82,12 +83,7 @@ function listVerbGlosses({negator, auxiliary, main}, form, grammar) {
 export function renderVerbGroup(verb, form, grammar) {
   const {main, ...parts} = conjugate(verb.main, form, grammar);
   return {
-    ...Object.fromEntries(
-      Object.entries(parts).map(([slot, text]) => [
-        slot,
-        [createSegment(text)],
-      ]),
-    ),
+    ...mapValues(parts, text => [createSegment(text)]),
     main: [createSegment(main), ...listVerbGlosses(verb, form, grammar)],
   };
 }

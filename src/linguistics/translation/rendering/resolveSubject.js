@@ -1,13 +1,15 @@
-import {isCoordinator} from '../../analysis/readings.js';
+import {getPerson, getPersonalPronoun} from '../../analysis/persons.js';
+import {isCoordinator, isCopula} from '../../analysis/readings.js';
 import {isPersonalPronoun} from '../parsing/wordClasses.js';
-import {getPerson, getPersonalPronoun} from '../persons.js';
 import {getAgreement} from './renderNounPhrase.js';
 
-function describePhrase(phrase, grammar) {
+function getSubjectFeatures(phrase, grammar) {
   const {gender, number} = getAgreement(phrase, grammar);
+  // "каникулы" (holiday) is plural, whatever the Estonian number.
+  const isPluralOnly = phrase.head.pos === 'noun' && gender === 'plural';
   return {
-    person: getPerson(phrase.head.lemma),
-    number: phrase.hasConjunct ? 'plural' : number,
+    person: getPerson(phrase.head),
+    number: phrase.hasConjunct || isPluralOnly ? 'plural' : number,
     gender: isPersonalPronoun(phrase.head) ? 'masculine' : gender,
   };
 }
@@ -42,7 +44,7 @@ function inferSubject(clause, grammar) {
 
   // "Ta tuli ja läks" (he came and went), "Ta ütles, et tuleb" (that he comes)
   const earlierSubject = findEarlierSubject(clause);
-  const earlier = earlierSubject && describePhrase(earlierSubject, grammar);
+  const earlier = earlierSubject && getSubjectFeatures(earlierSubject, grammar);
   if (earlier && [null, earlier.person].includes(verb.person)) {
     const continuesClause =
       type === 'statement' && (verb.person === 3 || isCoordinator(words[0]));
@@ -56,10 +58,11 @@ function inferSubject(clause, grammar) {
     const isGeneric =
       verb.tense === 'present' &&
       !verb.isPerfect &&
+      !isCopula(verb.main) &&
       clause.phrases.some(({relation}) => relation === 'object');
     return {
       ...IMPERSONAL_FEATURES,
-      text: grammar.words[isGeneric ? 'genericSubject' : 'dummySubject'],
+      text: grammar.concepts[isGeneric ? 'genericSubject' : 'dummySubject'],
     };
   }
   return {...verbFeatures, text: getPronounText(verbFeatures, grammar)};
@@ -72,12 +75,13 @@ function inferSubject(clause, grammar) {
 export function resolveSubject(clause, grammar) {
   const {subject, construction, verb} = clause;
   const fixedText = grammar.constructionPatterns[construction?.name]?.subject;
-  if (subject) return {...describePhrase(subject, grammar), text: fixedText};
+  if (subject)
+    return {...getSubjectFeatures(subject, grammar), text: fixedText};
   if (!verb || construction?.experiencer) return IMPERSONAL_FEATURES;
   if (construction?.replacesSubject) {
     return {
       ...IMPERSONAL_FEATURES,
-      text: fixedText ?? grammar.words.genericSubject,
+      text: fixedText ?? grammar.concepts.genericSubject,
     };
   }
   return inferSubject(clause, grammar);

@@ -9,11 +9,7 @@ export const createSegment = (
   text,
   word = null,
   gloss = word?.equivalent?.gloss ?? text,
-) => ({
-  text,
-  word,
-  gloss,
-});
+) => ({text, word, gloss});
 
 /** "come from" + "from Ukraine": the verb already has the preposition. */
 const repeatsPreposition = ({text, word}, previous) =>

@@ -6,17 +6,40 @@ const POS_TESTS = {
   adverb: russian => !RUSSIAN_ADJECTIVE.test(russian),
 };
 
-// "pain (noir)", "to tend to", "wait for something", "нести/отнести", "hello!"
+// "pain (noir)", "to tend to", "wait for something", "нести/отнести", "how are you?"
 const ANNOTATION =
-  /\s*\([^)]*\)|^to (?=\w)| (something|someone|somebody)$|\/\S+|!$/g;
+  /\s*\([^)]*\)|^to (?!the )| (something|someone|somebody)$|\/\S+|[!?]+$/g;
 
-/** Returns the equivalents of sense in lang, without abbreviations ("ч."). */
-const listValues = (sense, lang) =>
-  (sense.translations[lang] ?? [])
+// Some German equivalents belong to a related word: "Sänger" (singer) for "to
+// sing". A German verb ends in -n, and only a noun has a capital letter.
+const GERMAN_SPELLINGS = {
+  verb: /(^| )\p{Ll}+n$/u,
+  noun: /\p{Lu}\S*$/u,
+  adjective: /^\p{Ll}/u,
+};
+
+function isUsableValue(value, values, pos, lang) {
+  // "зубик" (little tooth) may be listed before "зуб".
+  const base = value.replace(/ч?ик$/, '');
+  if (base !== value && values.includes(base)) return false;
+  const isAbbreviation = value.endsWith('.');
+  return (
+    !isAbbreviation &&
+    (lang !== 'de' ||
+      !GERMAN_SPELLINGS[pos] ||
+      GERMAN_SPELLINGS[pos].test(value))
+  );
+}
+
+/** Returns the equivalents of sense in lang. A built-in sense has no meaningId. */
+function listValues({translations, meaningId}, pos, lang) {
+  const values = (translations[lang] ?? [])
     .map(value => value.replace(ANNOTATION, '').trim())
-    .filter(
-      value => value && (sense.meaningId === null || !value.endsWith('.')),
-    );
+    .filter(Boolean);
+  return values.filter(
+    value => meaningId === null || isUsableValue(value, values, pos, lang),
+  );
+}
 
 /** "vale" is "a lie" as a noun and "wrong" as an adjective. */
 function matchesPos({translations}, pos) {
@@ -49,12 +72,11 @@ function selectSenses({senses, pos}, hints) {
   );
 }
 
-function chooseInLanguage(senses, hints, lang) {
-  const sense = senses.find(
-    candidate => listValues(candidate, lang).length > 0,
-  );
-  if (!sense) return null;
-  const values = listValues(sense, lang);
+function chooseInLanguage({senses, pos}, hints, lang) {
+  const values = senses
+    .map(sense => listValues(sense, pos, lang))
+    .find(list => list.length > 0);
+  if (!values) return null;
   return {
     text: values.find(value => hints.includes(value)) ?? values[0],
     values,
@@ -69,11 +91,11 @@ function chooseInLanguage(senses, hints, lang) {
  * rather than "Mond" (moon).
  */
 export function chooseEquivalent(word, lang, hints = []) {
-  const senses = selectSenses(word, hints);
+  const selection = {pos: word.pos, senses: selectSenses(word, hints)};
   return (
-    chooseInLanguage(senses, hints, lang) ??
-    chooseInLanguage(senses, hints, 'en') ??
-    chooseInLanguage(word.senses, hints, lang) ??
-    chooseInLanguage(word.senses, hints, 'en')
+    chooseInLanguage(selection, hints, lang) ??
+    chooseInLanguage(selection, hints, 'en') ??
+    chooseInLanguage(word, hints, lang) ??
+    chooseInLanguage(word, hints, 'en')
   );
 }

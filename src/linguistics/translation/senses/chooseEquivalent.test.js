@@ -75,6 +75,24 @@ test('removes an annotation in parentheses', () => {
   ).toBe('pain');
 });
 
+test('removes final punctuation, which the sentence supplies', () => {
+  expect(
+    chooseEquivalent(createWord(null, {en: ['what now?']}), 'en').text,
+  ).toBe('what now');
+});
+
+test('skips a German noun that is listed for a verb', () => {
+  const word = createWord('verb', {en: ['sing'], de: ['Sänger']});
+
+  expect(chooseEquivalent(word, 'de').text).toBe('sing');
+});
+
+test('skips a diminutive that is listed before its base', () => {
+  expect(
+    chooseEquivalent(createWord('noun', {ru: ['домик', 'дом']}), 'ru').text,
+  ).toBe('дом');
+});
+
 test('skips an abbreviation', () => {
   expect(
     chooseEquivalent(createWord('noun', {ru: ['ч.', 'час']}), 'ru').text,

@@ -1,11 +1,12 @@
-import {hasCase} from '../parsing/groupPhrases.js';
+import {isNumeral} from '../../analysis/readings.js';
 import {
-  hasLemma,
-  isAnimate,
-  isInfinitive,
-  isNumeral,
-} from '../parsing/wordClasses.js';
-import {findMatchingRule, getEntry} from '../tables.js';
+  findMatchingRule,
+  getOwnValue,
+  matchAny,
+  parsePairs,
+} from '../../tables.js';
+import {hasCase} from '../parsing/phrases.js';
+import {hasLemma, isAnimate, isInfinitive} from '../parsing/wordClasses.js';
 
 // The first hint is an English equivalent. It selects the dictionary sense that
 // lists it, for every language. Further hints choose among that sense's synonyms
@@ -15,83 +16,76 @@ import {findMatchingRule, getEntry} from '../tables.js';
  * The dictionary lists the original sense first (laud: board), and synonyms in
  * no useful order. These beginner words have another everyday translation.
  */
-const EVERYDAY_HINTS = {
-  esitama: 'submit',
-  hammas: 'tooth зуб',
-  helistama: 'call',
+const DEFAULT_HINTS = {
+  ...parsePairs(`
+    esitama=submit garantii=guarantee helistama=call kandma=wear kena=nice
+    koor=cream kõht=stomach lahendus=solution laud=table mugav=comfortable
+    nurk=corner parandama=repair peatuma=stop programm=program rida=row
+    salat=salad sarnane=similar tablett=tablet tähistama=celebrate tõsi=truth
+    töökoht=job vaatama=watch vastuvõtt=reception vorm=form`),
   kaart: 'card карта картка',
-  kandma: 'wear',
   kasutama: 'use использовать',
-  kena: 'nice',
   klaas: 'glass стакан склянка',
-  koor: 'cream',
-  kõht: 'stomach',
   käima: 'go ходить ходити aller',
   küsimus: 'question вопрос',
-  laud: 'table',
   laul: 'song песня',
+  'meelde tuletama': 'remind напоминать нагадувати',
   minut: 'minute минута хвилина',
-  mugav: 'comfortable',
   mõtlema: 'think думать',
-  nina: 'nose нос',
-  pakkumine: 'offer',
-  parandama: 'repair',
-  peatuma: 'stop',
+  number: 'number номер',
+  pakkumine: 'offer предложение',
   pidama: 'hold проводить проводити',
   puhkus: 'holiday отпуск',
+  punkt: 'point балл бал',
   päike: 'sun солнце',
+  pöörama: 'turn поворачивать повертати',
   raha: 'money деньги',
-  salat: 'salad',
-  tablett: 'tablet',
+  taotlus: 'application заявка заява',
   toimuma: 'happen происходить',
   tulema: 'come приходить приходити kommen',
-  tõusma: 'rise подниматься monter',
-  tähistama: 'celebrate',
   täitma: 'fill заполнять',
-  vaatama: 'watch',
+  tõusma: 'rise подниматься monter',
+  töö: 'work робота',
   vana: 'old старый',
-  vastuvõtt: 'reception',
-  vorm: 'form',
-  ütlema: 'say сказать',
+  vanaema: 'grandmother бабуся',
+  'vastu võtma': 'accept принимать приймати',
 };
 
-const withCase =
+const createClauseCaseTest =
   (...cases) =>
   ({phrases}) =>
     phrases.some(phrase => hasCase(phrase, ...cases));
 
-const inCase =
+const createWordCaseTest =
   (...cases) =>
   (clause, word) =>
     cases.includes(word.case);
 
-const withProduct = ({phrases}) =>
+const hasProductObject = ({phrases, verb}) =>
   phrases.some(
     ({relation, head}) =>
-      relation === 'object' &&
+      relation === (verb?.isPassive ? 'subject' : 'object') &&
       head.pos === 'noun' &&
       !head.lemma.endsWith('töö'),
   );
 
-const withoutObject = ({phrases}) =>
+const lacksObject = ({phrases}) =>
   phrases.every(({relation}) => relation !== 'object');
 
-const withInfinitive = ({words}, word) =>
+const hasInfinitive = ({words}, word) =>
   words.some(other => other !== word && isInfinitive(other));
 
-const withAnimateObject = ({phrases}) =>
+const hasAnimateObject = ({phrases}) =>
   phrases.some(
     ({relation, head}) =>
       relation === 'object' && isAnimate(head) && head.lemma !== 'ise',
   );
 
-const withInanimateSubject = ({subject}) =>
+const hasInanimateSubject = ({subject}) =>
   Boolean(subject) && !isAnimate(subject.head);
 
-const withPossessor = ({phrases}, word) =>
+const hasPossessor = ({phrases}, word) =>
   phrases.some(({head, possessor}) => head === word && possessor);
-
-const always = () => true;
 
 /** lemma -> hints -> condition on the clause. The first that applies is used. */
 const CONTEXTUAL_HINTS = {
@@ -101,62 +95,70 @@ const CONTEXTUAL_HINTS = {
       words.some(word => hasLemma(word, 'mis', 'palju') || isNumeral(word)),
   },
   // Ma ei jõua tulla (I do not manage to come), but jõuan koju (I arrive home)
-  jõudma: {'manage успевать встигати': withInfinitive, arrive: always},
+  jõudma: {'manage успевать встигати': hasInfinitive, arrive: matchAny},
   // lõunasse (to the south), but pärast lõunat (after lunch)
-  lõuna: {south: inCase('illative', 'inessive', 'elative'), lunch: always},
-  // paremale (to the right); otherwise "parem" is "better"
-  parem: {right: inCase('allative', 'adessive', 'ablative')},
+  lõuna: {
+    south: createWordCaseTest('illative', 'inessive', 'elative'),
+    lunch: matchAny,
+  },
+  // paremal (on the right); otherwise "parem" is "better"
+  parem: {right: createWordCaseTest('allative', 'adessive', 'ablative')},
   // Siin on ruumi. (There is space here.)
-  ruum: {space: inCase('partitive'), 'room помещение': always},
+  ruum: {space: createWordCaseTest('partitive'), 'room помещение': matchAny},
   // teen kooki (I make a cake), but teen seda (I do it)
-  tegema: {make: withProduct, do: always},
+  tegema: {make: hasProductObject, do: matchAny},
   // Ta jäi haigeks. (He became ill.)
-  jääma: {become: withCase('translative')},
+  jääma: {become: createClauseCaseTest('translative')},
+  // Läheb külmaks. (It gets cold.)
+  minema: {
+    'get становиться ставати': ({phrases}) =>
+      phrases.some(({relation}) => relation === 'result'),
+  },
   // Pilet on kallis. (The ticket is expensive.)
-  kallis: {expensive: withInanimateSubject},
+  kallis: {expensive: hasInanimateSubject},
   // Pilet maksab (the ticket costs), ma maksan (I pay)
   maksma: {
-    cost: clause => withInanimateSubject(clause) && !clause.verb?.isPassive,
-    pay: always,
+    cost: clause => hasInanimateSubject(clause) && !clause.verb?.isPassive,
+    pay: matchAny,
   },
   // minu mees (my husband), minu naine (my wife)
-  mees: {husband: withPossessor},
-  naine: {wife: withPossessor},
+  mees: {husband: hasPossessor},
+  naine: {wife: hasPossessor},
   // Pean teda sõbraks. (I consider him a friend.)
-  pidama: {consider: withCase('translative')},
+  pidama: {consider: createClauseCaseTest('translative')},
   // Lift ei tööta. (The lift does not work.)
-  töötama: {'work fonctionner': withInanimateSubject},
+  töötama: {'work fonctionner': hasInanimateSubject},
   // Ta õpib. (He studies.) Russian and Ukrainian use another verb with no object.
-  õppima: {
-    'study учиться учитися': withoutObject,
-  },
+  õppima: {'study учиться учитися': lacksObject},
   // Püüan aidata. (I try to help.)
-  püüdma: {try: withInfinitive},
+  püüdma: {try: hasInfinitive},
   // Raske on õppida. (It is difficult to learn.)
-  raske: {difficult: withInfinitive},
+  raske: {difficult: hasInfinitive},
   // Ta sai arstiks. (He became a doctor.)
   // Kuidas ma jaama saan? (How do I get to the station?)
   saama: {
-    become: withCase('translative'),
-    'get попадать потрапляти': withCase('illative'),
+    become: createClauseCaseTest('translative'),
+    'get попадать потрапляти': createClauseCaseTest('illative'),
   },
   // Ma olen terve (I am healthy), but terve päev (the whole day)
   terve: {
     healthy: ({phrases}, word) => phrases.some(({head}) => head === word),
-    whole: always,
+    whole: matchAny,
   },
   // Ma tunnen teda. (I know him.)
-  tundma: {know: withAnimateObject},
+  tundma: {know: hasAnimateObject},
   // Ütle mulle. (Tell me.)
-  ütlema: {tell: withCase('allative')},
-  rääkima: {tell: withCase('allative')},
+  ütlema: {tell: createClauseCaseTest('allative')},
+  rääkima: {tell: createClauseCaseTest('allative')},
 };
+
+export const getDefaultHints = ({lemma}) =>
+  getOwnValue(DEFAULT_HINTS, lemma)?.split(' ') ?? [];
 
 /** Returns the equivalents that word most likely has in clause, or []. */
 export function findSenseHints(word, clause) {
-  const rules = getEntry(CONTEXTUAL_HINTS, word.lemma) ?? {};
-  const hints =
-    findMatchingRule(rules, clause, word) ??
-    getEntry(EVERYDAY_HINTS, word.lemma);
-  return hints?.split(' ') ?? [];
+  const rules = getOwnValue(CONTEXTUAL_HINTS, word.lemma) ?? {};
+  return (
+    findMatchingRule(rules, clause, word)?.split(' ') ?? getDefaultHints(word)
+  );
 }

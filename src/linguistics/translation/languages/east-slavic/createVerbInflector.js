@@ -1,19 +1,12 @@
-import {getPersonIndex} from '../../persons.js';
+import {getPersonIndex} from '../../../analysis/persons.js';
+import {getOwnValue} from '../../../tables.js';
 import {joinWords} from '../../rendering/segments.js';
-import {getEntry} from '../../tables.js';
 import {replaceEnding, splitFirstWord} from '../inflection.js';
-import {
-  findAspects,
-  looksImperfective,
-  removeReflexive,
-} from './findAspects.js';
+import {findAspects, removeReflexive} from './findAspects.js';
+import {getGenderIndex} from './nominals.js';
 
-const GENDER_COLUMNS = ['masculine', 'feminine', 'neuter', 'plural'];
 const THIRD_PLURAL_COLUMN = 5;
 const IMPERATIVE_COLUMN = 6;
-
-const getGenderIndex = ({number, gender}) =>
-  GENDER_COLUMNS.indexOf(number === 'plural' ? number : gender);
 
 /**
  * Returns {conjugate, inflectNonFinite} for Russian or Ukrainian. Their verbs
@@ -39,12 +32,14 @@ export function createVerbInflector(tables) {
     return joinWords(stem === verb ? form : tables.addReflexive(form), rest);
   }
 
-  const toPresent = (verb, column) =>
-    replaceEnding(verb, tables.present, column);
+  function getForm(verb, rows, column) {
+    const form = replaceEnding(verb, rows, column);
+    return form && tables.applyStress(form);
+  }
+
+  const toPresent = (verb, column) => getForm(verb, tables.present, column);
   const toPast = (text, form) =>
-    inflectVerb(text, verb =>
-      replaceEnding(verb, tables.past, getGenderIndex(form)),
-    );
+    inflectVerb(text, verb => getForm(verb, tables.past, getGenderIndex(form)));
 
   function toImperative(verb, form) {
     if (form.person === 1) return toPresent(verb, getPersonIndex(form));
@@ -57,14 +52,8 @@ export function createVerbInflector(tables) {
   /** Only a perfective has this participle: "закрыт" from "закрыть". */
   function toPassiveParticiple(equivalent, addEnding) {
     const {imperfective, perfective} = getAspects(equivalent);
-    if (imperfective === perfective && looksImperfective(perfective)) {
-      return undefined;
-    }
-    const stem = replaceEnding(
-      removeReflexive(perfective),
-      tables.passiveStems,
-      0,
-    );
+    if (imperfective === perfective) return undefined;
+    const stem = replaceEnding(perfective, tables.passiveStems, 0);
     return stem && addEnding(stem);
   }
 
@@ -88,9 +77,10 @@ export function createVerbInflector(tables) {
   }
 
   function inflectFinite(equivalent, form) {
-    const predicative = getEntry(tables.predicatives, equivalent.text)?.split(
-      ' ',
-    );
+    const predicative = getOwnValue(
+      tables.predicatives,
+      equivalent.text,
+    )?.split(' ');
     if (predicative) {
       return addCopula(
         predicative[getGenderIndex(form)] ?? predicative[0],
@@ -132,7 +122,7 @@ export function createVerbInflector(tables) {
       };
     }
     const negativeWord =
-      form.isNegative && getEntry(tables.negativeWords, text);
+      form.isNegative && getOwnValue(tables.negativeWords, text);
     if (negativeWord) return {finite: addCopula(negativeWord, form)};
     return {
       negationPrefix: form.isNegative ? 'не' : '',
@@ -152,7 +142,11 @@ export function createVerbInflector(tables) {
         equivalent.text
       );
     }
-    const derive = tables.fromThirdPlural[kind];
+    const derive = {
+      gerund: tables.toGerund,
+      negativeGerund: thirdPlural => `не ${tables.toGerund(thirdPlural)}`,
+      presentParticiple: tables.toPresentParticiple,
+    }[kind];
     if (!derive) return chooseAspect(equivalent, {isBounded});
     return inflectVerb(getAspects(equivalent).imperfective, verb => {
       const thirdPlural = toPresent(verb, THIRD_PLURAL_COLUMN);

@@ -3,7 +3,7 @@ const PERFECTIVE_ENDING = /.(ну|[аеиіыя])?т[ьи]$/;
 
 export const removeReflexive = verb => verb.replace(/с[яь]$/, '');
 
-export const looksImperfective = verb => /[ая]т[ьи]$/.test(verb);
+const hasImperfectiveSuffix = verb => /[ая]т[ьи]$/.test(verb);
 
 const isReflexive = verb => removeReflexive(verb) !== verb;
 
@@ -22,8 +22,8 @@ function differsBySuffix(imperfective, perfective) {
   const stem = second.replace(PERFECTIVE_ENDING, '');
   return (
     stem.length > 1 &&
-    looksImperfective(first) &&
-    (!looksImperfective(second) || first.length > second.length) &&
+    hasImperfectiveSuffix(first) &&
+    (!hasImperfectiveSuffix(second) || first.length > second.length) &&
     first.startsWith(stem)
   );
 }

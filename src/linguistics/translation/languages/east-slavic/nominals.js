@@ -1,13 +1,21 @@
+import {mapValues, splitWords} from '../../../tables.js';
 import {replaceEnding} from '../inflection.js';
 
-export const SLAVIC_CASES = [
-  'nominative',
-  'genitive',
-  'dative',
-  'accusative',
-  'instrumental',
-  'prepositional',
-];
+export const SLAVIC_CASES = splitWords(
+  'nominative genitive dative accusative instrumental prepositional',
+);
+
+/** An adjective with these features is an adverb: "строго" (strictly). */
+const ADVERB_AGREEMENT = {
+  case: 'nominative',
+  gender: 'neuter',
+  isImpersonal: true,
+};
+
+const GENDER_COLUMNS = ['masculine', 'feminine', 'neuter', 'plural'];
+
+export const getGenderIndex = ({number, gender}) =>
+  GENDER_COLUMNS.indexOf(number === 'plural' ? number : gender);
 
 /** The locative (в лесу) differs from the prepositional only in some nouns. */
 export const getCaseIndex = caseName =>
@@ -27,19 +35,14 @@ export function getSurfaceCase({case: caseName, number, gender, isAnimate}) {
  * paradigms maps an ending to "masculine | feminine | neuter | plural" forms.
  */
 export function createModifierInflector(paradigms) {
-  const [masculine, feminine, neuter, plural] = [0, 1, 2, 3].map(index =>
-    Object.fromEntries(
-      Object.entries(paradigms).map(([ending, forms]) => {
-        const columns = forms.split(' | ');
-        return [ending, columns[index] ?? columns[0]];
-      }),
+  const rowsByColumn = GENDER_COLUMNS.map((_, index) =>
+    mapValues(
+      paradigms,
+      forms => forms.split(' | ')[index] ?? forms.split(' | ')[0],
     ),
   );
   return (text, agreement) => {
-    const rows =
-      agreement.number === 'plural'
-        ? plural
-        : {masculine, feminine, neuter, plural}[agreement.gender];
+    const rows = rowsByColumn[getGenderIndex(agreement)];
     const caseIndex = getCaseIndex(getSurfaceCase(agreement));
     return text.replace(
       /[^\s-]+/g,
@@ -68,15 +71,16 @@ export function createQuantifierRule(agreementAfterFew) {
 }
 
 /**
- * Returns a function that declines a noun with the adjectives before it, and
- * leaves what follows: "арендная плата", "вид на жительство".
+ * Returns the grammar fields for nouns and adjectives. A noun is declined with
+ * the adjectives before it, but not what follows: "вид на жительство".
  */
-export function createNounPhraseInflector({
+export function createNominalInflector({
   isAdjective,
   toMasculine,
   inflectModifier,
   getNounGender,
   declineNoun,
+  comparativeAdverb,
 }) {
   function splitAtNoun(text) {
     const words = text.split(' ');
@@ -97,12 +101,20 @@ export function createNounPhraseInflector({
     return [...declinedAdjectives, declinedNoun, ...rest].join(' ');
   }
 
+  const toGenitive = text => inflectNoun(text, {case: 'genitive'});
+
   return {
     inflectNoun,
+    inflectModifier,
+    derivations: {
+      lt: text => inflectModifier(text, ADVERB_AGREEMENT),
+      m: text => `${comparativeAdverb} ${text}`,
+      tu: text => `без ${toGenitive(text)}`,
+    },
     getGender: text => getNounGender(splitAtNoun(text)[1]),
     joinCompound: (modifier, head) =>
       /[иыо]й$/.test(modifier)
         ? `${modifier} ${head}`
-        : `${head} ${inflectNoun(modifier, {case: 'genitive', number: 'singular'})}`,
+        : `${head} ${toGenitive(modifier)}`,
   };
 }

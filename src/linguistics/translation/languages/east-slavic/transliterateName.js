@@ -1,37 +1,13 @@
+import {parsePairs} from '../../../tables.js';
+
 // Letters and groups that Estonian spelling lacks mark a foreign name, whose
 // sound cannot be read from its letters.
 const ESTONIAN_NAME = /^[A-ZÕÄÖÜŠŽ][a-zõäöüšž]+$/;
 const FOREIGN_SPELLING = /[cqwxyz]|[gpst]h|ohn|[^aeioul]le$/i;
 
-const SHARED_LETTERS = {
-  a: 'а',
-  b: 'б',
-  d: 'д',
-  e: 'е',
-  f: 'ф',
-  g: 'г',
-  h: 'х',
-  j: 'й',
-  k: 'к',
-  l: 'л',
-  m: 'м',
-  n: 'н',
-  o: 'о',
-  p: 'п',
-  r: 'р',
-  s: 'с',
-  t: 'т',
-  u: 'у',
-  v: 'в',
-  š: 'ш',
-  ž: 'ж',
-  ä: 'я',
-  ü: 'ю',
-  ja: 'я',
-  ju: 'ю',
-  jä: 'я',
-  jü: 'ю',
-};
+const SHARED_LETTERS = parsePairs(`
+  a=а b=б d=д e=е f=ф g=г h=х j=й k=к l=л m=м n=н o=о p=п r=р s=с t=т u=у v=в
+  š=ш ž=ж ä=я ü=ю ja=я ju=ю jä=я jü=ю`);
 
 /**
  * Returns an Estonian name in Cyrillic, so that it can take case endings.

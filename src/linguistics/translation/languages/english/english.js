@@ -1,5 +1,10 @@
-import {createWordSet, getEntry} from '../../tables.js';
-import {parseSlotOrder} from '../inflection.js';
+import {
+  createWordSet,
+  getOwnValue,
+  parsePairs,
+  splitWords,
+} from '../../../tables.js';
+import {replaceEnding} from '../inflection.js';
 import {
   chooseEnglishArticle,
   getEnglishPossessorStyle,
@@ -21,7 +26,7 @@ function getSlotOrder({type, contentVerb}) {
     ? 'indirectObject recipient pronoun object'
     : 'pronoun object indirectObject recipient';
   const predicate = `negation adverb main causee predicate infinitive ${objects} particle rest time`;
-  return parseSlotOrder(
+  return splitWords(
     type === 'question'
       ? `opener questionParticle questionWord finite subject ${predicate} topic`
       : `opener questionParticle questionWord topic subject finite ${predicate}`,
@@ -32,24 +37,27 @@ function getSlotOrder({type, contentVerb}) {
 const ARTICLE_BEFORE_VOWEL =
   /(^| )a (?![Ee]u|one\b|[Uu](?:k|ni[^mn]|s[eu]))(?=[aeiouAEIOU]|hour|hon[eo][sur])/g;
 
-const NO_PREPOSITION = [''];
-const BARE_RECIPIENT = {
-  indirectObject: NO_PREPOSITION,
-  recipient: NO_PREPOSITION,
-};
+const BARE_RECIPIENT = {indirectObject: '', recipient: ''};
 
 // After one negative word, English uses these: "nobody knows anything".
-const LATER_NEGATIVE_WORDS = {
-  never: 'ever',
-  nobody: 'anybody',
-  nothing: 'anything',
-  nowhere: 'anywhere',
-};
+const LATER_NEGATIVE_WORDS = parsePairs(
+  'never=ever nobody=anybody nothing=anything nowhere=anywhere',
+);
 
 /** Estonian builds the superlative from the comparative: "kõige suurem". */
 const toSuperlative = comparative =>
-  getEntry({better: 'best', worse: 'worst', less: 'least'}, comparative) ??
+  getOwnValue({better: 'best', worse: 'worst', less: 'least'}, comparative) ??
   comparative.replace(/^more\b/, 'most').replace(/^(\S+)er$/, '$1est');
+
+/** Only some adjectives take -ly: "strictly", but not "smally". */
+const toAdverb = adjective =>
+  /(ful|ous|ive|al|[cn]t|ate|ere|less|ed|ing)$/.test(adjective)
+    ? `${adjective}ly`
+    : `in a ${adjective} way`;
+
+const ORDINAL_ENDINGS = parsePairs('1=1st 2=2nd 3=3rd 11=11th 12=12th 13=13th');
+const toOrdinal = digits =>
+  replaceEnding(digits, ORDINAL_ENDINGS, 0) ?? `${digits}th`;
 
 export const ENGLISH = {
   lang: 'en',
@@ -66,151 +74,12 @@ export const ENGLISH = {
     see: 'this it',
     need: 'these them',
   },
-  reflexives: {
-    mina: 'myself',
-    sina: 'yourself',
-    tema: 'himself/herself',
-    meie: 'ourselves',
-    teie: 'yourself',
-    nemad: 'themselves',
-  },
-  possessives: {
-    mina: 'my',
-    sina: 'your',
-    tema: 'his/her',
-    meie: 'our',
-    teie: 'your',
-    nemad: 'their',
-    need: 'their',
-    see: 'its',
-    kes: 'whose',
-    mis: 'whose',
-  },
-  // Pronouns whose translation before a noun differs from their gloss.
-  determiners: {ükski: 'any'},
 
-  // The concepts of markConcepts.js, and words that Estonian does not have.
-  words: {
-    afterPeriod: 'in',
-    as: 'as',
-    atClockTime: 'at',
-    atHome: 'at home',
-    atWhatTime: 'at what time',
-    calendarYear: '',
-    dummySubject: 'it',
-    equally: 'as',
-    everyone: 'all',
-    everything: 'everything',
-    genericSubject: 'one',
-    halfHourBefore: 'half an hour before',
-    homeward: 'home',
-    how: 'how',
-    howMany: 'how many',
-    howMuch: 'how much',
-    inOrderTo: 'in order',
-    let: 'let',
-    many: 'many',
-    more: 'more',
-    much: 'much',
-    namedLanguage: '',
-    never: 'never',
-    no: 'no',
-    nobody: 'nobody',
-    nothing: 'nothing',
-    nowhere: 'nowhere',
-    old: 'old',
-    only: 'only',
-    own: 'own',
-    please: 'please',
-    questionParticle: '',
-    soThat: 'that',
-    than: 'than',
-    upTo: 'up to',
-    when: 'when',
-    whether: 'whether',
-    which: 'which',
-    who: 'who',
-    within: 'within',
-    yearsOldSuffix: '-year-old',
-    yet: 'yet',
-  },
-
-  // Relation of chooseRelation.js -> [preposition, case].
-  relations: {
-    predicate: NO_PREPOSITION,
-    indirectObject: ['to'],
-    result: NO_PREPOSITION,
-    about: ['about'],
-    among: ['of'],
-    as: ['as'],
-    atEvent: ['at'],
-    atPerson: ['for'],
-    deadline: ['by'],
-    duration: ['for'],
-    forPeriod: ['for'],
-    fromPerson: ['from'],
-    in: ['in'],
-    inCyclicPeriod: ['in'],
-    inPeriod: ['in'],
-    into: ['to'],
-    language: NO_PREPOSITION,
-    means: ['by'],
-    measured: ['of'],
-    of: ['of'],
-    off: ['from'],
-    on: ['on'],
-    onDate: ['on'],
-    onDay: ['on'],
-    onto: ['to'],
-    ontoSurface: ['on'],
-    outOf: ['from'],
-    per: ['per'],
-    purpose: ['for'],
-    recipient: ['to'],
-    since: ['from'],
-    than: ['than'],
-    until: ['until'],
-    with: ['with'],
-    without: ['without'],
-  },
-  verbRelations: {
-    ...Object.fromEntries(
-      [...DOUBLE_OBJECT_VERBS].map(verb => [verb, BARE_RECIPIENT]),
-    ),
-    answer: {...BARE_RECIPIENT, onto: NO_PREPOSITION},
-    arrive: {into: ['at'], onto: ['at']},
-    ask: {fromPerson: NO_PREPOSITION},
-    contact: {with: NO_PREPOSITION},
-    depend: {outOf: ['on']},
-    listen: {object: ['to']},
-    wait: {object: ['for']},
-  },
-
-  // Construction of findConstruction.js -> its verb.
-  constructionVerbs: {
-    age: 'be',
-    become: 'become',
-    can: 'can',
-    exist: 'be',
-    feel: 'be',
-    have: 'have',
-    knowHow: 'can',
-    like: 'like',
-    may: 'may',
-    must: 'must',
-    necessary: 'must',
-    need: 'need',
-    needNot: 'have to',
-    permitted: 'may',
-    possible: 'can',
-    precipitate: 'fall',
-  },
   // Construction -> the relations of its experiencer (default: subject) and
   // theme (default: object), and a fixed subject word.
   constructionPatterns: {
     age: {theme: 'adverbial'},
     exist: {subject: 'there', theme: 'subject'},
-    precipitate: {theme: 'subject'},
   },
 
   impersonalSubject: {text: 'people', number: 'plural'},
@@ -220,8 +89,22 @@ export const ENGLISH = {
   inflectNonFinite: inflectEnglishNonFinite,
   inflectNoun: inflectEnglishNoun,
   joinCompound: (modifier, head) => `${modifier} ${head}`,
+  formatOrdinal: text => text.replace(/\d+$/, toOrdinal).replace('.-', '-'),
 
   // Optional fields, which getGrammar.js documents.
+  verbRelations: {
+    ...Object.fromEntries(
+      [...DOUBLE_OBJECT_VERBS].map(verb => [verb, BARE_RECIPIENT]),
+    ),
+    answer: {...BARE_RECIPIENT, onto: ''},
+    arrive: {into: 'at', onto: 'at'},
+    ask: {fromPerson: ''},
+    contact: {with: ''},
+    depend: {outOf: 'on'},
+    listen: {object: 'to'},
+    wait: {object: 'for'},
+  },
+  marksOrdinals: true,
   prefersPassive: true,
   omitsCommaBeforeComplement: true,
   postpositions: ['ago'],
@@ -230,6 +113,7 @@ export const ENGLISH = {
   derivations: {
     mine: toPresentParticiple,
     v: toPresentParticiple,
+    lt: toAdverb,
     m: text => `more ${text}`,
     ke: text => `little ${text}`,
     tu: text => `${text}-less`,

@@ -22,6 +22,7 @@ test.each`
   ${'does not repeat a preposition'}                         | ${'Ma olen pärit Ukrainast.'}          | ${'I am originally from Ukraine.'}
   ${'builds a superlative'}                                  | ${'See on kõige parem raamat.'}        | ${'This is the best book.'}
   ${'translates an age adjective'}                           | ${'Mul on 5-aastane laps.'}            | ${'I have a 5-year-old child.'}
+  ${'adds the suffix of an ordinal'}                         | ${'Ta tuli 21. päeval.'}               | ${'He/she came on the 21st day.'}
 `('$rule: $text', async ({text, expected}) => {
   expect(await translateText(text)).toBe(expected);
 });

@@ -1,12 +1,15 @@
 import pluralize from 'pluralize';
-import {isPlural} from '../../parsing/groupPhrases.js';
-import {isAnimate, isName} from '../../parsing/wordClasses.js';
-import {createWordSet} from '../../tables.js';
+import {isCapitalized} from '../../../analysis/letterCase.js';
+import {isTimeUnit} from '../../../analysis/nounClasses.js';
+import {isName} from '../../../analysis/readings.js';
+import {createWordSet, splitWords} from '../../../tables.js';
+import {isPlural} from '../../parsing/phrases.js';
+import {isAnimate} from '../../parsing/wordClasses.js';
 
 // Nouns that take no "a" in everyday use, although pluralize has their plural.
 const MASS_NOUNS = createWordSet(`
   time money water food bread cheese meat milk coffee tea juice wine beer sugar salt
-  soup help work love luck happiness weather air snow ice electricity peace
+  soup porridge help work love luck happiness weather air snow ice electricity peace
   pain fun sleep space permission trouble breakfast lunch dinner`);
 
 // "to school", "at work", "after lunch", "mother said"
@@ -16,16 +19,9 @@ const NOUNS_WITHOUT_THE = createWordSet(
 
 // "per month", "by bus", "a glass of water"
 const RELATIONS_WITHOUT_ARTICLE = ['per', 'means', 'measured'];
-const INDEFINITE_RELATIONS = [
-  'object',
-  'predicate',
-  'result',
-  'as',
-  'without',
-  'with',
-  'adverbial',
-  'forPeriod',
-];
+const INDEFINITE_RELATIONS = splitWords(
+  'object predicate result as without with adverbial forPeriod',
+);
 
 const UNIQUE_MODIFIER =
   /^(most|best|worst|first|last|next|only|same|whole|right|wrong|\w{3,}est)$/;
@@ -39,14 +35,17 @@ export function getEnglishPossessorStyle(possessor) {
   if (isAnimate(head) || isName(head)) return 'determiner';
   const isBare =
     modifiers.length + quantifiers.length === 0 && !possessor.possessor;
-  return isBare && head.pos === 'noun' && !isPlural(possessor)
+  return isBare &&
+    head.pos === 'noun' &&
+    !isPlural(possessor) &&
+    !isTimeUnit(head)
     ? 'attribute'
     : 'complement';
 }
 
 const hasDeterminer = ({modifiers, quantifiers, possessor}) =>
   quantifiers.length > 0 ||
-  modifiers.some(({pos, kind}) => pos === 'pronoun' || kind === 'number') ||
+  modifiers.some(({pos}) => pos === 'pronoun') ||
   (possessor &&
     (possessor.head.pos === 'pronoun' ||
       getEnglishPossessorStyle(possessor) === 'determiner'));
@@ -99,12 +98,15 @@ export function chooseEnglishArticle(phrase, clause) {
     : 'the';
 }
 
+/** pluralize would turn "ATM" and "German" into "ATMS" and "Germen". */
+function toPlural(noun) {
+  if (!isCapitalized(noun)) return pluralize.plural(noun);
+  return /(s|[cs]h|ese)$/i.test(noun) ? noun : `${noun}s`;
+}
+
 /** Pluralizes the head of text: "places of work", "bus stops". */
 export function inflectEnglishNoun(text, {number}) {
   if (number !== 'plural') return text;
   const [head, ...complements] = text.split(' of ');
-  return [
-    head.replace(/\S+$/, noun => pluralize.plural(noun)),
-    ...complements,
-  ].join(' of ');
+  return [head.replace(/\S+$/, toPlural), ...complements].join(' of ');
 }

@@ -1,7 +1,7 @@
 import {getConjugation} from 'english-verbs-helper';
-import {getPersonIndex} from '../../persons.js';
+import {getPersonIndex} from '../../../analysis/persons.js';
+import {getOwnValue} from '../../../tables.js';
 import {joinWords} from '../../rendering/segments.js';
-import {getEntry} from '../../tables.js';
 import {splitFirstWord} from '../inflection.js';
 import {loadVerbData} from './loadVerbData.cjs';
 
@@ -30,10 +30,10 @@ function inflectVerb(text, tense, personIndex = 0) {
 export const toPresentParticiple = text =>
   inflectVerb(text, 'PARTICIPLE_PRESENT');
 const toPastParticiple = text => inflectVerb(text, 'PARTICIPLE_PAST');
-const paraphraseModal = text => getEntry(MODALS, text)?.paraphrase ?? text;
+const paraphraseModal = text => getOwnValue(MODALS, text)?.paraphrase ?? text;
 
 function findModalForm(text, {mood, tense, isPerfect, isNegative, isInverted}) {
-  const modal = getEntry(MODALS, text);
+  const modal = getOwnValue(MODALS, text);
   if (!modal || isPerfect) return undefined;
   if (mood === 'conditional') return modal.conditional;
   // "Do I have to?" and "one does not have to"; "must not" would forbid.

@@ -1,6 +1,6 @@
-import {isAdjective} from '../../parsing/wordClasses.js';
-import {createWordSet} from '../../tables.js';
-import {parseSlotOrder, replaceEnding} from '../inflection.js';
+import {isAdjective} from '../../../analysis/readings.js';
+import {createWordSet, splitWords} from '../../../tables.js';
+import {replaceEnding} from '../inflection.js';
 import {
   conjugateFrenchVerb,
   FRENCH_NEGATION,
@@ -19,7 +19,7 @@ function getSlotOrder({type, verb, phrases}) {
     type === 'question' &&
     hasSlot('questionWord') &&
     verb?.main.equivalent?.text === 'être';
-  return parseSlotOrder(`
+  return splitWords(`
     opener questionParticle questionWord topic
     ${isInverted ? `${finite} subject` : `subject ${finite}`}
     adverb main predicate ${followsFinite ? pronouns : ''}
@@ -71,7 +71,7 @@ const listPostposedModifiers = modifiers =>
   });
 
 const ELISION =
-  /(^| )(j|n|m|t|s|d|l|qu)e (?=[aeiouyàâéèêîôœ]|h(ab|eu|is|iv|om|ô|ui|um))/gi;
+  /(^| )(j|n|m|t|s|d|l|qu)e (?=[aeiouyàâéèêîôœ]|h(ab|eu|is|iv|om|ô|uil|um))/gi;
 
 export const FRENCH = {
   lang: 'fr',
@@ -87,120 +87,7 @@ export const FRENCH = {
     need: 'ceux-ci ceux-ci ceux-ci ceux-ci',
     mis: 'quoi que quoi quoi',
   },
-  possessives: {
-    mina: 'mon',
-    sina: 'ton',
-    tema: 'son',
-    meie: 'notre',
-    teie: 'votre',
-    nemad: 'leur',
-    need: 'leur',
-    see: 'son',
-  },
-  determiners: {mis: 'quel'},
-  words: {
-    afterPeriod: 'dans',
-    as: 'que',
-    atClockTime: 'à',
-    atHome: 'à la maison',
-    atWhatTime: 'à quelle heure',
-    calendarYear: '',
-    dummySubject: 'il',
-    equally: 'aussi',
-    everyone: 'tous',
-    everything: 'tout',
-    genericSubject: 'on',
-    halfHourBefore: 'une demi-heure avant',
-    homeward: 'à la maison',
-    how: 'combien',
-    howMany: 'combien de',
-    howMuch: 'combien',
-    inOrderTo: 'pour',
-    let: 'que',
-    many: 'beaucoup de',
-    more: 'encore',
-    much: 'beaucoup de',
-    namedLanguage: '',
-    never: 'jamais',
-    no: 'non',
-    nobody: 'personne',
-    nothing: 'rien',
-    nowhere: 'nulle part',
-    old: '',
-    only: 'seulement',
-    own: 'propre',
-    please: "s'il vous plaît",
-    questionParticle: 'est-ce que',
-    soThat: 'que',
-    than: 'que',
-    upTo: "jusqu'à",
-    when: 'quand',
-    whether: 'si',
-    which: 'qui',
-    who: 'qui',
-    within: 'dans un délai de',
-    yearsOldSuffix: ' ans',
-    yet: 'encore',
-  },
-  relations: {
-    predicate: [''],
-    adverbial: [''],
-    result: [''],
-    about: ['de'],
-    among: ['de'],
-    as: ['comme'],
-    atEvent: ['à'],
-    atPerson: ['chez'],
-    deadline: ['pour'],
-    duration: ['pendant'],
-    forPeriod: ['pour'],
-    fromPerson: ['de'],
-    in: ['dans'],
-    inCyclicPeriod: ['pendant'],
-    inPeriod: ['en'],
-    into: ['à'],
-    language: [''],
-    means: ['par'],
-    measured: ['de'],
-    of: ['de'],
-    off: ['de'],
-    on: ['sur'],
-    onDate: ['le'],
-    onDay: [''],
-    onto: ['à'],
-    ontoSurface: ['sur'],
-    outOf: ['de'],
-    per: ['par'],
-    purpose: ['pour'],
-    recipient: ['à'],
-    since: ['de'],
-    than: ['que'],
-    until: ["jusqu'à"],
-    with: ['avec'],
-    without: ['sans'],
-  },
-  constructionVerbs: {
-    age: 'avoir',
-    become: 'devenir',
-    can: 'pouvoir',
-    exist: 'y avoir',
-    feel: 'avoir',
-    have: 'avoir',
-    knowHow: 'savoir',
-    like: 'aimer',
-    may: 'avoir le droit de',
-    must: 'devoir',
-    necessary: 'devoir',
-    need: 'avoir besoin de',
-    needNot: 'avoir besoin de',
-    permitted: 'avoir le droit de',
-    possible: 'pouvoir',
-    precipitate: 'tomber',
-  },
-  constructionPatterns: {
-    exist: {subject: 'il'},
-    precipitate: {theme: 'subject'},
-  },
+  constructionPatterns: {exist: {subject: 'il'}},
   impersonalSubject: {text: 'on'},
   negation: FRENCH_NEGATION,
   getSlotOrder,
@@ -209,8 +96,12 @@ export const FRENCH = {
   inflectNoun: inflectNumber,
   inflectModifier: inflectNumber,
   joinCompound: (modifier, head) => `${head} de ${modifier}`,
+  formatOrdinal: digits => (digits === '1' ? '1er' : `${digits}e`),
+  toSuperlative: comparative =>
+    comparative.replace(/^(plus |meilleur)/, 'le $1'),
   derivations: {m: text => `plus ${text}`, tu: text => `sans ${text}`},
   omitsCommaBeforeComplement: true,
   listPostposedModifiers,
-  applySoundChanges: text => text.replace(ELISION, "$1$2'"),
+  applySoundChanges: text =>
+    text.replace(ELISION, "$1$2'").replace(/\bsi il/g, "s'il"),
 };

@@ -17,6 +17,7 @@ test.each`
   ${'puts an adjective behind its noun'}         | ${'Mul on kaks musta koera.'} | ${"J'ai deux chiens noirs."}
   ${'tells "need not" from "must not"'}          | ${'Sa ei pea tulema.'}        | ${"Tu n'as pas besoin de venir."}
   ${'expresses existence'}                       | ${'Siin on kolm raamatut.'}   | ${'Ici il y a trois livres.'}
+  ${'builds a superlative'}                      | ${'See on kõige parem.'}      | ${'Cela est le meilleur.'}
 `('$rule: $text', async ({text, expected}) => {
   expect(await translateText(text, 'fr')).toBe(expected);
 });

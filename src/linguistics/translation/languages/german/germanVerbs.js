@@ -1,6 +1,6 @@
-import {getPersonIndex} from '../../persons.js';
+import {getPersonIndex} from '../../../analysis/persons.js';
+import {createWordSet, getOwnValue} from '../../../tables.js';
 import {joinWords} from '../../rendering/segments.js';
-import {createWordSet, getEntry} from '../../tables.js';
 
 // Verb -> six persons, the past, the participle and the subjunctive.
 const IRREGULAR_VERBS = {
@@ -15,11 +15,13 @@ const IRREGULAR_VERBS = {
   wissen: 'weiß weißt weiß wissen wisst wissen wusste gewusst wüsste',
   halten: 'halte hältst hält halten haltet halten hielt gehalten hielte',
   gelten: 'gelte giltst gilt gelten geltet gelten galt gegolten gälte',
+  braten: 'brate brätst brät braten bratet braten briet gebraten briete',
   tun: 'tue tust tut tun tut tun tat getan täte',
 };
 
 // Verb -> the stem after "du" and "er", the past and the participle.
 const STRONG_VERBS = {
+  backen: 'back backte gebacken',
   beginnen: 'beginn begann begonnen',
   bieten: 'biet bot geboten',
   bitten: 'bitt bat gebeten',
@@ -34,6 +36,7 @@ const STRONG_VERBS = {
   fliegen: 'flieg flog geflogen',
   geben: 'gib gab gegeben',
   gehen: 'geh ging gegangen',
+  gießen: 'gieß goss gegossen',
   heißen: 'heiß hieß geheißen',
   helfen: 'hilf half geholfen',
   kennen: 'kenn kannte gekannt',
@@ -44,13 +47,18 @@ const STRONG_VERBS = {
   liegen: 'lieg lag gelegen',
   lügen: 'lüg log gelogen',
   nehmen: 'nimm nahm genommen',
+  reißen: 'reiß riss gerissen',
+  reiten: 'reit ritt geritten',
+  rennen: 'renn rannte gerannt',
   rufen: 'ruf rief gerufen',
   scheiden: 'scheid schied geschieden',
   schlafen: 'schläf schlief geschlafen',
   schlagen: 'schläg schlug geschlagen',
   schließen: 'schließ schloss geschlossen',
+  schmelzen: 'schmilz schmolz geschmolzen',
   schneiden: 'schneid schnitt geschnitten',
   schreiben: 'schreib schrieb geschrieben',
+  schreien: 'schrei schrie geschrien',
   schwimmen: 'schwimm schwamm geschwommen',
   sehen: 'sieh sah gesehen',
   singen: 'sing sang gesungen',
@@ -71,14 +79,14 @@ const STRONG_VERBS = {
 };
 
 const VERBS_WITH_SEIN = createWordSet(
-  'sein werden bleiben gehen kommen fahren fliegen laufen fallen steigen sterben',
+  'sein werden bleiben gehen kommen fahren fliegen laufen fallen steigen sterben rennen springen aufstehen aufwachen',
 );
 
 const REFLEXIVE_PRONOUNS = ['mich', 'dich', 'sich', 'uns', 'sich', 'sich'];
 
 // A separable particle, an inseparable prefix and the root.
 const VERB_PARTS =
-  /^(ab|an(?!twort|geln)|auf|aus|ein|kennen(?=.)|mit|nach|statt|teil|um|vor|weg|weh|zurück|zu)?(be(?=.{5})|ent|er(?=.{5})|ver|unter|über)?(.+n)$/;
+  /^(ab|an(?!twort|geln)|auf|aus|ein|fern|kennen(?=.)|mit|nach|statt|teil|um|vor|weg|weh|zurück|zu)?(be(?=.{5})|ent|er(?=.{5})|ver|unter|über)?(.+n)$/;
 
 export const GERMAN_NEGATION = {negation: 'nicht'};
 
@@ -91,19 +99,19 @@ function addEnding(stem, ending) {
 }
 
 function getRootForms(root) {
-  const irregular = getEntry(IRREGULAR_VERBS, root)?.split(' ');
+  const irregular = getOwnValue(IRREGULAR_VERBS, root)?.split(' ');
   if (irregular) {
     const [past, participle, subjunctive] = irregular.slice(6);
     return {present: irregular.slice(0, 6), past, participle, subjunctive};
   }
   const stem = root.replace(/e?n$/, '');
   const weakParticiple =
-    (root.endsWith('ieren') ? '' : 'ge') + addEnding(stem, 't');
+    (/[aeiou].*ieren$/.test(root) ? '' : 'ge') + addEnding(stem, 't');
   const [
     changedStem = stem,
     past = addEnding(stem, 'te'),
     participle = weakParticiple,
-  ] = getEntry(STRONG_VERBS, root)?.split(' ') ?? [];
+  ] = getOwnValue(STRONG_VERBS, root)?.split(' ') ?? [];
   const present = [
     `${stem}e`,
     addEnding(changedStem, 'st'),
@@ -119,7 +127,7 @@ function getRootForms(root) {
 function parseVerb(text) {
   const words = text.split(' ');
   const verb = words.pop();
-  const match = getEntry(STRONG_VERBS, verb)
+  const match = getOwnValue(STRONG_VERBS, verb)
     ? [verb, '', '', verb]
     : VERB_PARTS.exec(verb);
   if (!match || /^\p{Lu}/u.test(verb)) return null;
@@ -150,7 +158,7 @@ function addPastEnding(past, personIndex) {
   ][personIndex];
 }
 
-function inflectSimpleTense({prefix, present, past, subjunctive}, form) {
+function inflectSimpleTense({prefix, root, present, past, subjunctive}, form) {
   // "teie" is translated as the polite "Sie", which takes the form of "they".
   const personIndex = getPersonIndex(
     form.number === 'plural' && form.person === 2 ? {...form, person: 3} : form,
@@ -161,8 +169,9 @@ function inflectSimpleTense({prefix, present, past, subjunctive}, form) {
   if (form.tense === 'past') return prefix + addPastEnding(past, personIndex);
   if (form.mood !== 'imperative') return prefix + present[personIndex];
   if (form.number === 'plural') {
-    return `${prefix}${present[personIndex]} ${form.person === 1 ? 'wir' : 'Sie'}`;
+    return `${prefix}${root === 'sein' ? 'seien' : root} ${form.person === 1 ? 'wir' : 'Sie'}`;
   }
+  if (root === 'sein') return 'sei';
   // A change from e to i is kept: "gib", but "fahre".
   return (
     prefix +
@@ -179,7 +188,8 @@ function splitAuxiliary(text, form) {
     inflectSimpleTense(parseVerb(auxiliary), form);
   if (form.isPassive || form.isPerfect) {
     const auxiliary =
-      form.isPassive || VERBS_WITH_SEIN.has(verb.prefix + verb.root)
+      form.isPassive ||
+      [text, verb.prefix + verb.root].some(key => VERBS_WITH_SEIN.has(key))
         ? 'sein'
         : 'haben';
     return {

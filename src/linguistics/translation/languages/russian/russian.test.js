@@ -32,6 +32,8 @@ test.each`
   ${'tells a location from a destination'}                  | ${'Kass läks laua alla.'}       | ${'Кошка пошла под стол.'}
   ${'puts "ли" behind the verb'}                            | ${'Ma ei tea, kas sa töötad.'}  | ${'Я не знаю, работаешь ли ты.'}
   ${'transliterates and declines a name'}                   | ${'Ma helistan Olenale.'}       | ${'Я звоню Олене.'}
+  ${'uses "на" with a week'}                                | ${'Sel nädalal ma töötan.'}     | ${'На этой неделе я работаю.'}
+  ${'agrees the verb with a noun that has no singular'}     | ${'Raha tuli.'}                 | ${'Деньги пришли.'}
 `('$rule: $text', async ({text, expected}) => {
   expect(await translateText(text, 'ru')).toBe(expected);
 });

@@ -1,9 +1,10 @@
 import RussianNouns from 'russian-nouns-js';
-import {createWordSet} from '../../tables.js';
+import {createWordSet, getOwnValue} from '../../../tables.js';
 import {
   createModifierInflector,
-  createNounPhraseInflector,
+  createNominalInflector,
 } from '../east-slavic/nominals.js';
+import {createClassRows} from '../inflection.js';
 
 const inflectAdjective = createModifierInflector({
   ый: 'ый ого ому ый ым ом | ая ой ой ую ой ой | ое ого ому ое ым ом | ые ых ым ые ыми ых',
@@ -25,13 +26,12 @@ const inflectAdjective = createModifierInflector({
     'весь всего всему весь всем всём | вся всей всей всю всей всей | всё всего всему всё всем всём | все всех всем все всеми всех',
   '^один':
     'один одного одному один одним одном | одна одной одной одну одной одной | одно одного одному одно одним одном | одни одних одним одни одними одних',
+  тий: 'тий тьего тьему тий тьим тьем | тья тьей тьей тью тьей тьей | тье тьего тьему тье тьим тьем | тьи тьих тьим тьи тьими тьих',
   '^чей': 'чей | чья | чьё | чьи',
   '^два': 'два двух двум два двумя двух | две двух двум две двумя двух',
   '^три': 'три трёх трём три тремя трёх',
   '^четыре': 'четыре четырёх четырём четыре четырьмя четырёх',
-  '^пять': 'пять пяти пяти пять пятью пяти',
-  '^десять': 'десять десяти десяти десять десятью десяти',
-  дцать: 'дцать дцати дцати дцать дцатью дцати',
+  ...createClassRows('^пят ^шест ^сем ^девят ^десят дцат', 'ь', 'ь и и ь ью и'),
 });
 
 /** Applies the spelling rules of endings after г, к, х, ж, ч, ш and щ. */
@@ -42,7 +42,7 @@ const respellEndings = text =>
     .replace(/([гхжчшщ])юю/g, '$1ую')
     .replace(/([гх])е(го|му|[ейм])$/, '$1о$2');
 
-export function inflectRussianModifier(text, agreement) {
+function inflectRussianModifier(text, agreement) {
   const form = respellEndings(inflectAdjective(text, agreement));
   // "Это хорошо", "Мне холодно": with no noun to describe, it is an adverb.
   const isAdverb = agreement.isImpersonal;
@@ -50,23 +50,34 @@ export function inflectRussianModifier(text, agreement) {
 }
 
 const INDECLINABLE_NOUNS = createWordSet(
-  'евро кафе кино кофе меню метро пальто радио такси фото видео пианино интервью',
+  'евро кафе кино кофе меню метро пальто радио такси фото видео пианино интервью пюре шоссе спа какао мюсли',
 );
-const PLURAL_NOUN = /[ыи]$/;
+const PLURAL_NOUN = /^[а-я].*([ыи]|ые)$/;
 const MASCULINE_NOUN =
-  /^(папа|дядя|дедушка|мужчина|юноша|коллега|кофе|кто|никто|кто-то|гость|дождь|путь|конь|огонь|рубль|корабль|контроль|пароль|король|руль|ноль|стиль|июнь|июль|апрель|картофель|спектакль)$|(тель|арь|брь|[^тчлсп]ень|биль|враль|валь)$/;
+  /^(папа|дядя|дедушка|мужчина|юноша|коллега|кофе|кто|никто|кто-то|гость|дождь|путь|конь|огонь|рубль|корабль|контроль|пароль|король|руль|ноль|стиль|июнь|июль|апрель|картофель|спектакль|ансамбль|коктейль|алкоголь|шампунь|медведь|гусь|лось|лосось|зять)$|(тель|арь|брь|[^тчлсп]ень|биль|враль|валь)$/;
 const NEUTER_NOUN = /([оеё]|^время|^имя)$/;
 
 /** The ending shows the gender, except for the masculine nouns listed above. */
 function getNounGender(noun) {
   if (MASCULINE_NOUN.test(noun)) return 'masculine';
-  if (NEUTER_NOUN.test(noun) || INDECLINABLE_NOUNS.has(noun)) return 'neuter';
-  if (PLURAL_NOUN.test(noun) && /^[а-я]/.test(noun)) return 'plural';
+  if (INDECLINABLE_NOUNS.has(noun)) return 'neuter';
+  if (PLURAL_NOUN.test(noun)) return 'plural';
+  if (NEUTER_NOUN.test(noun)) return 'neuter';
   return /[аяь]$/.test(noun) ? 'feminine' : 'masculine';
 }
 
 // Abbreviations, foreign words, and names such as Мари and Тарту.
-const UNINFLECTED_WORD = /[^а-яё]$|^[А-Я].*[еиоуыэю]$|[ую]$|ые$/;
+const UNINFLECTED_WORD = /[^а-яё]$|^[А-Я].*[еиоуыэю]$|[ую]$|аа$|^огонь$/;
+
+// Forms that russian-nouns-js gets wrong, and "лет", which counts years.
+const CORRECTED_FORMS = {
+  годов: 'лет',
+  днов: 'дней',
+  любови: 'любви',
+  овощов: 'овощей',
+  свиний: 'свиней',
+  туфль: 'туфель',
+};
 
 // Built on first use, to keep it out of the app's launch.
 let engine;
@@ -74,6 +85,14 @@ let engine;
 function declineNoun(noun, {case: caseName, number, gender, isAnimate}) {
   if (INDECLINABLE_NOUNS.has(noun) || UNINFLECTED_WORD.test(noun)) {
     return undefined;
+  }
+  // "наличные" (cash) is declined as an adjective.
+  if (noun.endsWith('ые')) {
+    return inflectAdjective(noun.replace(/е$/, 'й'), {
+      case: caseName,
+      number: 'plural',
+      isAnimate,
+    });
   }
   engine ??= new RussianNouns.Engine();
   const lemma = RussianNouns.createLemma({
@@ -89,15 +108,15 @@ function declineNoun(noun, {case: caseName, number, gender, isAnimate}) {
     RussianNouns.Case[caseName.toUpperCase()],
     plural,
   );
-  // Years are counted with another word: "пять лет".
-  return form === 'годов' ? 'лет' : form;
+  return getOwnValue(CORRECTED_FORMS, form) ?? form;
 }
 
-export const RUSSIAN_NOUNS = createNounPhraseInflector({
+export const RUSSIAN_NOMINALS = createNominalInflector({
   isAdjective: word => /..(ый|[кнчшщ]ий|ой|ая|яя|ое|ее|ые|кие)$/.test(word),
   toMasculine: adjective =>
     adjective.replace(/(яя|ее|ие)$/, 'ий').replace(/(ая|ое|ые)$/, 'ый'),
   inflectModifier: inflectRussianModifier,
   getNounGender,
   declineNoun,
+  comparativeAdverb: 'более',
 });

@@ -1,25 +1,18 @@
-import {getEntry} from '../../tables.js';
-import {SLAVIC_CONSTRUCTION_PATTERNS} from '../east-slavic/constructionPatterns.js';
-import {createQuantifierRule, SLAVIC_CASES} from '../east-slavic/nominals.js';
+import {getOwnValue} from '../../../tables.js';
+import {EAST_SLAVIC} from '../east-slavic/eastSlavic.js';
+import {createQuantifierRule} from '../east-slavic/nominals.js';
 import {transliterateName} from '../east-slavic/transliterateName.js';
-import {createPrepositionRule, parseSlotOrder} from '../inflection.js';
-import {
-  inflectUkrainianModifier,
-  UKRAINIAN_NOUNS,
-} from './ukrainianNominals.js';
+import {createPrepositionRule} from '../inflection.js';
+import {UKRAINIAN_NOMINALS} from './ukrainianNominals.js';
 import {UKRAINIAN_VERBS} from './ukrainianVerbs.js';
-
-const SLOT_ORDER = parseSlotOrder(`
-  opener questionParticle questionWord topic subject time adverb negationPrefix
-  finite main causee predicate infinitive pronoun indirectObject recipient object particle rest`);
 
 const PRONOUNS_AFTER_PREPOSITION = {'його/її': 'нього/неї', їх: 'них'};
 
 const NAME_LETTERS = {i: 'і', õ: 'и', ö: 'е', je: 'є', '^ä': 'е'};
 
 export const UKRAINIAN = {
+  ...EAST_SLAVIC,
   lang: 'uk',
-  pronounCases: SLAVIC_CASES,
   pronouns: {
     mina: 'я мене мені мене мною мені',
     sina: 'ти тебе тобі тебе тобою тобі',
@@ -39,154 +32,31 @@ export const UKRAINIAN = {
     everyone: 'усі усіх усім усіх усіма усіх',
     everything: 'усе усього усьому усе усім усьому',
   },
-  possessives: {
-    mina: 'мій',
-    sina: 'твій',
-    tema: 'його/її',
-    meie: 'наш',
-    teie: 'ваш',
-    nemad: 'їхній',
-    need: 'їхній',
-    see: 'його',
-    oma: 'свій',
-    kes: 'чий',
-  },
-  determiners: {see: 'цей', need: 'цей', kõik: 'весь', mis: 'який'},
-  words: {
-    afterPeriod: 'через',
-    as: 'як',
-    atClockTime: 'о',
-    atHome: 'удома',
-    atWhatTime: 'о котрій',
-    calendarYear: 'рік',
-    dummySubject: '',
-    equally: 'так само',
-    everyone: 'усі',
-    everything: 'усе',
-    genericSubject: '',
-    halfHourBefore: 'за пів години до',
-    homeward: 'додому',
-    how: 'наскільки',
-    howMany: 'скільки',
-    howMuch: 'скільки',
-    inOrderTo: 'щоб',
-    let: 'нехай',
-    many: 'багато',
-    more: 'ще',
-    much: 'багато',
-    namedLanguage: 'мова',
-    never: 'ніколи',
-    no: 'ні',
-    nobody: 'ніхто',
-    nothing: 'ніщо',
-    nowhere: 'ніде',
-    old: '',
-    only: 'лише',
-    own: 'власний',
-    please: 'будь ласка',
-    questionParticle: 'чи',
-    soThat: 'щоб',
-    than: 'ніж',
-    upTo: 'до',
-    when: 'коли',
-    whether: 'чи',
-    which: 'який',
-    who: 'який',
-    within: 'протягом',
-    yearsOldSuffix: '-річний',
-    yet: 'ще',
-  },
-  relations: {
-    result: ['', 'instrumental'],
-    about: ['про', 'accusative'],
-    among: ['з', 'genitive'],
-    as: ['як', 'nominative'],
-    atEvent: ['на', 'prepositional'],
-    atPerson: ['у', 'genitive'],
-    deadline: ['до', 'genitive'],
-    duration: ['', 'accusative'],
-    forPeriod: ['на', 'accusative'],
-    fromPerson: ['від', 'genitive'],
-    in: ['у', 'prepositional'],
-    inCyclicPeriod: ['у', 'accusative'],
-    inPeriod: ['у', 'prepositional'],
-    into: ['у', 'accusative'],
-    language: ['', 'instrumental'],
-    means: ['', 'instrumental'],
-    measured: ['', 'genitive'],
-    of: ['', 'genitive'],
-    off: ['з', 'genitive'],
-    on: ['на', 'prepositional'],
-    onDate: ['', 'genitive'],
-    onDay: ['у', 'accusative'],
-    onto: ['на', 'accusative'],
-    ontoSurface: ['на', 'accusative'],
-    outOf: ['з', 'genitive'],
-    per: ['на', 'accusative'],
-    purpose: ['для', 'genitive'],
-    recipient: ['', 'dative'],
-    since: ['з', 'genitive'],
-    than: ['ніж', 'nominative'],
-    until: ['до', 'genitive'],
-    with: ['з', 'instrumental'],
-    without: ['без', 'genitive'],
-  },
   verbRelations: {
-    допомагати: {object: ['', 'dative']},
-    дякувати: {object: ['', 'dative']},
-    питати: {fromPerson: ['у', 'genitive']},
+    допомагати: {object: '+dat'},
+    дякувати: {object: '+dat'},
+    питати: {fromPerson: 'у+gen'},
   },
-  constructionVerbs: {
-    age: 'бути',
-    become: 'стати',
-    can: 'могти',
-    exist: 'бути',
-    feel: 'бути',
-    have: 'бути',
-    knowHow: 'уміти',
-    like: 'подобатися',
-    may: 'мати право',
-    must: 'повинен',
-    necessary: 'потрібен',
-    need: 'потрібен',
-    needNot: 'зобовʼязаний',
-    permitted: 'можна',
-    possible: 'можна',
-    precipitate: 'іти',
-  },
-  constructionPatterns: SLAVIC_CONSTRUCTION_PATTERNS,
-  impersonalSubject: {number: 'plural'},
-  negation: {negationPrefix: 'не'},
-  getSlotOrder: () => SLOT_ORDER,
   ...UKRAINIAN_VERBS,
-  ...UKRAINIAN_NOUNS,
-  inflectModifier: inflectUkrainianModifier,
-  derivations: {m: text => `більш ${text}`, tu: text => `без: ${text}`},
-  getPrepositionCase: createPrepositionRule(
-    {
-      за: 'instrumental accusative',
-      завдяки: 'dative',
-      між: 'instrumental',
-      на: 'prepositional accusative',
-      над: 'instrumental',
-      о: 'accusative',
-      об: 'accusative',
-      перед: 'instrumental',
-      під: 'instrumental accusative',
-      по: 'prepositional',
-      'поруч із': 'instrumental',
-      про: 'accusative',
-      'разом із': 'instrumental',
-      тому: 'accusative',
-      у: 'prepositional accusative',
-      через: 'accusative',
-    },
-    'genitive',
-  ),
+  ...UKRAINIAN_NOMINALS,
+  toSuperlative: comparative =>
+    comparative.replace(/^(більш |\S+[шщ]ий$)/, 'най$1'),
+  getPrepositionCase: createPrepositionRule('genitive', {
+    accusative: 'о, об, про, тому, через',
+    dative: 'завдяки',
+    instrumental: 'між, над, перед, поруч із, разом із, у звʼязку з',
+    'instrumental accusative': 'за, під',
+    prepositional: 'по',
+    'prepositional accusative': 'на, у',
+  }),
   postpositions: ['тому'],
   applyQuantifier: createQuantifierRule({number: 'plural'}),
   adaptPronounToPreposition: text =>
-    getEntry(PRONOUNS_AFTER_PREPOSITION, text) ?? text,
+    getOwnValue(PRONOUNS_AFTER_PREPOSITION, text) ?? text,
   spellName: name => transliterateName(name, NAME_LETTERS),
-  applySoundChanges: text => text.replace(/(^| )у (?=[аеєіїоуюя])/gi, '$1в '),
+  applySoundChanges: text =>
+    text
+      .replace(/(^| )у (?=[аеєіїоуюя])/gi, '$1в ')
+      .replace(/(^| )з (?=мною|[зсш][^аеєиіїоуюя])/g, '$1зі ')
+      .replace(/([аиіо]) би( |$)/g, '$1 б$2'),
 };

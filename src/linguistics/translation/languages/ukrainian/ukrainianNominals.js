@@ -1,12 +1,16 @@
-import {createWordSet} from '../../tables.js';
+import {createWordSet} from '../../../tables.js';
 import {
   createModifierInflector,
-  createNounPhraseInflector,
+  createNominalInflector,
   getCaseIndex,
   getSurfaceCase,
   SLAVIC_CASES,
 } from '../east-slavic/nominals.js';
-import {replaceEnding} from '../inflection.js';
+import {
+  createClassRows,
+  createUnpredictableRows,
+  replaceEnding,
+} from '../inflection.js';
 
 const inflectAdjective = createModifierInflector({
   ий: 'ий ого ому ий им ому | а ої ій у ою ій | е ого ому е им ому | і их им і ими их',
@@ -29,7 +33,7 @@ const inflectAdjective = createModifierInflector({
   '^три': 'три трьох трьом три трьома трьох',
 });
 
-export function inflectUkrainianModifier(text, agreement) {
+function inflectUkrainianModifier(text, agreement) {
   // "Це цікаво", "Мені холодно": with no noun to describe, it is an adverb.
   const isAdverb = agreement.isImpersonal && agreement.case === 'nominative';
   return isAdverb
@@ -38,19 +42,20 @@ export function inflectUkrainianModifier(text, agreement) {
 }
 
 // Ending -> six cases in the singular, then in the plural. The masculine
-// genitive is that of things (-у); declineNoun changes it for people.
+// genitive is that of things (-у); declineNoun changes it to -а.
 const NOUN_ENDINGS = {
   а: 'а и і у ою і и - ам и ами ах',
-  ка: 'ка ки ці ку кою ці ки ? кам ки ками ках',
+  ка: 'ка ки ці ку кою ці ки ок кам ки ками ках',
+  ...createClassRows(
+    'а е и і у й ь',
+    'ка',
+    'ка ки ці ку кою ці ки к кам ки ками ках',
+  ),
   га: 'га ги зі гу гою зі ги г гам ги гами гах',
   ха: 'ха хи сі ху хою сі хи х хам хи хами хах',
-  жа: 'жа жі жі жу жею жі жі ж жам жі жами жах',
-  ча: 'ча чі чі чу чею чі чі ч чам чі чами чах',
-  ша: 'ша ші ші шу шею ші ші ш шам ші шами шах',
-  ща: 'ща щі щі щу щею щі щі щ щам щі щами щах',
+  ...createClassRows('ж ч ш щ', 'а', 'а і і у ею і і - ам і ами ах'),
   я: 'я і і ю ею і і ь ям і ями ях',
-  ія: 'ія ії ії ію ією ії ії ій іям ії іями іях',
-  ʼя: '?',
+  ...createClassRows('і е и', 'я', 'я ї ї ю єю ї ї й ям ї ями ях'),
   ння: 'ння ння нню ння нням нні ння нь нням ння ннями ннях',
   ття: 'ття ття ттю ття ттям тті ття ть ттям ття ттями ттях',
   о: 'о а у о ом і а ? ам а ами ах',
@@ -61,8 +66,13 @@ const NOUN_ENDINGS = {
   ень: 'ень ня ню ень нем ні ні нів ням ні нями нях',
   тель: 'тель теля телю тель телем телі телі телів телям телі телями телях',
   яць: 'яць яця яцю яць яцем яці яці яців яцям яці яцями яцях',
-  ок: 'ок ка ку ок ком ку ки ків кам ки ками ках',
-  ик: 'ик ика ику ик иком ику ики иків икам ики иками иках',
+  ок: 'ок ку ку ок ком ку ки ків кам ки ками ках',
+  ...createClassRows(
+    'ак як ик ук нк рк яг ловік ^урок ^крок',
+    '',
+    '- у у - ом у и ів ам и ами ах',
+  ),
+  лець: 'лець льця льцю лець льцем льці льці льців льцям льці льцями льцях',
   // Frequent nouns whose stem changes.
   '^дитина':
     'дитина дитини дитині дитину дитиною дитині діти дітей дітям дітей дітьми дітях',
@@ -84,28 +94,24 @@ const NOUN_ENDINGS = {
     'стіл стола столу стіл столом столі столи столів столам столи столами столах',
   '^тиждень':
     'тиждень тижня тижню тиждень тижнем тижні тижні тижнів тижням тижні тижнями тижнях',
-  рок: 'рок року року рок роком році роки років рокам роки роками роках',
+  ...createUnpredictableRows(`
+    ʼя ’я аа ао стя сся ччя стаття повітря кошеня ^гість ^кров ^любов ^сон вітер
+    четвер цукор майстер янин ндар одар укар ухар`),
 };
 
 // A hard consonant after a vowel other than і, which would alternate.
-const HARD_STEM = /[аеиоуяю][^аеиіоуяю]*[бвдзлмнпрстф]$/;
-const HARD_STEM_ENDINGS = [
-  '',
-  'у',
-  'у',
-  '',
-  'ом',
-  'і',
-  'и',
-  'ів',
-  'ам',
-  'и',
-  'ами',
-  'ах',
-];
+const HARD_STEM = /([аеєиоуяю][^аеиіоуяю]*|ін)[бвдзлмнпрстф]$/;
+const HARD_STEM_ENDINGS = '- у у - ом і и ів ам и ами ах';
+
+// Concrete things take the genitive in -а, as people do.
+const GENITIVE_IN_A =
+  /([иаяу]к|ловік|бус|фон|метр|грам|ютер|візор|паспорт|документ|цент|лист|зуб|квиток|садок|замок|шматок|відсоток|подарунок|понеділок|вівторок)$/;
+
+// A genitive plural with no ending may need a vowel here: "сестра", "сестер".
+const FINAL_CLUSTER = /[^аеєиіїоуюя][вклнрц]ь?$/;
 
 const INDECLINABLE_NOUNS = createWordSet(
-  'євро кіно метро радіо фото відео піаніно таксі',
+  'євро кіно метро радіо фото відео піаніно таксі спа',
 );
 const MASCULINE_NOUN = /^(батько|тато|дядько|хто|ніхто|хтось|гість)$/;
 const FEMININE_NOUN =
@@ -126,17 +132,22 @@ function declineNoun(noun, agreement) {
   const caseName = getSurfaceCase(agreement);
   const isPlural = agreement.number === 'plural';
   const column = getCaseIndex(caseName) + (isPlural ? SLAVIC_CASES.length : 0);
-  const form = replaceEnding(noun, NOUN_ENDINGS, column);
-  if (form || !HARD_STEM.test(noun)) return form;
-  const isPersonGenitive =
-    agreement.isAnimate && caseName === 'genitive' && !isPlural;
-  return noun + (isPersonGenitive ? 'а' : HARD_STEM_ENDINGS[column]);
+  const rows = HARD_STEM.test(noun)
+    ? {...createClassRows(noun.at(-1), '', HARD_STEM_ENDINGS), ...NOUN_ENDINGS}
+    : NOUN_ENDINGS;
+  const form = replaceEnding(noun, rows, column);
+  if (!form || caseName !== 'genitive') return form;
+  if (isPlural) return FINAL_CLUSTER.test(form) ? undefined : form;
+  return agreement.isAnimate || GENITIVE_IN_A.test(noun)
+    ? form.replace(/у$/, 'а')
+    : form;
 }
 
-export const UKRAINIAN_NOUNS = createNounPhraseInflector({
+export const UKRAINIAN_NOMINALS = createNominalInflector({
   isAdjective: word => /(ий|[^и]н[аеі]|ьк[аеі]|[ое]в[аеі]|ч[аеі])$/.test(word),
   toMasculine: adjective => adjective.replace(/[аеі]$/, 'ий'),
   inflectModifier: inflectUkrainianModifier,
   getNounGender,
   declineNoun,
+  comparativeAdverb: 'більш',
 });

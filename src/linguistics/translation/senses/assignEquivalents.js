@@ -1,6 +1,8 @@
 import {isNegativeWord} from '../parsing/wordClasses.js';
-import {findSenseHints} from '../senses/findSenseHints.js';
-import {createEquivalent, translateWord} from './renderWord.js';
+import {findSenseHints} from './findSenseHints.js';
+import {createEquivalent, translateWord} from './translateWord.js';
+
+const TWO_WORD_CONCEPTS = ['howMuch', 'howMany', 'atWhatTime'];
 
 /** "kõige suurem" is literally "most bigger". English says "biggest". */
 function mergeSuperlatives(words, grammar) {
@@ -18,32 +20,22 @@ function mergeSuperlatives(words, grammar) {
 /** The second word of "kui palju" (how much) carries the whole translation. */
 function mergeTwoWordConcepts(words, grammar) {
   words.forEach((word, index) => {
-    if (
-      ['howMuch', 'howMany', 'atWhatTime'].includes(words[index + 1]?.concept)
-    ) {
-      word.equivalent = {
-        ...createEquivalent('', grammar),
-        gloss: word.equivalent?.text,
-      };
-    }
+    if (!TWO_WORD_CONCEPTS.includes(words[index + 1]?.concept)) return;
+    const gloss = word.equivalent?.text;
+    word.equivalent = {...createEquivalent('', grammar), gloss};
   });
 }
 
 /** Sets equivalent on each word of clause. */
-export function chooseEquivalents(clause, grammar) {
+export function assignEquivalents(clause, grammar) {
   const {words, verb, construction} = clause;
   for (const word of words) {
-    word.equivalent = translateWord(
-      word,
-      grammar,
-      findSenseHints(word, clause),
-    );
+    const hints = findSenseHints(word, clause);
+    word.equivalent = translateWord(word, grammar, hints);
   }
   if (construction) {
-    verb.main.equivalent = createEquivalent(
-      grammar.constructionVerbs[construction.name],
-      grammar,
-    );
+    const text = grammar.constructionVerbs[construction.name];
+    verb.main.equivalent = createEquivalent(text, grammar);
   }
   for (const word of words.filter(isNegativeWord).slice(1)) {
     word.equivalent.text =

@@ -17,8 +17,8 @@ export const getPersonIndex = ({person, number}) =>
 export const getPersonalPronoun = features =>
   PERSONAL_PRONOUNS[getPersonIndex(features)];
 
-/** Returns 1, 2 or 3. Every lemma but a personal pronoun is third person. */
-export function getPerson(lemma) {
+/** Returns 1, 2 or 3. Every subject but a personal pronoun is third person. */
+export function getPerson({lemma}) {
   const index = PERSONAL_PRONOUNS.indexOf(lemma);
   return index < 0 ? 3 : (index % PERSON_COUNT) + 1;
 }

@@ -1,0 +1,20 @@
+/** Construction of findConstruction.js -> its verb. */
+export const CONSTRUCTION_VERBS = {
+  age: 'be | быть | бути | avoir | sein',
+  become: 'become | стать | стати | devenir | werden',
+  can: 'can | мочь | могти | pouvoir | können',
+  exist: 'be | быть | бути | y avoir | geben',
+  feel: 'be | быть | бути | avoir | sein',
+  have: 'have | быть | бути | avoir | haben',
+  knowHow: 'can | уметь | уміти | savoir | können',
+  like: 'like | нравиться | подобатися | aimer | mögen',
+  may: 'may | иметь право | мати право | avoir le droit de | dürfen',
+  must: 'must | должен | повинен | devoir | müssen',
+  necessary: 'must | нужен | потрібен | devoir | müssen',
+  need: 'need | нужен | потрібен | avoir besoin de | brauchen',
+  needNot: 'have to | обязан | зобовʼязаний | avoir besoin de | müssen',
+  permitted: 'may | можно | можна | avoir le droit de | dürfen',
+  possible: 'can | можно | можна | pouvoir | können',
+  precipitate: 'fall | идти | іти | tomber | fallen',
+  wouldLike: 'like | хотеть | хотіти | vouloir | mögen',
+};
