@@ -20,6 +20,7 @@ export const TYPO_RANKS = {
   twoEdits: 4,
 };
 
+const MAX_CLOSE_SPELLING_COUNT = 5;
 const MIN_TYPO_LENGTH = 3;
 const MIN_TWO_TYPO_LENGTH = 6;
 const MAX_START_LENGTH = 2;
@@ -112,7 +113,7 @@ function filterTypoCandidates(words, term) {
 }
 
 /**
- * Returns the words that term may be a misspelling of, likeliest first.
+ * Returns up to five words that term may be a misspelling of, likeliest first.
  * maxTypoRank is the least likely kind of TYPO_RANKS to accept.
  */
 export function findCloseSpellings(words, term, maxTypoRank) {
@@ -127,5 +128,7 @@ export function findCloseSpellings(words, term, maxTypoRank) {
   return sortByKeys(matches, ({word, typoRank}) => [
     typoRank,
     getLevelRank(word.cefr),
-  ]).map(({word}) => word);
+  ])
+    .slice(0, MAX_CLOSE_SPELLING_COUNT)
+    .map(({word}) => word);
 }

@@ -11,23 +11,13 @@ function decodeForm([code, value, ending, isQuestionable]) {
   return form;
 }
 
-function encodeMeaningWord(word) {
-  const {wordId, value, homonymNr, lang, isMatch, typeCodes} = word;
-  const tuple = [wordId, value, homonymNr, lang, Number(isMatch)];
-  return typeCodes ? [...tuple, typeCodes] : tuple;
+function encodeMeaningWord({wordId, value, homonymNr, lang, isMatch}) {
+  return [wordId, value, homonymNr, lang, Number(isMatch)];
 }
 
-function decodeMeaningWord(tuple) {
-  const [wordId, value, homonymNr, lang, isMatch, typeCodes] = tuple;
-  const word = {
-    wordId,
-    value: requireString(value),
-    homonymNr,
-    lang,
-    isMatch: Boolean(isMatch),
-  };
-  if (typeCodes) word.typeCodes = typeCodes;
-  return word;
+function decodeMeaningWord([wordId, value, homonymNr, lang, isMatch]) {
+  requireString(value);
+  return {wordId, value, homonymNr, lang, isMatch: Boolean(isMatch)};
 }
 
 function requireString(value) {

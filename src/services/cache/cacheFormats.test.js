@@ -12,7 +12,6 @@ const MEANING_WORDS = [
     homonymNr: 1,
     lang: 'et',
     isMatch: true,
-    typeCodes: ['yv'],
   },
   {wordId: 2, value: 'be cancelled', homonymNr: 1, lang: 'en', isMatch: false},
 ];

@@ -11,7 +11,6 @@ const textEncoder = new TextEncoder();
 // The key is stored twice: with its text and in the journal.
 const countStoredBytes = (key, text) =>
   textEncoder.encode(key + key + text).length;
-const sumNumbers = numbers => numbers.reduce((sum, value) => sum + value, 0);
 
 /**
  * Writes cache texts to storage within budgetByteCount, evicting the least
@@ -78,9 +77,9 @@ export function createBudgetedStorage({
 
   async function writeItems(items) {
     const getProjectedByteCount = () =>
-      journal.getTotalByteCount() +
-      sumNumbers(
-        items.map(({key, byteCount}) => byteCount - journal.getByteCount(key)),
+      items.reduce(
+        (sum, {key, byteCount}) => sum + byteCount - journal.getByteCount(key),
+        journal.getTotalByteCount(),
       );
     if (getProjectedByteCount() > budgetByteCount) {
       await evictBytes(

@@ -18,21 +18,14 @@ export function createEkilexClient({config, httpAdapter, network}) {
     network,
   });
 
-  return {
-    searchMeanings: (pattern, signal) =>
-      getJson(
-        `/meaning/search/${encodeURIComponent(pattern)}/${DATASET_CODE}`,
-        {
-          parse: parseMeaningSearch,
-          signal,
-        },
-      ),
+  const createSearch = (resource, parse) => (pattern, signal) => {
+    const path = `/${resource}/search/${encodeURIComponent(pattern)}`;
+    return getJson(`${path}/${DATASET_CODE}`, {parse, signal});
+  };
 
-    searchWords: (pattern, signal) =>
-      getJson(`/word/search/${encodeURIComponent(pattern)}/${DATASET_CODE}`, {
-        parse: parseWordSearch,
-        signal,
-      }),
+  return {
+    searchMeanings: createSearch('meaning', parseMeaningSearch),
+    searchWords: createSearch('word', parseWordSearch),
 
     searchForm: (form, signal) =>
       getJson(`/form/search/${encodeURIComponent(form)}`, {

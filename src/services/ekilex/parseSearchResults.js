@@ -29,9 +29,7 @@ export function parseHeadword(row) {
 }
 
 function parseWord(row) {
-  const word = {...parseHeadword(row), lang: LANGUAGES_BY_CODE[row.lang]};
-  if (row.wordTypeCodes?.length > 0) word.typeCodes = row.wordTypeCodes;
-  return word;
+  return {...parseHeadword(row), lang: LANGUAGES_BY_CODE[row.lang]};
 }
 
 function parseMeaningWord(row) {

@@ -17,9 +17,9 @@ const createRow = fields => ({
 describe('parseWordSearch', () => {
   const parseRow = fields => parseWordSearch({words: [createRow(fields)]});
 
-  test('extracts the headword, language and type codes', () => {
-    expect(parseRow({wordTypeCodes: ['f']})).toEqual([
-      {wordId: 1, lemma: 'sild', homonymNr: 1, lang: 'et', typeCodes: ['f']},
+  test('extracts the headword and language', () => {
+    expect(parseRow()).toEqual([
+      {wordId: 1, lemma: 'sild', homonymNr: 1, lang: 'et'},
     ]);
   });
 

@@ -103,7 +103,6 @@ export function parseWordDetails(body) {
     ...parseHeadword(body.word),
     pos: findPartOfSpeech(senses, wordClass),
     cefr: lowestLevel ?? null,
-    typeCodes: toList(body.word.wordTypeCodes),
     wordClass,
     forms,
     imageUrl: findImageUrl(lexemes),

@@ -19,23 +19,21 @@ import {createRow, hasLevelWord} from './rows.js';
 const MIN_REMOTE_PREFIX_LENGTH = 4;
 // Up to two letters after the fifth are dropped, so that "raamatt" finds "raamat".
 const PREFIX_ENDING = /(?<=.{5}).{1,2}$/u;
-const MAX_CLOSE_SPELLING_COUNT = 5;
 // Nearly every shorter word is one letter away from several others.
 const MIN_CONFUSABLE_WORD_LENGTH = 5;
 // Each suggested word of the translation language costs one request.
 const MAX_FOREIGN_SUGGESTION_COUNT = 3;
 const MAX_ROWS_PER_FOREIGN_SUGGESTION = 2;
 
-function findLikeliestSpellings(words, term, maxTypoRank) {
-  return findCloseSpellings(words, term, maxTypoRank).slice(
-    0,
-    MAX_CLOSE_SPELLING_COUNT,
-  );
-}
-
 function buildIndexSection(kind, findWords, {index, searchesEstonian}) {
   const words = index && searchesEstonian ? findWords(index.words) : [];
   return {kind, rows: words.map(word => createRow(word, index))};
+}
+
+function buildSpellingSection(maxTypoRank, context) {
+  const findWords = words =>
+    findCloseSpellings(words, context.term, maxTypoRank);
+  return buildIndexSection('closeSpellings', findWords, context);
 }
 
 /** Returns the sections of completions and close spellings in the level index. */
@@ -54,24 +52,12 @@ export function findIndexSuggestions(exactRows, context) {
   const maxTypoRank = isPlausible
     ? TYPO_RANKS.missingLetter
     : TYPO_RANKS.wrongLetter;
-  return [
-    prefixSection,
-    buildIndexSection(
-      'closeSpellings',
-      words => findLikeliestSpellings(words, term, maxTypoRank),
-      context,
-    ),
-  ];
+  return [prefixSection, buildSpellingSection(maxTypoRank, context)];
 }
 
 /** Returns the section of level words that are two mistakes away. */
-export function findDistantSpellings(context) {
-  return buildIndexSection(
-    'closeSpellings',
-    words => findLikeliestSpellings(words, context.term, TYPO_RANKS.twoEdits),
-    context,
-  );
-}
+export const findDistantSpellings = context =>
+  buildSpellingSection(TYPO_RANKS.twoEdits, context);
 
 // Resolves to the rows of words in either language, Estonian ones first.
 async function buildSuggestedRows(words, context) {
@@ -125,7 +111,7 @@ export async function findRemoteSuggestions(context) {
     {kind: 'prefix', words: findPrefixMatches(nearbyWords, term)},
     {
       kind: 'closeSpellings',
-      words: findLikeliestSpellings(nearbyWords, term, TYPO_RANKS.twoEdits),
+      words: findCloseSpellings(nearbyWords, term, TYPO_RANKS.twoEdits),
     },
   ].find(({words}) => words.length > 0);
   if (!group) return [];
