@@ -31,7 +31,7 @@ const isTransitiveInUma = createLemmaTest(
 );
 
 /** The suffix -u- makes a verb intransitive: "muutma" (change it), "muutuma". */
-export const isReflexiveVerb = reading =>
+const isReflexiveVerb = reading =>
   /[^u]uma$/.test(reading.lemma) && !isTransitiveInUma(reading);
 
 /** The dictionary does not mark transitivity, so any other verb may have an object. */

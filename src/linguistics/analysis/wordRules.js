@@ -68,6 +68,7 @@ export function rejectDanglingConjunction(reading, {previous, next}) {
   const isSubject =
     !previous &&
     mustBe(next, isFiniteVerb) &&
+    canBe(next, ({formCode}) => formCode.endsWith('Sg3')) &&
     !isLikely(next.next, isNominative);
   return !isCoordinator(reading) || (Boolean(next) && !isSubject);
 }

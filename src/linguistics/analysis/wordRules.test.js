@@ -26,6 +26,11 @@ test.each([
   ['selectComparative', 'Ta on minust [vanem].', {pos: 'adjective'}],
   ['rejectDanglingConjunction', 'Laual on leib ja [või].', {pos: 'noun'}],
   ['rejectDanglingConjunction', 'Tee [või] kohv?', {pos: 'conjunction'}],
+  [
+    'rejectDanglingConjunction',
+    'Tuled, [või] jääd koju?',
+    {pos: 'conjunction'},
+  ],
   ['selectDemonstrativeForThings', 'Ostsin [neid].', {lemma: 'need'}],
   ['selectDemonstrativeForThings', '[Neil] on koer.', {lemma: 'nemad'}],
   ['selectBestWord', 'Ootan, [kuid] ei näe.', {pos: 'conjunction'}],

@@ -1,3 +1,4 @@
+import {isAdjective, isVerb} from '../analysis/readings.js';
 import {parseMorphCode} from '../morphCodes.js';
 
 // A word of a clause is {index, surface, analyses}, with the analyses ranked.
@@ -50,12 +51,10 @@ export function isAuxiliary(word, clause) {
  * and "saatma" (send), and the adjective "liigutav" is also a participle.
  */
 export function listVerbLemmas(word) {
-  if (!['verb', 'adjective'].includes(getBestAnalysis(word).pos)) return [];
-  const lemmas = word.analyses
-    .filter(({pos, lemma}) => pos === 'verb' && lemma.endsWith('ma'))
-    .filter(
-      () => isVerbWord(word) || PARTICIPLE_ENDING.test(getPlainForm(word)),
-    )
-    .map(({lemma}) => lemma);
-  return [...new Set(lemmas)];
+  const isParticiple =
+    isAdjective(getBestAnalysis(word)) &&
+    PARTICIPLE_ENDING.test(getPlainForm(word));
+  if (!isVerbWord(word) && !isParticiple) return [];
+  const lemmas = word.analyses.filter(isVerb).map(({lemma}) => lemma);
+  return [...new Set(lemmas)].filter(lemma => lemma.endsWith('ma'));
 }

@@ -56,25 +56,16 @@ function glossTokens(sentence, lang) {
   }
 
   return sentence.tokens.map((token, index) => {
-    const gloss = findGloss(token, index);
-    return {
-      ...token,
-      gloss: gloss?.text ?? null,
-      glossLang: gloss?.lang ?? null,
-    };
+    const {text = null, lang: glossLang = null} = findGloss(token, index) ?? {};
+    return {...token, gloss: text, glossLang};
   });
 }
 
 function glossExpression(expression, lang) {
-  const gloss = pickGloss(
-    {...buildGlosses(expression.senses), et: expression.definition},
-    lang,
-  );
-  return {
-    ...expression,
-    meaning: gloss?.text ?? null,
-    meaningLang: gloss?.lang ?? null,
-  };
+  const glosses = buildGlosses(expression.senses);
+  const {text = null, lang: meaningLang = null} =
+    pickGloss({...glosses, et: expression.definition}, lang) ?? {};
+  return {...expression, meaning: text, meaningLang};
 }
 
 /**

@@ -1,5 +1,5 @@
 import {isAdjective, isCopula, isVerb} from '../../analysis/readings.js';
-import {isReflexiveVerb, requiresObject} from '../../analysis/verbClasses.js';
+import {requiresObject} from '../../analysis/verbClasses.js';
 import {chooseRelation} from './chooseRelation.js';
 import {isNeedWord} from './findConstruction.js';
 import {hasCase} from './phrases.js';
@@ -15,7 +15,7 @@ const isPartitiveSubject = (phrase, verb) =>
   verb?.isNegative &&
   (isCopula(verb.main)
     ? isPersonalPronoun(phrase.head)
-    : isReflexiveVerb(verb.main)) &&
+    : hasLemma(verb.main, 'toimuma', 'juhtuma')) &&
   hasCase(phrase, 'partitive');
 
 /** In "Mees, kes tuli, on arst" the subject of "on" (is) is "Mees" (the man). */

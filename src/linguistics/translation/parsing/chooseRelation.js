@@ -124,13 +124,13 @@ const RELATION_RULES = {
   elative: {
     // minust vanem (older than me)
     than: (phrase, {next}) => Boolean(next) && isComparative(next.head),
-    // üks neist (one of them)
-    among: (phrase, {previous}) =>
-      hasLemma(previous?.head, 'üks', 'mõni', 'keegi', 'kumb', 'enamik'),
     // esmaspäevast (from Monday)
     since: isPointInTime,
     // Rääkisime ilmast. (We spoke about the weather.)
     about: (phrase, {verb}) => takesTopic(verb),
+    // üks neist (one of them)
+    among: (phrase, {previous}) =>
+      hasLemma(previous?.head, 'üks', 'mõni', 'keegi', 'kumb', 'enamik'),
     outOf: matchAny,
   },
   allative: {

@@ -18,6 +18,8 @@ const hasAntecedent = ({previous, wordsBefore, clause}) =>
 export const followsPossessive = ({previous}) =>
   previous?.case === 'genitive' && isPersonalPronoun(previous);
 
+const opensClause = ({previous, clause}) => !previous && Boolean(clause.verb);
+
 const isRange = word => /^[\d.:]+[-–][\d.:]+$/.test(word.lemma);
 
 const countsPlural = ({clause}) =>
@@ -123,9 +125,10 @@ export const CONCEPT_RULES = {
   },
   // Ega sa ei tea? (Do you not know?)
   ega: {
-    questionParticle: ({previous, clause}) => !previous && clause.isInQuestion,
+    questionParticle: context =>
+      opensClause(context) && context.clause.isInQuestion,
     // on haige ega tule (is ill and does not come)
-    and: ({previous, clause}) => !previous && Boolean(clause.verb),
+    and: opensClause,
   },
   // kord kuus (once a month)
   kord: {

@@ -1,5 +1,5 @@
 import {isTimeNoun} from '../../analysis/nounClasses.js';
-import {isGenitive, isModifier} from '../../analysis/readings.js';
+import {isAgreeing, isGenitive} from '../../analysis/readings.js';
 import {
   createWordSet,
   findMatchingRule,
@@ -20,9 +20,9 @@ const ADVERB_CONCEPTS = createWordSet(
 );
 
 /** "sel hommikul" (on this morning), "reede hommikul" (on Friday morning). */
-const hasModifier = ({previous}) =>
+const hasModifier = ({word, previous}) =>
   Boolean(previous) &&
-  (isModifier(previous) ||
+  (isAgreeing(previous, word) ||
     previous.lemma === 'oma' ||
     followsPossessive({previous}) ||
     (isGenitive(previous) && isTimeNoun(previous)));

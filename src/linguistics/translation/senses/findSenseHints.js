@@ -14,7 +14,7 @@ import {hasLemma, isAnimate, isInfinitive} from '../parsing/wordClasses.js';
 
 /**
  * The dictionary lists the original sense first (laud: board), and synonyms in
- * no useful order. These beginner words have another everyday translation.
+ * no useful order. These beginner words have a more frequent translation.
  */
 const DEFAULT_HINTS = {
   ...parsePairs(`

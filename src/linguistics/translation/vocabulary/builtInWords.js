@@ -22,11 +22,13 @@ export const BUILT_IN_WORDS = {
   'nõus olema':
     "agree | соглашаться, согласиться | погоджуватися, погодитися | être d'accord | einverstanden sein",
   'pärit olema': 'come | быть родом | бути родом | venir | kommen',
+  'vene keel': 'Russian | русский язык | російська мова | russe | Russisch',
   valetama: 'tell a lie | лгать, солгать | брехати, збрехати | mentir | lügen',
 };
 
 /** Case forms that are one adverb elsewhere, when they have no modifier. */
 export const ADVERBIAL_FORMS = {
+  hetkel: 'at the moment | сейчас | зараз | en ce moment | im Moment',
   hommikul: 'in the morning | утром | уранці | le matin | am Morgen',
   kevadel: 'in the spring | весной | навесні | au printemps | im Frühling',
   kodus: 'at home | дома | удома | à la maison | zu Hause',
