@@ -22,7 +22,7 @@ const ALLOWED_IMPORTS = {
   config: [],
 };
 
-// Node provides these built-ins, so tests pass, but Hermes does not.
+// Node or Chromium has these built-ins, so tests and screenshots pass, but Hermes does not.
 const METHODS_MISSING_IN_HERMES = [
   'toSorted',
   'throwIfAborted',
@@ -39,10 +39,23 @@ const METHODS_MISSING_IN_HERMES = [
 const STATICS_MISSING_IN_HERMES = {
   AbortSignal: ['abort', 'any', 'timeout'],
   Array: ['fromAsync'],
-  Intl: ['DisplayNames', 'ListFormat', 'RelativeTimeFormat', 'Segmenter'],
+  Intl: [
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ],
   Map: ['groupBy'],
   Object: ['groupBy'],
 };
+const GLOBALS_MISSING_IN_HERMES = [
+  'crypto',
+  'document',
+  'localStorage',
+  'MessageChannel',
+  'WebAssembly',
+];
 const HERMES_MESSAGE = 'It is missing in Hermes or React Native.';
 
 const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowed]) => ({
@@ -81,6 +94,13 @@ export default [
       'import/no-restricted-paths': [
         'error',
         {zones: [...layerZones, releaseZone]},
+      ],
+      'no-restricted-globals': [
+        'error',
+        ...GLOBALS_MISSING_IN_HERMES.map(name => ({
+          name,
+          message: HERMES_MESSAGE,
+        })),
       ],
       'no-restricted-properties': [
         'error',

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
 import {showToast} from '../../components/index.js';
 import {useServices} from '../../services/hooks/index.js';
-import {REQUEST_PRIORITY} from '../../services/http/requestPriority.js';
 import {useFavoritesStore, useStores} from '../../store/StoresContext.js';
 
 const LEVEL_INDEX_RETRY_COUNT = 5;
@@ -13,8 +12,7 @@ function useLevelIndexPreload() {
   const {levelIndex} = useServices();
   useQuery({
     queryKey: ['levelIndexPreload'],
-    queryFn: () =>
-      levelIndex.load({priority: REQUEST_PRIORITY.background}).then(() => null),
+    queryFn: () => levelIndex.load().then(() => null),
     retry: LEVEL_INDEX_RETRY_COUNT,
   });
 }
