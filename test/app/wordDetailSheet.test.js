@@ -33,6 +33,16 @@ function expectOnlySheetClosed() {
   expect(screen.getByText('Literal translation')).toBeOnTheScreen();
 }
 
+test('an entry with no translation explains its parts', async () => {
+  await launchApp({extraEntries: 'kurvalt | adverb\n  sense: -'});
+  await openSentence('Ta räägib kurvalt.');
+
+  await pressAndWait(/^kurvalt,/);
+
+  expect(screen.getByText('What it is built from')).toBeOnTheScreen();
+  expect(screen.getByText(/^in that way/)).toBeOnTheScreen();
+});
+
 describe('the word in its sentence', () => {
   test('names and explains the form', async () => {
     await openNounSheet();

@@ -41,9 +41,10 @@ const Breakdown = ({result, onSelect}) => {
       <View key={index} style={styles.token}>
         <TokenChip
           token={token}
+          tokenIndex={index}
           lang={lang}
           backgroundColor={expression?.containerColor}
-          onPress={() => onSelect({tokenIndex: index})}
+          onSelect={onSelect}
         />
         {expression && (
           <ExpressionUnderline

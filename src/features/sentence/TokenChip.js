@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
@@ -31,7 +32,7 @@ function getCaption(token, lang, t) {
   return {text: t(key), lang};
 }
 
-const TokenChip = ({token, lang, backgroundColor, onPress}) => {
+const TokenChip = ({token, tokenIndex, lang, backgroundColor, onSelect}) => {
   const {t} = useTranslation('sentence');
   const colors = useColors();
   const caption = getCaption(token, lang, t);
@@ -46,7 +47,7 @@ const TokenChip = ({token, lang, backgroundColor, onPress}) => {
       })}
       accessibilityLanguage="et"
       disabled={isPending}
-      onPress={onPress}
+      onPress={() => onSelect({tokenIndex})}
       style={[
         styles.chip,
         {backgroundColor: backgroundColor ?? colors.background},
@@ -87,4 +88,5 @@ const styles = StyleSheet.create({
   skeleton: {marginVertical: 5},
 });
 
-export default TokenChip;
+// A long text updates many times, and each update changes only a few tokens.
+export default memo(TokenChip);

@@ -10,6 +10,9 @@ import {
   Skeleton,
 } from '../../components/index.js';
 
+// A longer translation in the heading size would push the chips off the screen.
+const MAX_HEADING_LENGTH = 120;
+
 const TranslationCard = ({result, isLoading}) => {
   const {t} = useTranslation('sentence');
   const {translation, lang, errorKind, tokens} = result;
@@ -41,7 +44,10 @@ const TranslationCard = ({result, isLoading}) => {
         )}
       </View>
       {Boolean(translation) && (
-        <AppText selectable variant="heading" accessibilityLanguage={lang}>
+        <AppText
+          selectable
+          variant={translation.length > MAX_HEADING_LENGTH ? 'body' : 'heading'}
+          accessibilityLanguage={lang}>
           {translation}
         </AppText>
       )}

@@ -5,10 +5,16 @@ import {renderSentence} from './renderSentence.js';
 import {applyBuiltInSenses} from './senses/builtInSenses.js';
 import {chooseEquivalent} from './senses/chooseEquivalent.js';
 
-// The chips of an expression with a longer meaning keep their own glosses.
 const MAX_CHIP_MEANING_LENGTH = 20;
 
-const fitsChip = (expression, lang) =>
+/**
+ * Both chips of a two-word expression show its meaning if that is short:
+ * "jääb … ära" is "is cancelled". Other expressions keep the gloss of each
+ * word, as does an expression that is broken down on its own.
+ */
+const sharesChipGloss = (expression, tokens, lang) =>
+  expression.tokenIndexes.length === 2 &&
+  tokens.length > 2 &&
   chooseEquivalent(expression, lang)?.text.length <= MAX_CHIP_MEANING_LENGTH;
 
 /** Returns {text, lang} by token index. All words of an expression share one. */
@@ -16,7 +22,9 @@ function collectContextGlosses({tokens, expressions}, lang) {
   const {applySoundChanges} = getGrammar(lang);
   const sentence = {
     tokens,
-    expressions: expressions.filter(expression => fitsChip(expression, lang)),
+    expressions: expressions.filter(expression =>
+      sharesChipGloss(expression, tokens, lang),
+    ),
   };
   return new Map(
     renderSentence(sentence, lang)

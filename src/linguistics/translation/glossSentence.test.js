@@ -59,7 +59,15 @@ test('divides a compound tense between its two words', async () => {
   expect(await listGlosses('Ta on tulnud')).toEqual(['he/she', 'has', 'come']);
 });
 
-test('gives every word of an expression its meaning', async () => {
+test('keeps the gloss of each word in an expression of three words', async () => {
+  expect(await listGlosses('Ta võttis jalad selga', 'ru')).toContain('ноги');
+});
+
+test('keeps the gloss of each word in an expression that stands alone', async () => {
+  expect(await listGlosses('ära jääma')).toContain('away');
+});
+
+test('gives both words of a two-word expression its meaning', async () => {
   expect(await listGlosses('Kontsert jääb homme ära')).toEqual([
     'concert',
     'is cancelled',
