@@ -209,3 +209,11 @@ test('Cyrillic text with English selected offers to switch to Russian', async ()
 
   expect(screen.getByText('Estonian · Russian')).toBeOnTheScreen();
 });
+
+test('a word found by a minor sense also shows its main translation', async () => {
+  await launchApp();
+
+  await typeQuery('household');
+
+  expect(screen.getByText('household; house')).toBeOnTheScreen();
+});

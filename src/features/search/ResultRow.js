@@ -32,11 +32,18 @@ function buildDetailParams({form, direction, ...word}, {glosses, formCodes}) {
   };
 }
 
+function buildGloss({glosses, mainTranslation}, lang) {
+  const gloss = pickGloss(glosses ?? {}, lang);
+  return gloss && mainTranslation
+    ? {...gloss, text: `${gloss.text}; ${mainTranslation}`}
+    : gloss;
+}
+
 const ResultRow = ({row, term, sectionKind, lang, showsHomonymNr, isSeen}) => {
   const {t} = useTranslation('search');
   const {getPosLabel, getFormLabel} = useGrammarLabels();
   const {openWord} = useScreenActions();
-  const details = useRowDetails(row, isSeen);
+  const details = useRowDetails(row, {lang, isSeen});
 
   const isCorrection =
     CORRECTING_SECTION_KINDS.includes(sectionKind) && row.direction === 'et-x';
@@ -60,7 +67,7 @@ const ResultRow = ({row, term, sectionKind, lang, showsHomonymNr, isSeen}) => {
         </>
       }
       note={getPosLabel(row.pos)}
-      gloss={pickGloss(details.glosses ?? {}, lang)}
+      gloss={buildGloss(details, lang)}
       isGlossLoading={details.isGlossLoading}
       lang={lang}
       cefr={row.cefr}

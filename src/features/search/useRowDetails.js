@@ -4,15 +4,20 @@ import {useServices} from '../../services/hooks/index.js';
 const NO_FORM_CODES = [];
 
 /**
- * Returns {glosses, isGlossLoading, formCodes} of a result row. What the row
- * does not carry is requested only once isSeen is true.
+ * Returns {glosses, isGlossLoading, mainTranslation, formCodes} of a result row.
+ * What the row does not carry is requested only once isSeen is true.
  */
-export function useRowDetails(row, isSeen) {
+export function useRowDetails(row, {lang, isSeen}) {
   const {search} = useServices();
   const glossQuery = useQuery({
     queryKey: ['rowGlosses', row.wordId],
     queryFn: ({signal}) => search.loadRowGlosses(row, {signal}),
     enabled: isSeen && !row.glosses,
+  });
+  const mainTranslationQuery = useQuery({
+    queryKey: ['rowMainTranslation', row.wordId, row.glosses?.[lang]],
+    queryFn: ({signal}) => search.loadRowMainTranslation(row, {lang, signal}),
+    enabled: isSeen && row.direction === 'x-et' && Boolean(row.glosses),
   });
   const formQuery = useQuery({
     queryKey: ['rowFormCodes', row.wordId, row.form],
@@ -23,6 +28,7 @@ export function useRowDetails(row, isSeen) {
   return {
     glosses: row.glosses ?? glossQuery.data,
     isGlossLoading: !row.glosses && glossQuery.isPending,
+    mainTranslation: mainTranslationQuery.data,
     formCodes: formQuery.data ?? NO_FORM_CODES,
   };
 }

@@ -116,6 +116,19 @@ export function createSearchService({
     return row.glosses ?? dictionary.getGlosses(row, {signal, priority});
   }
 
+  /**
+   * Resolves to the translation of the word's main sense if row was found by a
+   * minor one, else to null: "house" finds "tuba", which is mainly "room".
+   */
+  async function loadRowMainTranslation(row, {lang, signal}) {
+    const priority = REQUEST_PRIORITY.visible;
+    const [mainSense] = await dictionary.getSenses(row, {signal, priority});
+    const translations = mainSense?.translations[lang] ?? [];
+    const shownValues = row.glosses[lang]?.split(/[,;] /) ?? [];
+    const isShown = translations.some(value => shownValues.includes(value));
+    return isShown ? null : (translations[0] ?? null);
+  }
+
   /** Resolves to the morph codes of row.form, in paradigm order. */
   async function loadRowFormCodes(row, {signal} = {}) {
     const priority = REQUEST_PRIORITY.visible;
@@ -132,5 +145,11 @@ export function createSearchService({
     return positiveCodes.length > 0 ? positiveCodes : codes;
   }
 
-  return {searchWords, isSentenceOnly, loadRowGlosses, loadRowFormCodes};
+  return {
+    searchWords,
+    isSentenceOnly,
+    loadRowGlosses,
+    loadRowMainTranslation,
+    loadRowFormCodes,
+  };
 }
