@@ -3,12 +3,7 @@ import {hide as hideSplashScreen} from 'expo-splash-screen';
 import {createMemoryStorage} from '../../dev/createMemoryStorage.js';
 import {getSampleWord} from '../../dev/sample-dictionary/getSampleWord.js';
 import {seedUserData} from '../../dev/seedUserData.js';
-import {
-  advanceTime,
-  openTab,
-  pressControl,
-  renderApp,
-} from '../support/launchApp.js';
+import {openTab, pressControl, renderApp} from '../support/launchApp.js';
 import {openSentence, openWord} from '../support/searchActions.js';
 
 jest.mock('expo-splash-screen');
