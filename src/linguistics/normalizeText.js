@@ -6,8 +6,8 @@ const INVISIBLE_CHARACTERS =
 const JOINER_AFTER_LETTER = /(\p{L}\p{M}*)\u200D+/gu;
 const WHITESPACE_AND_CONTROLS = /[\s\p{Cc}]+/gu;
 const TYPOGRAPHIC_HYPHENS = /[\u2010\u2011]/g;
-// Text copied from a PDF has "fi" as the single character U+FB01.
-const LATIN_LIGATURES = /[\uFB00-\uFB06]/g;
+// Ligatures from PDFs, full-width letters, and the "bold" letters of social media.
+const STYLED_CHARACTERS = /[\uFB00-\uFB06\uFF01-\uFF5E\u{1D400}-\u{1D7FF}]/gu;
 
 /**
  * Returns text in NFC with single spaces and without the artefacts of pasting
@@ -18,7 +18,7 @@ export function normalizeText(text) {
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(JOINER_AFTER_LETTER, '$1')
     .replace(TYPOGRAPHIC_HYPHENS, '-')
-    .replace(LATIN_LIGATURES, ligature => ligature.normalize('NFKC'))
+    .replace(STYLED_CHARACTERS, character => character.normalize('NFKC'))
     .normalize('NFC')
     .replace(WHITESPACE_AND_CONTROLS, ' ')
     .trim();

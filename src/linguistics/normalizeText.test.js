@@ -25,9 +25,12 @@ test('replaces a non-breaking hyphen', () => {
   expect(normalizeText('e\u2011post')).toBe('e-post');
 });
 
-test('expands a ligature', () => {
-  expect(normalizeText('\uFB01lm')).toBe('film');
-});
+test.each(['\uFB01lm', 'ｆｉｌｍ', '𝐟𝐢𝐥𝐦'])(
+  'replaces the styled letters of %s',
+  text => {
+    expect(normalizeText(text)).toBe('film');
+  },
+);
 
 test.each(['Maja.', 'край', 'їжа', '👩\u200D🏫'])('preserves %s', text => {
   expect(normalizeText(text)).toBe(text);
