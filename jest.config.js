@@ -60,7 +60,10 @@ const createPlatformProject = platform => ({
 });
 
 export default {
-  testTimeout: 120000,
+  // The first test of a run also waits for Babel to compile React Native.
+  testTimeout: 300000,
+  // Each test file leaves a copy of React Native in its worker's heap.
+  workerIdleMemoryLimit: '700MB',
   projects: [
     unitProject,
     createPlatformProject('ios'),

@@ -9,6 +9,8 @@ import {decodeUrlText} from './routeRequest.js';
 import {waitForLatency} from './waitForLatency.js';
 
 export const FAULTS = ['timeout', 'unreachable', ...RESPONSE_FAULTS];
+// An empty result is a valid answer.
+export const FAILING_FAULTS = FAULTS.filter(fault => fault !== 'emptyResult');
 
 function validateResponse(response) {
   const {status, config} = response;

@@ -1,5 +1,9 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
+import {
+  createFakeEki,
+  FAILING_FAULTS,
+} from '../../dev/fake-eki/createFakeEki.js';
 import {createFakeTranslationService} from '../../dev/fake-translation/createFakeTranslationService.js';
 import {fakeDevice} from '../support/fakeDevice.js';
 import {advanceTime, launchApp, pressControl} from '../support/launchApp.js';
@@ -144,25 +148,33 @@ test('one failed word leaves the other words usable', async () => {
   expect(getChip('läks')).toHaveAccessibleName('läks, went');
 });
 
-test.each([
-  'timeout',
-  'forbidden',
-  'rateLimited',
-  'serverError',
-  'htmlBody',
-  'emptyBody',
-])('Retry completes the sentence after the fault %s', async fault => {
-  const {fakeEki} = await launchApp();
-  fakeEki.setFault(fault);
-  await openSentence(SENTENCE);
-  await advanceTime(TIMEOUT_MS);
-  expect(screen.getByText("Dictionary didn't respond.")).toBeOnTheScreen();
+test.each(FAILING_FAULTS)(
+  'Retry completes the sentence after the fault %s',
+  async fault => {
+    const {fakeEki} = await launchApp();
+    fakeEki.setFault(fault);
+    await openSentence(SENTENCE);
+    await advanceTime(TIMEOUT_MS);
+    expect(screen.getByText("Dictionary didn't respond.")).toBeOnTheScreen();
 
-  fakeEki.setFault(null);
-  await pressControl('Retry');
+    fakeEki.setFault(null);
+    await pressControl('Retry');
+    await advanceTime(3000);
+
+    expect(screen.getByText(TRANSLATION)).toBeOnTheScreen();
+  },
+);
+
+test('a chip opens its entry while etLex is down', async () => {
+  const fakeEki = createFakeEki();
+  fakeEki.setFault('serverError', {urlPattern: /etLex/});
+  await launchApp({httpAdapter: fakeEki.adapter});
+  await openSentence(SENTENCE);
+
+  await pressControl('läks, went');
   await advanceTime(3000);
 
-  expect(screen.getByText(TRANSLATION)).toBeOnTheScreen();
+  expect(screen.getByText(/minema.*minna.*lähen/)).toBeOnTheScreen();
 });
 
 test('a sentence completes by itself after the network is lost and returns', async () => {

@@ -1,5 +1,9 @@
 import {screen} from '@testing-library/react-native';
-import {createFakeEki, FAULTS} from '../../dev/fake-eki/createFakeEki.js';
+import {
+  createFakeEki,
+  FAILING_FAULTS,
+  FAULTS,
+} from '../../dev/fake-eki/createFakeEki.js';
 import {getSampleWord} from '../../dev/sample-dictionary/getSampleWord.js';
 import {seedLearningProgress} from '../../dev/seedLearningProgress.js';
 import {createStubAdapter} from '../support/createStubAdapter.js';
@@ -22,7 +26,6 @@ import {
 // Longer than the request timeout plus the wait in the request queue.
 const FAILURE_TIME_MS = 20_000;
 const TWO_MINUTES_MS = 120_000;
-const FAILING_FAULTS = FAULTS.filter(fault => fault !== 'emptyResult');
 
 const getButton = name => screen.getByRole('button', {name});
 

@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {FAILING_FAULTS} from '../../dev/fake-eki/createFakeEki.js';
 import {createFakeEki} from '../../dev/fake-eki/createFakeEki.js';
 import {advanceTime, launchApp, pressControl} from '../support/launchApp.js';
 import {openWord, typeQuery} from '../support/searchActions.js';
@@ -7,27 +8,21 @@ const FAILURE_MESSAGE = "Dictionary didn't respond.";
 const OFFLINE_NOTICE = "You're offline — showing saved results only";
 const REQUEST_TIMEOUT_MS = 8000;
 
-test.each([
-  'timeout',
-  'unreachable',
-  'forbidden',
-  'rateLimited',
-  'serverError',
-  'htmlBody',
-  'emptyBody',
-  'nullLists',
-])('after the fault %s, Retry loads the rows', async fault => {
-  const {fakeEki} = await launchApp();
-  fakeEki.setFault(fault);
-  await typeQuery('raamat');
-  await advanceTime(REQUEST_TIMEOUT_MS);
-  expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+test.each(FAILING_FAULTS)(
+  'after the fault %s, Retry loads the rows',
+  async fault => {
+    const {fakeEki} = await launchApp();
+    fakeEki.setFault(fault);
+    await typeQuery('raamat');
+    await advanceTime(REQUEST_TIMEOUT_MS);
+    expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
 
-  fakeEki.setFault(null);
-  await pressControl('Retry');
+    fakeEki.setFault(null);
+    await pressControl('Retry');
 
-  expect(await screen.findByText('book')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('book')).toBeOnTheScreen();
+  },
+);
 
 test('an empty result reads as no entries', async () => {
   const {fakeEki} = await launchApp();

@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {FAILING_FAULTS} from '../../dev/fake-eki/createFakeEki.js';
 import {getSampleWord} from '../../dev/sample-dictionary/getSampleWord.js';
 import {
   advanceTime,
@@ -63,27 +64,21 @@ describe('while loading', () => {
 });
 
 describe('a failed lookup', () => {
-  test.each([
-    'timeout',
-    'unreachable',
-    'forbidden',
-    'rateLimited',
-    'serverError',
-    'htmlBody',
-    'emptyBody',
-    'nullLists',
-  ])('%s offers Retry and caches nothing wrong', async fault => {
-    const app = await launchWithWord(BARE_WORD, {
-      prepare: ({fakeEki}) => fakeEki.setFault(fault),
-    });
-    await advanceTime(REQUEST_TIMEOUT_MS);
+  test.each(FAILING_FAULTS)(
+    '%s offers Retry and caches nothing wrong',
+    async fault => {
+      const app = await launchWithWord(BARE_WORD, {
+        prepare: ({fakeEki}) => fakeEki.setFault(fault),
+      });
+      await advanceTime(REQUEST_TIMEOUT_MS);
 
-    app.fakeEki.setFault(null);
-    await pressAndWait('Retry');
+      app.fakeEki.setFault(null);
+      await pressAndWait('Retry');
 
-    expect(screen.getByText(DEFINITION)).toBeOnTheScreen();
-    expect(screen.getByText('tohter · tohtri · tohtrit')).toBeOnTheScreen();
-  });
+      expect(screen.getByText(DEFINITION)).toBeOnTheScreen();
+      expect(screen.getByText('tohter · tohtri · tohtrit')).toBeOnTheScreen();
+    },
+  );
 
   test('keeps the known gloss beside the message', async () => {
     await launchWithWord(WORD, {
