@@ -12,7 +12,7 @@ import {launchApp, pressControl} from '../support/launchApp.js';
 
 /** Launches offline with one cached word, so that every prompt asks for it. */
 async function launchWithOnlyWord(lemma) {
-  const app = await launchApp({random: () => 0.5});
+  const app = await launchApp();
   await cacheSampleWords(app.services.dictionary, [lemma]);
   act(() => app.network.setOnline(false));
   await openTrainer();

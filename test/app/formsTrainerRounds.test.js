@@ -19,8 +19,6 @@ import {recordFormAttempts} from '../support/recordFormAttempts.js';
 
 const REQUEST_TIMEOUT_MS = 8000;
 
-const random = () => 0.5;
-
 const getLevelCard = level =>
   screen.getByRole('button', {name: new RegExp(`^${level}`)});
 
@@ -121,7 +119,7 @@ describe('an answer in an unfinished round', () => {
 });
 
 test('shows the first prompt after one round trip', async () => {
-  await launchApp({latencyMs: 150, random});
+  await launchApp({latencyMs: 150});
   await openTrainer();
 
   await pressControl(/^A1/);
@@ -143,7 +141,7 @@ test.each([
 ])(
   'explains the fault %s and recovers with Retry',
   async (fault, expectedText) => {
-    const {fakeEki} = await launchApp({random});
+    const {fakeEki} = await launchApp();
     fakeEki.setFault(fault);
     await openTrainer();
     await startRound();
@@ -161,7 +159,7 @@ test.each([
 );
 
 test('says that there are no words when every id has vanished', async () => {
-  const {fakeEki} = await launchApp({random, maxRequestsPerSecond: Infinity});
+  const {fakeEki} = await launchApp({maxRequestsPerSecond: Infinity});
   fakeEki.setFault('emptyResult', {urlPattern: /paradigm/});
 
   await openTrainer();
@@ -172,7 +170,7 @@ test('says that there are no words when every id has vanished', async () => {
 
 test('recovers with Retry after etLex was down while Ekilex was up', async () => {
   // The latency holds back the requests that start before a fault can be set.
-  const {fakeEki} = await launchApp({random, latencyMs: Infinity});
+  const {fakeEki} = await launchApp({latencyMs: Infinity});
   fakeEki.setLatency(0);
   fakeEki.setFault('serverError', {urlPattern: /lemmas/});
   await openTrainer();
@@ -188,7 +186,7 @@ test('recovers with Retry after etLex was down while Ekilex was up', async () =>
 });
 
 test('practises cached words while the dictionary fails', async () => {
-  const {fakeEki, services} = await launchApp({random});
+  const {fakeEki, services} = await launchApp();
   await cacheSampleWords(services.dictionary, ['tuba']);
   fakeEki.setFault('serverError');
 
@@ -201,7 +199,7 @@ test('practises cached words while the dictionary fails', async () => {
 
 describe('offline', () => {
   test('practises cached words and says so', async () => {
-    const {network, services} = await launchApp({random});
+    const {network, services} = await launchApp();
     await cacheSampleWords(services.dictionary, ['tuba']);
     act(() => network.setOnline(false));
 
@@ -213,7 +211,7 @@ describe('offline', () => {
   });
 
   test('without cached words, starts when the network returns', async () => {
-    const {network} = await launchApp({random});
+    const {network} = await launchApp();
     act(() => network.setOnline(false));
     await openTrainer();
     await startRound();

@@ -31,7 +31,7 @@ const getButton = name => screen.getByRole('button', {name});
 
 /** Opens the Learn tab with the level lists loaded and Ekilex answering with fault. */
 async function launchWithEkilexFault(fault) {
-  const app = await launchApp({random: () => 0.5});
+  const app = await launchApp();
   app.fakeEki.setFault(fault);
   await openTab('Learn');
   return app;

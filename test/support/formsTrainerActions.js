@@ -35,7 +35,6 @@ export async function launchAtPrompt(
   const {wordId} = getSampleWord(lemma);
   const miss = {kind, level, wordId, formLabel: formCode, correct: false};
   const app = await launchApp({
-    random: () => 0.5,
     seed(stores) {
       recordFormAttempts(stores, correctCount, {kind});
       recordFormAttempts(stores, 1, miss);

@@ -28,7 +28,11 @@ export async function swipeRow(element) {
 
 /** Renders the whole app on what serviceOptions.storage holds, with the fakes of dev/. */
 export async function renderApp(serviceOptions) {
-  const {services, controls} = createDevServices(serviceOptions);
+  const {services, controls} = createDevServices({
+    // A constant makes every shuffle repeatable.
+    random: () => 0.5,
+    ...serviceOptions,
+  });
   render(<App services={services} />);
   // The first step loads user data; the second runs the effects of the first screen.
   await advanceTime(1);

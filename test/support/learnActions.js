@@ -6,7 +6,7 @@ export const PLACEMENT_LOAD_TIME_MS = 4000;
 
 /** Launches the app on the Learn tab, with a fixed placement sample. */
 export async function launchAtLearnTab(options) {
-  const app = await launchApp({random: () => 0.5, ...options});
+  const app = await launchApp(options);
   await openTab('Learn');
   return app;
 }
