@@ -1,6 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
-import {FAILING_FAULTS} from '../../dev/fake-eki/createFakeEki.js';
-import {createFakeEki} from '../../dev/fake-eki/createFakeEki.js';
+import {
+  FAILING_FAULTS,
+  createFakeEki,
+} from '../../dev/fake-eki/createFakeEki.js';
 import {advanceTime, launchApp, pressControl} from '../support/launchApp.js';
 import {openWord, typeQuery} from '../support/searchActions.js';
 
