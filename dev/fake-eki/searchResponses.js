@@ -1,3 +1,4 @@
+import {sortByKey} from '../../src/linguistics/sortByKey.js';
 import {buildForeignWords, buildHeadword, getMeaningId} from './wireWords.js';
 
 // Ekilex removes every accent but those of õ, ä, ö, ü, š, ž and й.
@@ -55,12 +56,6 @@ function findMeanings(dictionary, pattern) {
     }));
 }
 
-function sortByKey(items, getKey) {
-  return [...items].sort(
-    (a, b) => Number(getKey(a) > getKey(b)) - Number(getKey(a) < getKey(b)),
-  );
-}
-
 export function buildMeaningSearch(dictionary, pattern) {
   const meanings = sortByKey(
     findMeanings(dictionary, pattern),
@@ -92,7 +87,7 @@ export function buildWordSearch(dictionary, pattern) {
       .map(word => [word.wordId, word]),
   );
   const words = sortByKey(
-    wordsById.values(),
+    [...wordsById.values()],
     word => `${word.lang} ${word.wordValue} ${word.homonymNr}`,
   );
   return {

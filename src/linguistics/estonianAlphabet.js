@@ -1,4 +1,4 @@
-import {compareCodeUnits} from './compareCodeUnits.js';
+import {sortByKey} from './sortByKey.js';
 
 // Spelled out because Intl.Collator depends on the locale data of the phone.
 const ALPHABET = ' -abcdefghijklmnopqrsšzžtuvwõäöüxy';
@@ -20,11 +20,7 @@ const getRank = letter =>
 
 /** Returns a copy of words ({lemma}) in the order of the Estonian alphabet. */
 export function sortByEstonianAlphabet(words) {
-  return words
-    .map(word => ({
-      word,
-      key: Array.from(word.lemma.toLowerCase(), getRank).join(''),
-    }))
-    .sort((a, b) => compareCodeUnits(a.key, b.key))
-    .map(({word}) => word);
+  return sortByKey(words, ({lemma}) =>
+    Array.from(lemma.toLowerCase(), getRank).join(''),
+  );
 }

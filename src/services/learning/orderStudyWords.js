@@ -1,3 +1,4 @@
+import {sortByKey} from '../../linguistics/sortByKey.js';
 import {getDueTime, isMissedReview} from './reviews.js';
 
 const FIBONACCI_HASH_MULTIPLIER = 0x9e3779b1;
@@ -5,13 +6,6 @@ const FIBONACCI_HASH_MULTIPLIER = 0x9e3779b1;
 // Ekilex assigned its ids alphabetically. Hashing them mixes the alphabet, and
 // unlike a shuffle gives the same order every time, which prefetching needs.
 const hashWordId = ({wordId}) => Math.imul(wordId, FIBONACCI_HASH_MULTIPLIER);
-
-function sortByKey(words, getKey) {
-  return words
-    .map(word => ({word, key: getKey(word)}))
-    .sort((a, b) => a.key - b.key)
-    .map(({word}) => word);
-}
 
 function getGroupName(review, now) {
   if (!review) {
