@@ -1,9 +1,6 @@
-const COLLAPSED_ROW_COUNT = 5;
+import {hasHomonyms} from '../../linguistics/hasHomonyms.js';
 
-// A lone word has homonym number 1 too, which is not worth showing.
-const hasHomonyms = (row, rows) =>
-  row.homonymNr > 1 ||
-  rows.some(other => other.lemma === row.lemma && other.wordId !== row.wordId);
+const COLLAPSED_ROW_COUNT = 5;
 
 function buildSectionItems(section, isCollapsible) {
   const {kind, rows} = section;

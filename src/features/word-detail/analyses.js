@@ -21,14 +21,6 @@ export function getUnlistedKind({source}) {
   return WORD_KINDS.includes(source) ? source : 'unknown';
 }
 
-/** Every entry has a homonymNr, so number 1 needs a second entry among candidates. */
-export function hasHomonyms({lemma, homonymNr}, candidates) {
-  const wordIds = candidates
-    .filter(candidate => candidate.lemma === lemma && candidate.wordId)
-    .map(candidate => candidate.wordId);
-  return homonymNr > 1 || (homonymNr === 1 && new Set(wordIds).size > 1);
-}
-
 /** Identifies a word, including a built-in one that has no wordId. */
 export const getWordKey = ({wordId, lemma, pos, position}) =>
   String(wordId ?? [lemma, pos, position].join(':'));

@@ -1,8 +1,8 @@
 import {useMemo, useState} from 'react';
+import {hasHomonyms} from '../../linguistics/hasHomonyms.js';
 import {useLevelIndexSnapshot} from '../../services/hooks/index.js';
 import {
   getUnlistedKind,
-  hasHomonyms,
   isUnlisted,
   listAnalyses,
   resolveFormCode,
