@@ -1,6 +1,7 @@
 import {ESTONIAN, TRANSLATION_LANGUAGES} from './languages.js';
 
 const MAX_GLOSS_WORD_COUNT = 2;
+const GLOSS_SEPARATOR = /[,;] /;
 // EKI translates only the main senses of a word into this many languages.
 const MAIN_SENSE_LANGUAGE_COUNT = 4;
 
@@ -60,4 +61,13 @@ export function buildGlosses(senses) {
 export function pickGloss(glosses, lang) {
   const glossLang = getFallbackLanguages(lang).find(code => glosses[code]);
   return glossLang ? {text: glosses[glossLang], lang: glossLang} : null;
+}
+
+/** Returns whether glossText lists translation whole: "household" does not list "house". */
+export function listsTranslation(glossText, translation) {
+  const values = glossText.split(GLOSS_SEPARATOR);
+  // A translation can itself contain a comma.
+  return translation
+    .split(GLOSS_SEPARATOR)
+    .every(part => values.includes(part));
 }

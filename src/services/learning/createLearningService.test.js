@@ -10,6 +10,10 @@ const SPARSE_ENTRIES = `
 valvsalt | adverb | C1
   sense: vigilantly | бди́тельно
 
+lõdvalt | adverb | C1
+  sense: loosely, slackly
+  sense: loose
+
 hapralt | adverb | C1
   sense: delicately, frailly | хру́пко | крихко | fragilement
   sense: precariously
@@ -64,6 +68,15 @@ describe('loadCard', () => {
     expect(await loadCard('hapralt')).toMatchObject({
       gloss: {text: 'delicately, frailly'},
       otherTranslations: ['precariously'],
+    });
+  });
+
+  test('lists a sense whose translation is only part of a word in the gloss', async () => {
+    const {loadCard} = await createSparseServices();
+
+    expect(await loadCard('lõdvalt')).toMatchObject({
+      gloss: {text: 'loosely, slackly'},
+      otherTranslations: ['loose'],
     });
   });
 

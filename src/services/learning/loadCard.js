@@ -1,4 +1,4 @@
-import {pickGloss} from '../../linguistics/glosses.js';
+import {listsTranslation, pickGloss} from '../../linguistics/glosses.js';
 import {loadOptional} from './loadOptional.js';
 
 const MAX_OTHER_TRANSLATION_COUNT = 3;
@@ -7,7 +7,7 @@ const MAX_OTHER_TRANSLATION_COUNT = 3;
 function listOtherTranslations(senses, gloss) {
   const texts = senses
     .flatMap(({translations}) => translations[gloss.lang]?.[0] ?? [])
-    .filter(text => !gloss.text.includes(text));
+    .filter(text => !listsTranslation(gloss.text, text));
   return [...new Set(texts)].slice(0, MAX_OTHER_TRANSLATION_COUNT);
 }
 

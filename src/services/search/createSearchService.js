@@ -1,4 +1,5 @@
 import {UNKNOWN_LANGUAGE} from '../../linguistics/detectLanguage.js';
+import {listsTranslation} from '../../linguistics/glosses.js';
 import {parseMorphCode} from '../../linguistics/morphCodes.js';
 import {parseQuery} from '../../linguistics/search/parseQuery.js';
 import {REQUEST_PRIORITY} from '../http/requestPriority.js';
@@ -124,8 +125,9 @@ export function createSearchService({
     const priority = REQUEST_PRIORITY.visible;
     const [mainSense] = await dictionary.getSenses(row, {signal, priority});
     const translations = mainSense?.translations[lang] ?? [];
-    const shownValues = row.glosses[lang]?.split(/[,;] /) ?? [];
-    const isShown = translations.some(value => shownValues.includes(value));
+    const isShown = translations.some(value =>
+      listsTranslation(row.glosses[lang] ?? '', value),
+    );
     return isShown ? null : (translations[0] ?? null);
   }
 
